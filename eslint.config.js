@@ -1,0 +1,63 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+// Each layer may import those after it, and none before it.
+const APP_LAYERS = [["app"], ["components"], ["hooks"], ["context", "stores"], ["utils"]];
+const SERVER_LAYERS = [
+    ["server/routes", "server/socket", "server/jobs", "server/admin"],
+    ["server/http"],
+    ["server/actions"],
+    ["server/presenters", "server/db"],
+];
+const APP = [...APP_LAYERS.flat(), "services", "index.js"];
+const PRODUCT = [...APP, "server", "rules"];
+
+const forbid = (target, from, message) => ({ target, from, message });
+
+const downwardsOnly = (layers) =>
+    layers
+        .slice(1)
+        .map((layer, index) => forbid(layer, layers.slice(0, index + 1).flat(), "Import downwards."));
+
+const BOUNDARIES = [
+    ...downwardsOnly(APP_LAYERS),
+    ...downwardsOnly(SERVER_LAYERS),
+    forbid(APP_LAYERS.flat(), ["services"], "Services arrive through context or as arguments."),
+    forbid(["services"], APP_LAYERS.slice(0, -1).flat(), "Services use only utils/ and rules/."),
+    forbid(SERVER_LAYERS.slice(1).flat(), ["server/adapters"], "Adapters arrive as arguments."),
+    forbid(APP, ["server"], "The app and the server share only rules/."),
+    forbid(["server"], APP, "The app and the server share only rules/."),
+    forbid(["rules"], [...APP, "server"], "The rules import nothing of ours."),
+    forbid(PRODUCT, ["dev", "test", "bench"], "The product works with these folders deleted."),
+    forbid(["dev"], ["test", "bench"], "Tests and benchmarks use dev/, not the other way round."),
+];
+
+module.exports = defineConfig([
+    globalIgnores(["**/.expo", ".tmp", "dist", "android", "ios"]),
+    expo,
+    {
+        rules: {
+            "import/no-cycle": ["error", { ignoreExternal: true }],
+            "import/no-restricted-paths": ["error", { zones: BOUNDARIES }],
+            "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+            "no-var": "error",
+            "object-shorthand": "error",
+            "prefer-const": "error",
+            eqeqeq: "error",
+        },
+    },
+    {
+        files: ["server/**", "dev/**", "test/**", "bench/**", "*.config.js"],
+        languageOptions: { globals: globals.node },
+    },
+    {
+        files: ["server/db/migrations/**"],
+        rules: {
+            "no-restricted-imports": [
+                "error",
+                { patterns: [{ regex: "^(?!sequelize$)", message: "A landed migration never changes." }] },
+            ],
+        },
+    },
+]);

@@ -1,0 +1,60 @@
+import ngeohash from "ngeohash";
+import { EARTH_RADIUS_KM, toDegrees, toRadians } from "./distance.js";
+
+export const GEOHASH_LENGTH = { coarsest: 4, indexed: 5, home: 6, stored: 9 };
+export const MAX_PREFIXES = 32;
+export const GEOHASH_ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz";
+
+// About 10 cm, so that rounding cannot drop a point that lies on the circle and on a cell's edge.
+const MARGIN_DEGREES = 1e-6;
+
+export const geohashOf = ({ lat, lng }, length = GEOHASH_LENGTH.stored) => ngeohash.encode(lat, lng, length);
+
+/** The point that neighbours may know: premises exactly, and a home as the centre of its cell. */
+export function publicPoint({ lat, lng, atHome }) {
+    if (!atHome) return { lat, lng };
+    const { latitude, longitude } = ngeohash.decode(geohashOf({ lat, lng }, GEOHASH_LENGTH.home));
+    return { lat: latitude, lng: longitude };
+}
+
+/** The centres of the cells, each `size` degrees across, that touch the span from `low` to `high`. */
+function cellCentres(low, high, size) {
+    const first = Math.floor((low - MARGIN_DEGREES) / size);
+    const last = Math.floor((high + MARGIN_DEGREES) / size);
+    return Array.from({ length: last - first + 1 }, (_, step) => (first + step + 0.5) * size);
+}
+
+/** Every cell of one length that the circle's bounding box touches, across the date line too. */
+export function cellsAround(centre, radiusKm, length = GEOHASH_LENGTH.indexed) {
+    const [south, west, north, east] = ngeohash.decode_bbox(geohashOf(centre, length));
+    const angle = radiusKm / EARTH_RADIUS_KM;
+    const latReach = toDegrees(angle);
+    const holdsPole = Math.abs(centre.lat) + latReach >= 90;
+    const lngReach = holdsPole
+        ? 180
+        : toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(centre.lat))));
+
+    const rows = cellCentres(centre.lat - latReach, centre.lat + latReach, north - south);
+    const columns = cellCentres(centre.lng - lngReach, centre.lng + lngReach, east - west);
+    const cells = rows.flatMap((lat) =>
+        columns.map((lng) => geohashOf({ lat, lng: ((lng + 540) % 360) - 180 }, length)),
+    );
+    return [...new Set(cells)];
+}
+
+/** The prefixes that one feed request names. They cover the circle up to latitude 85°. */
+export function coverCircle(centre, radiusKm) {
+    const fine = cellsAround(centre, radiusKm);
+    if (fine.length <= MAX_PREFIXES) return fine;
+    return cellsAround(centre, radiusKm, GEOHASH_LENGTH.coarsest).slice(0, MAX_PREFIXES);
+}
+
+/** The indexed cells that hold everything under these prefixes. */
+export function indexedCellsOf(prefixes) {
+    const cells = prefixes.flatMap((prefix) =>
+        prefix.length < GEOHASH_LENGTH.indexed
+            ? [...GEOHASH_ALPHABET].map((letter) => prefix + letter)
+            : prefix.slice(0, GEOHASH_LENGTH.indexed),
+    );
+    return [...new Set(cells)];
+}
