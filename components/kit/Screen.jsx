@@ -1,0 +1,29 @@
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/**
+ * A whole page: clear of the status bar and the keyboard, and no wider than reads well.
+ * `footer` stays at the foot, above the keyboard; `backdrop` fills the window behind everything.
+ */
+export function Screen({ footer, backdrop, children }) {
+    const { top, bottom, left, right } = useSafeAreaInsets();
+    return (
+        <View className="flex-1 overflow-hidden bg-page">
+            {backdrop}
+            <KeyboardAvoidingView
+                // Android draws edge to edge and no longer resizes the window, so both phones need padding.
+                behavior="padding"
+                // The keyboard covers the home bar, whose room the page has left already.
+                keyboardVerticalOffset={-bottom}
+                style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
+            >
+                <View className="w-full max-w-page flex-1 self-center">{children}</View>
+                {footer ? (
+                    <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>
+                        <View className="w-full max-w-page gap-3 self-center px-5 py-3">{footer}</View>
+                    </View>
+                ) : null}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}

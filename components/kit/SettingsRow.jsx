@@ -1,0 +1,71 @@
+import { Pressable, Switch, View } from "react-native";
+import { usePalette } from "../../context/PaletteContext";
+import { Icon } from "./Icon";
+import { IconTile } from "./IconTile";
+import { Spinner } from "./Spinner";
+import { Text } from "./Text";
+
+const ROW = "min-h-16 flex-row items-center gap-3 rounded-[20px] border-2 border-line bg-panel p-3";
+
+function RowWords({ icon, tone, label, detail }) {
+    return (
+        <>
+            <IconTile icon={icon} tone={tone} />
+            <View className="flex-1">
+                <Text variant="strong" tone={tone === "red" ? "red" : "ink"}>
+                    {label}
+                </Text>
+                {detail ? (
+                    <Text variant="small" tone="muted">
+                        {detail}
+                    </Text>
+                ) : null}
+            </View>
+        </>
+    );
+}
+
+/** With `onPress` the row is a button with a chevron; without, `children` end it. */
+export function SettingsRow({ onPress, isBusy = false, children, ...words }) {
+    if (!onPress) {
+        return (
+            <View className={ROW}>
+                <RowWords {...words} />
+                {children}
+            </View>
+        );
+    }
+    return (
+        <Pressable
+            role="button"
+            aria-label={words.label}
+            aria-busy={isBusy}
+            accessibilityHint={words.detail}
+            disabled={isBusy}
+            onPress={onPress}
+            className={`active:opacity-70 ${ROW}`}
+        >
+            <RowWords {...words} />
+            {children}
+            {isBusy ? <Spinner aria-hidden /> : <Icon name="chevron-forward" tone="muted" />}
+        </Pressable>
+    );
+}
+
+export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
+    const palette = usePalette();
+    return (
+        <SettingsRow {...words}>
+            <Switch
+                aria-label={words.label}
+                value={value}
+                onValueChange={onChange}
+                disabled={isDisabled}
+                hitSlop={12}
+                trackColor={{ false: palette["grey-edge"], true: palette["accent-fill"] }}
+                thumbColor={palette.white}
+                activeThumbColor={palette.white}
+            />
+        </SettingsRow>
+    );
+}

@@ -1,0 +1,28 @@
+import { Text as NativeText } from "react-native";
+
+const VARIANTS = {
+    display: "font-heavy text-[40px] uppercase leading-[42px] tracking-[-1.2px]",
+    heading: "font-heavy text-[30px] uppercase leading-[34px] tracking-[-0.8px]",
+    title: "font-heavy text-[20px] leading-[26px] tracking-[-0.3px]",
+    strong: "font-heavy text-[16px] leading-[22px]",
+    body: "font-plain text-[16px] leading-[24px]",
+    small: "font-plain text-[14px] leading-[20px]",
+    smallStrong: "font-heavy text-[14px] leading-[20px]",
+    caption: "font-firm text-[12px] leading-[16px]",
+    action: "font-heavy text-[13px] uppercase leading-[18px] tracking-[1.3px]",
+    label: "font-heavy text-[11px] uppercase leading-[16px] tracking-[1.6px]",
+};
+
+// Headings start large, and at twice the size one word would be wider than a phone.
+const MAX_GROWTH = { display: 1.1, heading: 1.2 };
+
+/** All text. `tone` is a palette colour: ink, muted, white, accent, green… `className` is for layout. */
+export function Text({ variant = "body", tone = "ink", className = "", ...props }) {
+    return (
+        <NativeText
+            className={`${VARIANTS[variant]} text-${tone} ${className}`}
+            maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
+            {...props}
+        />
+    );
+}

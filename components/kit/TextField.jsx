@@ -1,0 +1,71 @@
+import { countCharacters } from "@goodturn/rules/fields";
+import { useState } from "react";
+import { TextInput } from "react-native";
+import { usePalette } from "../../context/PaletteContext";
+import { Field } from "./Field";
+import { Text } from "./Text";
+
+function CharacterCount({ count, max }) {
+    return (
+        <Text
+            variant="caption"
+            tone={count > max ? "red" : "muted"}
+            className="py-0.5"
+        >{`${count}/${max}`}</Text>
+    );
+}
+
+/** `max` shows a count and cuts nothing off, so pasted text is never lost. Other props go to TextInput. */
+export function TextField({
+    label,
+    hint,
+    error,
+    max,
+    value,
+    multiline,
+    onFocus,
+    onBlur,
+    className,
+    ...props
+}) {
+    const palette = usePalette();
+    const [isFocused, setIsFocused] = useState(false);
+    const restingBorder = isFocused ? "border-accent" : "border-line";
+    const text = value ?? "";
+
+    function handleFocus(event) {
+        setIsFocused(true);
+        onFocus?.(event);
+    }
+
+    function handleBlur(event) {
+        setIsFocused(false);
+        onBlur?.(event);
+    }
+
+    return (
+        <Field
+            label={label}
+            hint={hint}
+            error={error}
+            aside={max && <CharacterCount count={countCharacters(text)} max={max} />}
+            className={className}
+        >
+            <TextInput
+                aria-label={label}
+                aria-invalid={Boolean(error)}
+                accessibilityHint={error ?? hint}
+                value={text}
+                multiline={multiline}
+                textAlignVertical={multiline ? "top" : "center"}
+                placeholderTextColor={palette.muted}
+                cursorColor={palette.accent}
+                maxFontSizeMultiplier={2}
+                onFocus={handleFocus}
+                onBlur={handleBlur}
+                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none ${multiline ? "min-h-28" : "min-h-14"} ${error ? "border-red" : restingBorder}`}
+                {...props}
+            />
+        </Field>
+    );
+}

@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useId, useState } from "react";
+import { createStore, useStore } from "zustand";
+
+const DialogContext = createContext(null);
+
+const createDialogStore = () =>
+    createStore((set, get) => ({
+        question: null,
+        resolve: null,
+        hostIds: [],
+        confirm(question) {
+            get().answer(false);
+            return new Promise((resolve) => set({ question, resolve }));
+        },
+        // The question stays, so that the dialog keeps its words while it fades.
+        answer(isConfirmed) {
+            get().resolve?.(isConfirmed);
+            set({ resolve: null });
+        },
+        addHost(id) {
+            set({ hostIds: [...get().hostIds, id] });
+            return () => set({ hostIds: get().hostIds.filter((other) => other !== id) });
+        },
+    }));
+
+export function DialogProvider({ children }) {
+    const [store] = useState(createDialogStore);
+    return <DialogContext value={store}>{children}</DialogContext>;
+}
+
+/** `await confirm({title, message, confirmLabel, cancelLabel?, icon?, isDanger?})` gives true or false. */
+export function useDialog() {
+    return { confirm: useStore(use(DialogContext), (state) => state.confirm) };
+}
+
+/** iOS shows a modal over another only when it is nested in it, so the newest host takes the question. */
+export function useDialogHost() {
+    const id = useId();
+    const { question, resolve, hostIds, answer, addHost } = useStore(use(DialogContext));
+    useEffect(() => addHost(id), [addHost, id]);
+    return { question, answer, isOpen: resolve !== null && hostIds.at(-1) === id };
+}
