@@ -1,0 +1,54 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { SWRConfig, useSWRConfig } from "swr";
+import { useStore } from "zustand";
+import { createAppStores } from "../stores/appStores";
+import { unsubscribeAll } from "../utils/emitter";
+import { isUnder } from "../utils/paths";
+
+const StoresContext = createContext(null);
+
+const SWR_OPTIONS = {
+    dedupingInterval: 0,
+    shouldRetryOnError: (error) => error.isTemporary,
+    // The stores say when the app is back in front or back online, the same way on every platform.
+    revalidateOnFocus: false,
+    revalidateOnReconnect: false,
+};
+
+export const useStores = () => useContext(StoresContext);
+
+/** The signed-in member's stores: `reads`, `drafts`, `feed`, `outbox` and `threads`. */
+export const useAccount = () => useStore(useStores().session, ({ account }) => account);
+
+/** Keeps SWR, whose keys are `[account.key, path]`, in step with the account. */
+function FollowAccount() {
+    const { key, reads } = useAccount();
+    const { mutate } = useSWRConfig();
+
+    useEffect(
+        () =>
+            unsubscribeAll([
+                reads.on("stale", (paths) =>
+                    mutate(([owner, path]) => owner === key && isUnder(path, paths)),
+                ),
+                reads.on("written", ({ path, record }) => mutate([key, path], { value: record }, false)),
+                () => mutate(([owner]) => owner === key, undefined, false),
+            ]),
+        [key, reads, mutate],
+    );
+    return null;
+}
+
+export function StoresProvider({ services, children }) {
+    const [stores] = useState(() => createAppStores(services));
+    useEffect(() => stores.start(), [stores]);
+
+    return (
+        <StoresContext value={stores}>
+            <SWRConfig value={SWR_OPTIONS}>
+                <FollowAccount />
+                {children}
+            </SWRConfig>
+        </StoresContext>
+    );
+}

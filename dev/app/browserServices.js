@@ -1,0 +1,13 @@
+import { createCommonServices } from "../../services/commonServices";
+import { createStorageKeychain } from "./storageKeychain";
+
+// A browser cannot set a header on the handshake, so the token travels as a subprotocol.
+const openSocket = (url, token) => new WebSocket(url, ["bearer", token]);
+
+export function createBrowserServices({ serverUrl }) {
+    const common = createCommonServices({ serverUrl, openSocket });
+    return {
+        ...common,
+        keychain: createStorageKeychain(common.storage),
+    };
+}

@@ -1,0 +1,62 @@
+import { useRef, useState } from "react";
+import { useServices } from "../context/ServicesContext";
+import { useAccount } from "../context/StoresContext";
+import { asApiError } from "../utils/apiError";
+import { EVERYTHING } from "../utils/paths";
+
+/**
+ * The one way to do a write.
+ *
+ *     const close = useAction((send, post) => send("PATCH", `/posts/${post.id}`, { action: "close" }));
+ *     const { ok, result, error } = await close.run(post);
+ *
+ * `run` never rejects, and a second press joins the first. It resolves as soon as the server has answered;
+ * `isBusy` lasts until the screens have caught up. They all do, unless `changes` lists the paths affected.
+ */
+export function useAction(perform, { changes = EVERYTHING } = {}) {
+    const { api, newId } = useServices();
+    const { reads } = useAccount();
+    const [runsUnderWay, setRunsUnderWay] = useState(0);
+    const [error, setError] = useState(null);
+    const running = useRef(null);
+    const unansweredKeys = useRef(new Map());
+
+    /** A create keeps its Idempotency-Key until the server has answered it, so Retry cannot make two. */
+    async function send(method, path, body, options) {
+        const keys = unansweredKeys.current;
+        if (method === "POST" && !keys.has(path)) keys.set(path, newId());
+        const idempotencyKey = options?.idempotencyKey ?? (method === "POST" ? keys.get(path) : undefined);
+        const reply = await api
+            .request(method, path, { ...options, body, idempotencyKey })
+            .catch((failure) => {
+                if (!failure.isTemporary) keys.delete(path);
+                throw failure;
+            });
+        keys.delete(path);
+        reads.learn(method, path, reply);
+        return reply;
+    }
+
+    async function attempt(args) {
+        setRunsUnderWay((count) => count + 1);
+        setError(null);
+        const outcome = await new Promise((resolve) => resolve(perform(send, ...args))).then(
+            (result) => ({ ok: true, result, error: null }),
+            (failure) => ({ ok: false, error: asApiError(failure) }),
+        );
+        running.current = null;
+        setError(outcome.error);
+
+        // A refusal by a rule means that the screen which offered the action was out of date.
+        const isOutOfDate = outcome.ok || outcome.error.isGone || outcome.error.status === 409;
+        reads.markStale(isOutOfDate ? changes : []).then(() => setRunsUnderWay((count) => count - 1));
+        return outcome;
+    }
+
+    function run(...args) {
+        running.current = running.current ?? attempt(args);
+        return running.current;
+    }
+
+    return { run, isBusy: runsUnderWay > 0, error, reset: () => setError(null) };
+}

@@ -1,0 +1,79 @@
+import { useEffect, useRef, useState } from "react";
+import { useServices } from "../context/ServicesContext";
+import { useAccount } from "../context/StoresContext";
+import { asApiError } from "../utils/apiError";
+import { readList, readNextPage } from "../utils/pages";
+import { useSavedRead } from "./useSavedRead";
+
+const NO_ITEMS = [];
+
+/** Reads a path that answers `{items, nextCursor}`, the way that `useServerData` reads a record. */
+export function usePagedList(path) {
+    const { api } = useServices();
+    const { reads } = useAccount();
+    const [isRefreshing, setIsRefreshing] = useState(false);
+    const [paging, setPaging] = useState({});
+    const shown = useRef(undefined);
+    const latestRead = useRef(undefined);
+
+    async function saved(reading) {
+        const fresh = await reading;
+        reads.saveList(path, fresh);
+        return fresh;
+    }
+
+    const {
+        value: list,
+        error,
+        isLoading,
+        mutate,
+    } = useSavedRead(path, () => {
+        latestRead.current = saved(
+            readList(api, path, shown.current?.path === path ? shown.current.items : []),
+        );
+        return latestRead.current;
+    });
+
+    useEffect(() => {
+        shown.current = list;
+    }, [list]);
+
+    async function refresh() {
+        setIsRefreshing(true);
+        setPaging({});
+        await mutate();
+        setIsRefreshing(false);
+    }
+
+    async function readMore() {
+        // A page is added to the freshest list, and read again if that is replaced in the meantime.
+        const basis = latestRead.current;
+        const fresh = await basis?.catch(() => undefined);
+        const current = fresh?.path === path ? fresh : list;
+        if (!current.nextCursor) return;
+        const longer = await readNextPage(api, current);
+        if (latestRead.current !== basis) return shown.current?.path === path ? readMore() : undefined;
+        latestRead.current = saved(longer);
+        await mutate({ value: longer }, { revalidate: false });
+    }
+
+    async function loadMore() {
+        if (!list?.nextCursor || paging.isBusy) return;
+        setPaging({ isBusy: true });
+        await readMore().then(
+            () => setPaging({}),
+            (failure) => setPaging({ error: asApiError(failure), list }),
+        );
+    }
+
+    return {
+        items: list?.items ?? NO_ITEMS,
+        error: error ?? (paging.list === list ? paging.error : undefined),
+        hasMore: Boolean(list?.nextCursor),
+        isLoading,
+        isRefreshing,
+        isLoadingMore: Boolean(paging.isBusy),
+        refresh,
+        loadMore,
+    };
+}

@@ -1,0 +1,25 @@
+import useSWR from "swr";
+import { useStore } from "zustand";
+import { useAccount, useStores } from "../context/StoresContext";
+import { asApiError } from "../utils/apiError";
+
+/** What `useServerData` and `usePagedList` share: the known copy at once, then what `read` brings. */
+export function useSavedRead(path, read) {
+    const { key, reads } = useAccount();
+    const hasSession = useStore(useStores().session, ({ token }) => token !== null);
+
+    const swr = useSWR(path && hasSession ? [key, path] : null, async () => {
+        try {
+            return { value: await read() };
+        } catch (error) {
+            if (!error.isGone) throw asApiError(error);
+            // A refusal is an answer, and takes the old copy's place. SWR would keep that copy beside an error.
+            reads.forget(path);
+            return { refusal: error };
+        }
+    });
+
+    const value = swr.data ? swr.data.value : path ? reads.known(path) : undefined;
+    const error = swr.data?.refusal ?? swr.error;
+    return { value, error, isLoading: Boolean(path) && value === undefined && !error, mutate: swr.mutate };
+}

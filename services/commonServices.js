@@ -1,0 +1,17 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { createConnectivity } from "./connectivity";
+import { haptics } from "./haptics";
+import { createRestApi } from "./restApi";
+import { createSocketChat } from "./socketChat";
+
+/** The services that need nothing which only a phone has. Their shapes are in interfaces.js. */
+export const createCommonServices = ({ serverUrl, openSocket }) => ({
+    serverUrl,
+    api: createRestApi({ serverUrl }),
+    chat: createSocketChat({ serverUrl, openSocket }),
+    connectivity: createConnectivity({ serverUrl }),
+    storage: AsyncStorage,
+    haptics,
+    newId: randomUUID,
+});

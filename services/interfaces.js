@@ -1,0 +1,50 @@
+/**
+ * What an entry point hands to the app as its `services`. Screens know only these shapes.
+ *
+ * @typedef {object} Api The REST API.
+ * @property {(method: string, path: string, options?: RequestOptions) => Promise<any>} request
+ *   Resolves with the reply's body, or null when there is none. Rejects with an `ApiError`.
+ * @property {(session: {token: string, onLapse: () => void} | null) => void} setSession
+ *   Signs later requests. `onLapse` is called when the server no longer knows the token.
+ *
+ * @typedef {object} RequestOptions
+ * @property {object} [body]
+ * @property {string} [idempotencyKey] Makes a repeated create return the first result.
+ * @property {number} [timeout] In milliseconds.
+ *
+ * @typedef {object} Chat The live link. Once connected, it keeps itself up until `disconnect`.
+ * @property {(token: string) => void} connect
+ * @property {() => void} disconnect
+ * @property {(frame: object) => void} send Does nothing while the link is down.
+ * @property {() => void} wake Reconnects now if the link is down, and tests it if it seems up.
+ * @property {(event: "open" | "close" | "frame" | "lapse", listener: Function) => Unsubscribe} on
+ *
+ * @typedef {object} Notifier Optional. Without one, badges and open screens still follow the live link.
+ * @property {() => Promise<void>} register Called each time a member's session starts.
+ * @property {(handler: (notice: Notice) => void) => Unsubscribe} onReceive
+ *
+ * @typedef {object} Notice
+ * @property {"responses" | "messages" | "nearbyHelp"} topic The member's toggle that governs it.
+ * @property {string} title
+ * @property {string} body
+ * @property {string} href The screen that it is about.
+ *
+ * @typedef {object} Connectivity
+ * @property {(listener: (isOnline: boolean) => void) => Unsubscribe} onChange
+ * @property {(listener: () => void) => Unsubscribe} onForeground
+ * @property {() => void} recheck
+ *
+ * @typedef {object} Keychain Holds the session's token.
+ * @property {() => Promise<string | null>} read
+ * @property {(token: string) => Promise<void>} write
+ * @property {() => Promise<void>} clear
+ *
+ * @typedef {object} Storage AsyncStorage's `getAllKeys`, `getItem`, `multiGet`, `setItem` and `multiRemove`.
+ *
+ * @typedef {object} Haptics
+ * @property {() => void} tap
+ * @property {() => void} success
+ * @property {() => void} failure
+ *
+ * @typedef {() => void} Unsubscribe
+ */

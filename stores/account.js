@@ -1,0 +1,71 @@
+import { unsubscribeAll } from "../utils/emitter";
+import { EVERYTHING } from "../utils/paths";
+import { createCourier } from "./courier";
+import { createDraftStore } from "./drafts";
+import { createFeedStore } from "./feed";
+import { createOutboxStore } from "./outbox";
+import { createReads } from "./reads";
+import { createSavedCopies } from "./savedCopies";
+import { STALE_PATHS } from "./stalePaths";
+import { createThreadStore } from "./threads";
+
+/** Gathers the paths that go stale during one refresh into the next, so a burst of frames costs two. */
+function inBatches(markStale) {
+    const pending = new Set();
+    let isRunning = false;
+    return async (paths) => {
+        paths.forEach((path) => pending.add(path));
+        if (isRunning) return;
+        isRunning = true;
+        while (pending.size > 0) {
+            const batch = [...pending];
+            pending.clear();
+            await markStale(batch);
+        }
+        isRunning = false;
+    };
+}
+
+/** All that the app holds for one member. Each session gets its own, so nothing can pass between two. */
+export function createAccount(services, locker, memberId) {
+    const { api, chat, newId, deliveryTiming } = services;
+    const reads = createReads(createSavedCopies(locker.shelf("copies")));
+    const drafts = createDraftStore(locker.shelf("drafts"));
+    const feed = createFeedStore({ api, reads });
+    const outbox = createOutboxStore({ shelf: locker.shelf("outbox"), memberId, newId });
+    const threads = createThreadStore({ api, reads, onConfirmed: ({ id }) => outbox.remove(id) });
+    const courier = createCourier({
+        chat,
+        outbox,
+        prepare: async ({ body }) => body,
+        timing: deliveryTiming,
+    });
+    const markStaleSoon = inBatches(reads.markStale);
+
+    function handleFrame(frame) {
+        const acknowledged = frame.type === "ack" && outbox.find(frame.id);
+        if (acknowledged) threads.receive({ ...acknowledged, seq: frame.seq });
+        if (frame.type === "message") threads.receive(frame);
+        if (frame.type === "member") threads.reloadWatched();
+        markStaleSoon(STALE_PATHS[frame.type]?.(frame) ?? []);
+    }
+
+    function catchUp() {
+        threads.catchUp();
+        reads.markStale(EVERYTHING);
+    }
+
+    /** Follows the server until the returned function is called. */
+    function goLive(token) {
+        const stop = unsubscribeAll([
+            chat.on("frame", handleFrame),
+            chat.on("open", catchUp),
+            courier.start(),
+            chat.disconnect,
+        ]);
+        chat.connect(token);
+        return stop;
+    }
+
+    return { key: newId(), reads, drafts, feed, outbox, threads, catchUp, goLive };
+}

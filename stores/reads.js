@@ -1,0 +1,81 @@
+import { createEmitter } from "../utils/emitter";
+import { headOf } from "../utils/pages";
+import { isUnder } from "../utils/paths";
+
+const post = (record) => (record && !record.isDeleted ? [[`/posts/${record.id}`, record]] : []);
+const response = (record) => (record ? [[`/responses/${record.id}`, record], ...post(record.post)] : []);
+const conversation = (record) => [[`/conversations/${record.id}`, record], ...response(record.response)];
+
+/** For each kind of list, the `[path, record]` pairs in one of its rows. These open with no wait. */
+const RECORDS_IN_ROWS = [
+    [/\/posts(\?|$)/, post],
+    [/\/responses(\?|$)/, response],
+    [/^\/conversations(\?|$)/, conversation],
+];
+
+const recordsInRow = (listPath, row) => RECORDS_IN_ROWS.find(([kind]) => kind.test(listPath))?.[1](row) ?? [];
+
+const isList = (data) => Boolean(data?.path && data.items);
+
+/** What the phone already knows of the server's data, and word of when that has changed. */
+export function createReads(copies) {
+    const events = createEmitter();
+    const glimpsed = new Map();
+
+    function glimpse({ path: listPath, items }) {
+        for (const [path, record] of items.flatMap((row) => recordsInRow(listPath, row))) {
+            // A row can have fewer fields than the record's own reply.
+            glimpsed.set(path, copies.read(path) ? { ...copies.read(path), ...record } : record);
+        }
+    }
+
+    function saveRecord(path, record) {
+        glimpsed.delete(path);
+        copies.save(path, record);
+    }
+
+    for (const [key, data] of copies.entries()) {
+        if (isList(data)) glimpse(data);
+        else glimpsed.delete(key);
+    }
+
+    return {
+        known: (path) => glimpsed.get(path) ?? copies.read(path),
+        saveRecord,
+
+        saveList(key, list) {
+            glimpse(list);
+            copies.save(key, headOf(list));
+        },
+
+        /** Takes in the reply to a write, so that the next screen has it before it asks. */
+        learn(method, path, reply) {
+            if (!reply?.id) return;
+            if (method === "POST") glimpse({ path, items: [reply] });
+            else if (path.endsWith(`/${reply.id}`)) {
+                saveRecord(path, reply);
+                events.emit("written", { path, record: reply });
+            }
+        },
+
+        /** Drops a record that is no longer this member's to see, all beneath it, and its rows in lists. */
+        forget(path) {
+            glimpsed.delete(path);
+            for (const [key, data] of copies.entries()) {
+                if (isUnder(key, [path]) || key === path) copies.drop(key);
+                else if (isList(data)) {
+                    const items = data.items.filter((row) => recordsInRow(data.path, row)[0]?.[0] !== path);
+                    if (items.length < data.items.length) copies.save(key, { ...data, items });
+                }
+            }
+            events.emit("gone", path);
+        },
+
+        forgetAll: () => copies.entries().forEach(([key]) => copies.drop(key)),
+
+        /** Refreshes whatever is on screen from under these paths. The rest is read again when next shown. */
+        markStale: (paths) => Promise.allSettled(events.emit("stale", paths)),
+
+        on: events.on,
+    };
+}

@@ -1,0 +1,170 @@
+import { createStore } from "zustand";
+import { unsubscribeAll } from "../utils/emitter";
+import { isUnder } from "../utils/paths";
+import { createAccount } from "./account";
+import { closedLocker, openLocker, wipeLockers } from "./locker";
+
+const OWN_RECORD = "/members/me";
+const SAVED_MEMBER = "signed-in-member";
+// Owns the locker of someone who has signed in but has no profile yet.
+const NEWCOMER = "newcomer";
+
+const requiredFieldsOf = ({ displayName, businessName, category, lat, lng, atHome }) => ({
+    displayName,
+    businessName,
+    category,
+    lat,
+    lng,
+    atHome,
+});
+
+/** Who is signed in. `status` is "restoring", "signedOut", "needsProfile" or "signedIn". */
+export function createSessionStore(services) {
+    const { api, chat, keychain, storage } = services;
+    const nobody = () => ({ token: null, member: null, account: createAccount(services, closedLocker()) });
+    const store = createStore(() => ({ status: "restoring", hasLapsed: false, ...nobody() }));
+    let stopAccount = () => {};
+    let turn = 0;
+    let spentCode = null;
+
+    /** Ends the running account, and overtakes any that is still being opened. */
+    function stop() {
+        turn += 1;
+        stopAccount();
+        stopAccount = () => {};
+    }
+
+    async function enter(token, member) {
+        stop();
+        const ownTurn = turn;
+        const locker = await openLocker(storage, member?.id ?? NEWCOMER);
+        if (turn !== ownTurn) return;
+
+        const account = createAccount(services, locker, member?.id);
+        api.setSession({ token, onLapse: lapse });
+        stopAccount = unsubscribeAll([
+            locker.close,
+            account.reads.on("stale", (paths) => isUnder(OWN_RECORD, paths) && refreshMember()),
+            chat.on("lapse", lapse),
+            // A refused handshake looks like any other failure, so only a request can tell if the token is dead.
+            chat.on("close", refreshMember),
+            ...(member ? [account.goLive(token)] : []),
+        ]);
+        store.setState({
+            status: member ? "signedIn" : "needsProfile",
+            hasLapsed: false,
+            token,
+            member,
+            account,
+        });
+    }
+
+    async function leave({ hasLapsed }) {
+        const { member, account } = store.getState();
+        if (hasLapsed) account.reads.forgetAll();
+        stop();
+        api.setSession(null);
+        store.setState({ status: "signedOut", hasLapsed, ...nobody() });
+        await Promise.all([
+            keychain.clear(),
+            storage.multiRemove([SAVED_MEMBER]),
+            wipeLockers(storage, { except: hasLapsed && member?.id }),
+        ]);
+    }
+
+    /** The server ended the session. Unsent messages and drafts wait for the same member to return. */
+    const lapse = () => leave({ hasLapsed: true });
+
+    const readMember = () =>
+        api
+            .request("GET", OWN_RECORD)
+            .catch((error) => (error.status === 404 ? null : Promise.reject(error)));
+
+    const rememberMember = (member) => storage.setItem(SAVED_MEMBER, JSON.stringify(member));
+
+    async function adoptMember(member) {
+        const { status, token } = store.getState();
+        if (status === "signedIn") store.setState({ member });
+        await Promise.all([rememberMember(member), status === "needsProfile" && enter(token, member)]);
+        if (status === "needsProfile") await wipeLockers(storage, { except: member.id });
+    }
+
+    async function refreshMember() {
+        const before = store.getState();
+        if (!before.token) return;
+        try {
+            const member = await readMember();
+            const hasChanged = JSON.stringify(member) !== JSON.stringify(before.member);
+            if (member && hasChanged && store.getState() === before) await adoptMember(member);
+        } catch {
+            // The saved member serves until the server can be reached.
+        }
+    }
+
+    async function signInWith(token) {
+        api.setSession({ token, onLapse: () => {} });
+        const member = await readMember().finally(() => api.setSession(null));
+        await wipeLockers(storage, { except: member?.id });
+        await rememberMember(member);
+        await keychain.write(token);
+        await enter(token, member);
+    }
+
+    return {
+        ...store,
+        stop,
+
+        async restore() {
+            const ownTurn = turn;
+            try {
+                const [token, saved] = await Promise.all([keychain.read(), storage.getItem(SAVED_MEMBER)]);
+                if (turn !== ownTurn) return;
+                if (!token) return store.setState({ status: "signedOut" });
+                await enter(token, JSON.parse(saved));
+                refreshMember();
+            } catch {
+                // Signing in again replaces whatever could not be read.
+                store.setState({ status: "signedOut" });
+            }
+        },
+
+        actions: {
+            signInWith,
+            requestCode: (email) => api.request("POST", "/auth/email/start", { body: { email } }),
+
+            async verifyCode(email, code) {
+                // A code works once, so if the link fails after it is spent, Retry carries on with its token.
+                if (spentCode?.email !== email || spentCode.code !== code) {
+                    const { token } = await api.request("POST", "/auth/email/verify", {
+                        body: { email, code },
+                    });
+                    spentCode = { email, code, token };
+                }
+                await signInWith(spentCode.token);
+                spentCode = null;
+            },
+
+            async saveProfile(changes) {
+                const { member, token } = store.getState();
+                const body = { ...(member && requiredFieldsOf(member)), ...changes };
+                const saved = await api.request("PUT", OWN_RECORD, { body });
+                if (store.getState().token === token) await adoptMember(saved);
+                return saved;
+            },
+
+            signOut() {
+                // The phone forgets the token whether or not the server can be told.
+                api.request("POST", "/auth/sign-out").catch(() => {});
+                return leave({ hasLapsed: false });
+            },
+
+            countUnsent() {
+                const { outbox, drafts } = store.getState().account;
+                return {
+                    messages: outbox.getState().messages.length,
+                    drafts: Object.keys(drafts.getState()).length,
+                };
+            },
+        },
+    };
+}

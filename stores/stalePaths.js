@@ -1,0 +1,20 @@
+import { EVERYTHING } from "../utils/paths";
+import { FEED } from "./feed";
+
+const dealsOf = (postId) => [
+    `/posts/${postId}`,
+    "/responses",
+    "/conversations",
+    "/members/me/posts",
+    "/members/me/responses",
+    FEED,
+];
+
+/** For each type of socket frame, the paths that it makes stale. A path stands for all beneath it too. */
+export const STALE_PATHS = {
+    message: () => ["/conversations"],
+    unread: () => ["/conversations"],
+    response: ({ postId }) => dealsOf(postId),
+    post: ({ id }) => dealsOf(id),
+    member: () => EVERYTHING,
+};
