@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { unstable_serialize as serialize } from "swr";
 import { useServices } from "../context/ServicesContext";
 import { useAccount } from "../context/StoresContext";
 import { asApiError } from "../utils/apiError";
@@ -10,15 +11,16 @@ import { EVERYTHING } from "../utils/paths";
  *     const close = useAction((send, post) => send("PATCH", `/posts/${post.id}`, { action: "close" }));
  *     const { ok, result, error } = await close.run(post);
  *
- * `run` never rejects, and a second press joins the first. It resolves as soon as the server has answered;
- * `isBusy` lasts until the screens have caught up. They all do, unless `changes` lists the paths affected.
+ * `run` never rejects. A repeat of a run that is under way joins it, and a different one waits its turn.
+ * It resolves as soon as the server has answered; `isBusy` lasts until the screens have caught up.
+ * They all do, unless `changes` lists the paths affected.
  */
 export function useAction(perform, { changes = EVERYTHING } = {}) {
     const { api, newId } = useServices();
     const { reads } = useAccount();
     const [runsUnderWay, setRunsUnderWay] = useState(0);
     const [error, setError] = useState(null);
-    const running = useRef(null);
+    const runs = useRef(new Map());
     const unansweredKeys = useRef(new Map());
 
     /** A create keeps its Idempotency-Key until the server has answered it, so Retry cannot make two. */
@@ -37,14 +39,15 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
         return reply;
     }
 
-    async function attempt(args) {
+    async function attempt(args, earlierRuns) {
         setRunsUnderWay((count) => count + 1);
         setError(null);
-        const outcome = await new Promise((resolve) => resolve(perform(send, ...args))).then(
-            (result) => ({ ok: true, result, error: null }),
-            (failure) => ({ ok: false, error: asApiError(failure) }),
-        );
-        running.current = null;
+        const outcome = await Promise.all(earlierRuns)
+            .then(() => perform(send, ...args))
+            .then(
+                (result) => ({ ok: true, result, error: null }),
+                (failure) => ({ ok: false, error: asApiError(failure) }),
+            );
         setError(outcome.error);
 
         // A refusal by a rule means that the screen which offered the action was out of date.
@@ -54,8 +57,13 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
     }
 
     function run(...args) {
-        running.current = running.current ?? attempt(args);
-        return running.current;
+        const underWay = runs.current;
+        const key = serialize(args);
+        if (!underWay.has(key)) {
+            const running = attempt(args, [...underWay.values()]).finally(() => underWay.delete(key));
+            underWay.set(key, running);
+        }
+        return underWay.get(key);
     }
 
     return { run, isBusy: runsUnderWay > 0, error, reset: () => setError(null) };
