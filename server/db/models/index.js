@@ -1,0 +1,18 @@
+import { defineAccounts } from "./accounts.js";
+import { defineChat } from "./chat.js";
+import { defineMembers } from "./members.js";
+import { definePosts } from "./posts.js";
+import { defineRequests } from "./requests.js";
+import { defineResponses } from "./responses.js";
+
+/** Models only map columns. Constraints, defaults and indexes are in the migrations. */
+export function defineModels(sequelize) {
+    // A subject comes after those that it refers to.
+    defineAccounts(sequelize);
+    defineRequests(sequelize);
+    defineMembers(sequelize);
+    definePosts(sequelize);
+    defineResponses(sequelize);
+    defineChat(sequelize);
+    return sequelize.models;
+}

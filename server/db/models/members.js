@@ -1,0 +1,37 @@
+import { DEFAULT_RADIUS_KM } from "@goodturn/rules/members";
+import { DataTypes } from "sequelize";
+import { primaryId } from "./primaryId.js";
+
+const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+
+export const MEMBER_ATTRIBUTES = {
+    // The same as the account's.
+    id: primaryId(),
+    displayName: TEXT,
+    businessName: TEXT,
+    category: TEXT,
+    servicesOffered: TEXT,
+    photoUrl: TEXT,
+    // The plain names hold what neighbours may know, so a careless query cannot give a home away.
+    lat: DOUBLE,
+    lng: DOUBLE,
+    geohash: TEXT,
+    trueLat: DOUBLE,
+    trueLng: DOUBLE,
+    atHome: BOOLEAN,
+    areaLabel: TEXT,
+    radiusKm: { type: INTEGER, defaultValue: DEFAULT_RADIUS_KM },
+    role: TEXT,
+    status: TEXT,
+    // Only the toggles that the member has set. The rest follow DEFAULT_NOTIFY_PREFS.
+    notifyPrefs: JSONB,
+    timeZone: TEXT,
+    createdAt: DATE,
+};
+
+export function defineMembers(sequelize) {
+    const Member = sequelize.define("Member", MEMBER_ATTRIBUTES);
+    Member.belongsTo(sequelize.models.Account, { as: "account", foreignKey: "id" });
+
+    sequelize.define("Block", { id: primaryId(), blockerId: UUID, blockedId: UUID, createdAt: DATE });
+}

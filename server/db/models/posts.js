@@ -1,0 +1,40 @@
+import { DataTypes } from "sequelize";
+import { primaryId } from "./primaryId.js";
+
+const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
+
+export const POST_ATTRIBUTES = {
+    id: primaryId(),
+    authorId: UUID,
+    authorStatus: TEXT,
+    type: TEXT,
+    title: TEXT,
+    description: TEXT,
+    photoUrls: ARRAY(TEXT),
+    lat: DOUBLE,
+    lng: DOUBLE,
+    geohash: TEXT,
+    atHome: BOOLEAN,
+    areaLabel: TEXT,
+    offerText: TEXT,
+    wantText: TEXT,
+    itemKind: TEXT,
+    quantity: TEXT,
+    bestBefore: DATE,
+    urgency: TEXT,
+    neededBy: DATE,
+    stage: TEXT,
+    isHidden: BOOLEAN,
+    isDeleted: BOOLEAN,
+    acceptedCount: INTEGER,
+    pendingCount: INTEGER,
+    createdAt: DATE,
+    // The time of the last edit. A change of stage leaves it alone.
+    updatedAt: DATE,
+    expiresAt: DATE,
+};
+
+export function definePosts(sequelize) {
+    const Post = sequelize.define("Post", POST_ATTRIBUTES);
+    Post.belongsTo(sequelize.models.Member, { as: "author", foreignKey: "authorId" });
+}

@@ -1,0 +1,52 @@
+import { CARD_FIELDS } from "../../presenters/members.js";
+import { LISTED_POST_FIELDS } from "../../presenters/posts.js";
+import { distanceKm, GIVEN_POINT, isListed, notBlocked, pointOf } from "../conditions.js";
+import { MEMBER_ATTRIBUTES } from "../models/members.js";
+import { POST_ATTRIBUTES } from "../models/posts.js";
+import { jsonColumnsOf, statement } from "../statement.js";
+
+/**
+ * Turns `found`, a query for the id and created_at of up to `$limit + 1` listed posts, into one row that
+ * holds the page as JSON. PostgreSQL writes it several times faster than models can be built from rows.
+ */
+export const pageOfPosts = (found) => `
+    WITH found AS (${found}),
+    page AS (SELECT * FROM found ORDER BY created_at DESC, id DESC LIMIT $limit::int)
+    SELECT
+        array_to_string(ARRAY(
+            SELECT (
+                SELECT row_to_json(item) FROM (
+                    SELECT ${jsonColumnsOf("post", LISTED_POST_FIELDS, POST_ATTRIBUTES)}, post.stage AS state, (
+                        SELECT row_to_json(card) FROM (
+                            SELECT ${jsonColumnsOf("author", CARD_FIELDS, MEMBER_ATTRIBUTES)}
+                            FROM members author WHERE author.id = post.author_id
+                        ) card
+                    ) AS author
+                    FROM posts post WHERE post.id = page.id
+                ) item
+            )
+            FROM page ORDER BY created_at DESC, id DESC
+        ), ',') AS items,
+        last.created_at AS "lastTime",
+        last.id AS "lastId"
+    FROM (SELECT count(*) > $limit::int AS has_more FROM found) size
+    LEFT JOIN (SELECT * FROM page ORDER BY created_at, id LIMIT 1) last ON size.has_more`;
+
+/** Reads only the newest few of each cell from the index, so a page costs the same however many posts exist. */
+export const FEED_PAGE = statement(
+    "feed-page",
+    pageOfPosts(`
+        SELECT newest.* FROM unnest($cells::text[]) AS cover (cell)
+        CROSS JOIN LATERAL (
+            SELECT post.id, post.created_at FROM posts post
+            WHERE post.cell = cover.cell
+                AND (post.created_at, post.id) < ($beforeTime::timestamptz, $beforeId::uuid)
+                AND ${isListed("post")}
+                AND ($type::text IS NULL OR post.type = $type)
+                AND ($prefixes::text[] IS NULL OR post.geohash ^@ ANY ($prefixes))
+                AND ($radiusKm::float8 IS NULL OR ${distanceKm(GIVEN_POINT, pointOf("post"))} <= $radiusKm)
+                AND ${notBlocked("$memberId", "post.author_id")}
+            ORDER BY post.created_at DESC, post.id DESC LIMIT $limit::int + 1
+        ) newest
+        ORDER BY created_at DESC, id DESC LIMIT $limit::int + 1`),
+);

@@ -1,0 +1,1 @@
+export const pick = (record, fields) => Object.fromEntries(fields.map((field) => [field, record[field]]));

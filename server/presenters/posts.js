@@ -1,0 +1,33 @@
+import { KIND_SPECIFIC_FIELDS } from "@goodturn/rules/postFields";
+import { isLive, stateAt } from "@goodturn/rules/postLife";
+import { presentCard } from "./members.js";
+import { pick } from "./pick.js";
+
+export const LISTED_POST_FIELDS = [
+    "id",
+    "authorId",
+    "type",
+    "title",
+    "description",
+    "photoUrls",
+    "lat",
+    "lng",
+    "geohash",
+    "atHome",
+    "areaLabel",
+    ...KIND_SPECIFIC_FIELDS,
+    "stage",
+    "isHidden",
+    "createdAt",
+    "updatedAt",
+    "expiresAt",
+];
+
+export const presentPost = (post, author, now) => ({
+    ...pick(post, LISTED_POST_FIELDS),
+    state: stateAt(post, now),
+    author: presentCard(author),
+    isDeleted: post.isDeleted,
+    acceptedCount: post.acceptedCount,
+    pendingCount: isLive(post, now) ? post.pendingCount : 0,
+});

@@ -1,0 +1,22 @@
+import { standingAt } from "@goodturn/rules/responses";
+import { presentCard } from "./members.js";
+import { pick } from "./pick.js";
+import { presentPost } from "./posts.js";
+
+const RESPONSE_FIELDS = [
+    "id",
+    "postId",
+    "postAuthorId",
+    "responderId",
+    "offerText",
+    "authorConfirmed",
+    "responderConfirmed",
+    "createdAt",
+];
+
+export const presentResponse = (response, { post, author, responder }, now) => ({
+    ...pick(response, RESPONSE_FIELDS),
+    ...standingAt(response, post, now),
+    responder: presentCard(responder),
+    post: presentPost(post, author, now),
+});

@@ -1,0 +1,45 @@
+import * as z from "zod";
+
+const required = (what) => ({ error: `must be ${what}` });
+
+// Express takes a number of hops, true, or a list of addresses and names such as "loopback".
+const proxyTrust = z.union([z.string().regex(/^\d+$/).transform(Number), z.stringbool(), z.string()]);
+
+const databaseSchema = z.object({
+    DATABASE_URL: z.string(required("a postgres:// address")).regex(/^postgres(ql)?:\/\//),
+});
+
+const serverSchema = databaseSchema
+    .extend({
+        PUBLIC_URL: z
+            .url({ protocol: /^https$/, ...required("the https address that members reach") })
+            .transform((url) => new URL(url).origin),
+        HOST: z.string().default("127.0.0.1"),
+        PORT: z.coerce.number(required("a port number")).int().min(0).max(65535).default(8080),
+        TLS_CERT_FILE: z.string().optional(),
+        TLS_KEY_FILE: z.string().optional(),
+        TRUST_PROXY: proxyTrust.default(false),
+        SMTP_URL: z.url({ protocol: /^smtps?$/, ...required("an smtp:// or smtps:// address") }),
+        MAIL_FROM: z.string(required("the address that mail is sent from")).includes("@"),
+        CONTACT_EMAIL: z.email(required("an e-mail address that members can write to")),
+        SECRET_KEY: z.string(required("at least 32 random characters")).min(32),
+    })
+    .refine((settings) => Boolean(settings.TLS_CERT_FILE) === Boolean(settings.TLS_KEY_FILE), {
+        path: ["TLS_CERT_FILE"],
+        error: "and TLS_KEY_FILE must be set together",
+    })
+    .refine((settings) => settings.TLS_CERT_FILE || settings.TRUST_PROXY, {
+        path: ["TRUST_PROXY"],
+        error: "must name the proxy that serves TLS, unless TLS_CERT_FILE and TLS_KEY_FILE are set",
+    });
+
+function read(schema, environment) {
+    const given = Object.entries(environment).filter(([, value]) => value !== "");
+    const { success, data, error } = schema.safeParse(Object.fromEntries(given));
+    if (success) return data;
+    throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join("\n"));
+}
+
+export const readSettings = (environment) => read(serverSchema, environment);
+
+export const readDatabaseSettings = (environment) => read(databaseSchema, environment);
