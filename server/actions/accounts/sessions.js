@@ -1,0 +1,35 @@
+import { randomBytes } from "node:crypto";
+import { DAY, later } from "@goodturn/rules/time";
+import { LIVE_SESSION } from "../../db/queries/sessions.js";
+import { signedOut } from "../../errors.js";
+import { plainHash } from "../hashes.js";
+
+const IDLE_LIFETIME = 180 * DAY;
+const RENEWAL_STEP = DAY;
+
+export async function openSession({ db, clock }, accountId) {
+    const token = randomBytes(32).toString("base64url");
+    const createdAt = clock.now();
+    const expiresAt = later(createdAt, IDLE_LIFETIME);
+    await db.Session.create({ accountId, tokenHash: plainHash(token), createdAt, expiresAt });
+    return { token };
+}
+
+/** Who holds this token: `{session, member}`, where the member is null until they have a profile. */
+export async function authenticate({ db, clock }, token) {
+    const now = clock.now();
+    const [row] = token ? await db.run(LIVE_SESSION, { tokenHash: plainHash(token), now }) : [];
+    if (!row || row.status === "deleting") throw signedOut();
+
+    const { sessionId: id, accountId, expiresAt, ...member } = row;
+    const renewedUntil = later(now, IDLE_LIFETIME);
+    if (renewedUntil - expiresAt > RENEWAL_STEP) {
+        await db.Session.update({ expiresAt: renewedUntil }, { where: { id } });
+    }
+    return { session: { id, accountId }, member: member.id ? member : null };
+}
+
+export async function signOut({ db, events }, session) {
+    await db.Session.destroy({ where: { id: session.id } });
+    events.signOut({ memberId: session.accountId, sessionId: session.id });
+}

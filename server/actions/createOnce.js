@@ -1,0 +1,37 @@
+import { randomUUID } from "node:crypto";
+import { wrongState } from "@goodturn/rules/refusals";
+import { DAY, later } from "@goodturn/rules/time";
+import { Refusal } from "../errors.js";
+import { plainHash } from "./hashes.js";
+
+// As long as a post lives, since a draft can wait on a phone for weeks with its key.
+const KEY_LIFETIME = 60 * DAY;
+
+/** Takes the key for `recordId`, or returns the id that an earlier request with the same input made. */
+async function claimKey({ db, clock }, { input, ...identity }, recordId, transaction) {
+    const inputHash = plainHash(JSON.stringify(input));
+    const expiresAt = later(clock.now(), KEY_LIFETIME);
+    // The insert waits for a twin that is still in flight, so the read after it sees the winner.
+    await db.IdempotencyKey.bulkCreate([{ ...identity, inputHash, recordId, expiresAt }], {
+        ignoreDuplicates: true,
+        transaction,
+    });
+    const claim = await db.IdempotencyKey.findOne({ where: identity, transaction });
+    if (claim.inputHash === inputHash) return claim.recordId;
+    throw new Refusal({
+        ...wrongState("An earlier version of this was already saved."),
+        recordId: claim.recordId,
+    });
+}
+
+/**
+ * Runs `create(id, transaction)` unless this attempt repeats an earlier one, and returns the record's id.
+ * `attempt` is `{accountId, scope, key, input}`, or null for a request with no Idempotency-Key.
+ */
+export const createOnce = (context, attempt, create) =>
+    context.db.transaction(async (transaction) => {
+        const newId = randomUUID();
+        const id = attempt ? await claimKey(context, attempt, newId, transaction) : newId;
+        if (id === newId) await create(id, transaction);
+        return id;
+    });

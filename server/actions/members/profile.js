@@ -1,0 +1,49 @@
+import { publicPlace } from "@goodturn/rules/postPlace";
+import { notFound, signedOut } from "../../errors.js";
+import { presentSelf } from "../../presenters/members.js";
+
+export async function readProfile({ db }, member) {
+    if (!member) throw notFound("profile");
+    const [{ email }, blocks] = await Promise.all([
+        db.Account.findByPk(member.id),
+        db.Block.findAll({ where: { blockerId: member.id }, attributes: ["blockedId"] }),
+    ]);
+    return presentSelf(member, { email, blockedIds: blocks.map(({ blockedId }) => blockedId) });
+}
+
+async function blurEarlierPosts({ db }, authorId, transaction) {
+    const exactPosts = await db.Post.findAll({
+        where: { authorId, atHome: false },
+        order: ["id"],
+        transaction,
+    });
+    for (const post of exactPosts) {
+        await post.update(publicPlace({ lat: post.lat, lng: post.lng, atHome: true }), { transaction });
+    }
+}
+
+/** Creates or updates the member. Optional fields that are left out keep their values. */
+export async function saveProfile(context, { accountId: id }, { lat, lng, atHome, notifyPrefs, ...fields }) {
+    const { db, clock, events } = context;
+    const saved = await db.transaction(async (transaction) => {
+        const locked = { lock: transaction.LOCK.NO_KEY_UPDATE, transaction };
+        // Two first saves have no member row to queue on, so they queue on the account's.
+        if (!(await db.Account.findByPk(id, locked))) throw signedOut();
+        const member =
+            (await db.Member.findByPk(id, locked)) ?? db.Member.build({ id, createdAt: clock.now() });
+
+        member.set({
+            ...fields,
+            ...publicPlace({ lat, lng, atHome }),
+            trueLat: lat,
+            trueLng: lng,
+            notifyPrefs: { ...member.notifyPrefs, ...notifyPrefs },
+        });
+        const isNewHome = atHome && ["atHome", "trueLat", "trueLng"].some((field) => member.changed(field));
+        if (isNewHome) await blurEarlierPosts(context, id, transaction);
+
+        events.send([id], { type: "member" }, transaction);
+        return member.save({ transaction });
+    });
+    return readProfile(context, saved);
+}

@@ -1,0 +1,32 @@
+import { whyConfirmDeletion, whyNotClose, whyNotManage, whyNotReopen } from "@goodturn/rules/postLife";
+import { closing, deleting, reopening } from "@goodturn/rules/transitions";
+import { refuseIf } from "../../errors.js";
+import { announcePost, lockVisibleDeal, settleDeal } from "../responses/deal.js";
+import { readPost } from "./read.js";
+
+const STEPS = {
+    close: { whyNot: whyNotClose, outcomeOf: closing },
+    reopen: { whyNot: whyNotReopen, outcomeOf: reopening },
+};
+
+export async function actOnPost(context, member, id, action) {
+    const { whyNot, outcomeOf } = STEPS[action];
+    await context.db.transaction(async (transaction) => {
+        const deal = await lockVisibleDeal(context, member, id, transaction);
+        refuseIf(whyNot(member, deal.post, deal.now));
+        await settleDeal(context, deal, outcomeOf(deal), transaction);
+    });
+    return readPost(context, member, id);
+}
+
+/** The row stays, without its description and photos, so that its chats can still say what they were about. */
+export const deletePost = (context, member, id, { confirm }) =>
+    context.db.transaction(async (transaction) => {
+        const deal = await lockVisibleDeal(context, member, id, transaction);
+        refuseIf(whyNotManage(member, deal.post));
+        if (!confirm) refuseIf(whyConfirmDeletion(deal.post));
+
+        await settleDeal(context, deal, deleting(deal), transaction);
+        await deal.post.update({ isDeleted: true, description: "", photoUrls: [] }, { transaction });
+        announcePost(context, deal, "deleted", transaction);
+    });

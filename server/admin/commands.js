@@ -1,0 +1,17 @@
+import { setRole } from "../actions/members/roles.js";
+
+/** `run` returns what to print. A command needs only DATABASE_URL, unless it has `needsAllSettings`. */
+export const COMMANDS = [
+    {
+        name: "grant-moderator",
+        operands: ["EMAIL"],
+        summary: "Make a member a moderator",
+        run: (context, email) => setRole(context, email, "moderator"),
+    },
+    {
+        name: "revoke-moderator",
+        operands: ["EMAIL"],
+        summary: "Make a moderator an ordinary member",
+        run: (context, email) => setRole(context, email, "member"),
+    },
+];

@@ -1,0 +1,16 @@
+import { authRoutes } from "./auth.js";
+import { conversationRoutes } from "./conversations.js";
+import { healthRoutes } from "./health.js";
+import { memberRoutes } from "./members.js";
+import { postRoutes } from "./posts.js";
+import { responseRoutes } from "./responses.js";
+
+export const ROUTES = [
+    // Express tries routes in order, so the busiest come first.
+    ...postRoutes,
+    ...conversationRoutes,
+    ...responseRoutes,
+    ...memberRoutes,
+    ...authRoutes,
+    ...healthRoutes,
+];
