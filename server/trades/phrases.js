@@ -1,0 +1,40 @@
+import { GRAMMAR, tokensOf } from "./words.js";
+
+/** A listed word stands for its longer forms only: "book" finds "books", but "books" never finds "book". */
+function fits(listed, token) {
+    if (token?.stem !== listed.stem || !token.word.startsWith(listed.word.replace(/[ey]$/, ""))) return false;
+    if (listed.takesObject && !token.takesObject) return false;
+    if (!listed.article) return true;
+    return GRAMMAR.definite.has(listed.article)
+        ? GRAMMAR.definite.has(token.article)
+        : Boolean(token.article);
+}
+
+/** Indexes `[phrase, meaning]` pairs by their first word, so that a text is read in one pass. */
+export function createPhraseBook(entries) {
+    const byPhrase = new Map();
+    for (const [phrase, meaning] of entries) {
+        if (!byPhrase.has(phrase)) byPhrase.set(phrase, { pattern: tokensOf(phrase), meanings: [] });
+        byPhrase.get(phrase).meanings.push(meaning);
+    }
+
+    const byFirstStem = new Map();
+    for (const entry of byPhrase.values()) {
+        const { stem } = entry.pattern[0];
+        byFirstStem.set(stem, [...(byFirstStem.get(stem) ?? []), entry]);
+    }
+
+    return {
+        words: [...byPhrase.values()].flatMap(({ pattern }) => pattern),
+
+        /** Each meaning found in the tokens, with the positions of its `first` and `last` word. */
+        findIn: (tokens) =>
+            tokens.flatMap(({ stem }, first) =>
+                (byFirstStem.get(stem) ?? [])
+                    .filter(({ pattern }) => pattern.every((word, step) => fits(word, tokens[first + step])))
+                    .flatMap(({ pattern, meanings }) =>
+                        meanings.map((meaning) => ({ ...meaning, first, last: first + pattern.length - 1 })),
+                    ),
+            ),
+    };
+}

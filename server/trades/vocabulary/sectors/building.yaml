@@ -1,0 +1,275 @@
+plumbing:
+    label: plumbing
+    names:
+        plumber, plumb, plumbing work, water pressure, stopcock, ballcock, pipework, u bend, burst pipe, water
+        leak, pipe fitter, repipe
+    jobs:
+        - $fix, $fit, leak, leaky, drip, burst, running, overflow, flush, frozen, stuck + tap, faucet, toilet,
+          loo, sink, basin, pipe, shower, cistern, water tank, garbage disposal, sump pump, urinal, bath,
+          bathtub, valve, wc, spigot
+        - block, unblock, clog, unclog, backed up, backing up, draining, wont drain + toilet, loo, sink,
+          basin, shower, bath, plughole, urinal
+    hints: tap, faucet, toilet, loo, leak, pipes, sink, cistern, drip
+    covers: drains, heating, bathroom-fitting
+drains:
+    label: drain clearing
+    names: drainage, drain jetting, drain survey, septic tank, cesspit, rooter, grease trap
+    jobs:
+        - $fix, $clean, block, unblock, clog, unclog, clear, smell, smelly, backed up, backing up, jet, snake,
+          overflow + drain, sewer, manhole, waste pipe
+    hints: drain, sewer, blockage
+heating:
+    label: heating and boilers
+    names:
+        heating engineer, gas engineer, gas fitter, gas safe, gas safety, gas certificate, gas check, central
+        heating, underfloor heating, power flush, no hot water, no heating, no heat, heat pump, cp12, gas work
+    jobs:
+        - $fix, $fit, service, bleed, cold, leak, check, pressure, cutting out, banging, lukewarm + boiler,
+          radiator, furnace, heating, heater, thermostat, hot water, gas fire, combi
+    hints: boiler, radiator, furnace, heating, thermostat, combi
+air-conditioning:
+    label: air conditioning
+    names: air conditioning, air conditioner, aircon, air con, hvac, ventilation, ductwork, mini split, ac unit
+    jobs:
+        - $fix, $fit, regas, recharge, service + ac, cooling, extractor, extraction
+    covers: heating, refrigeration
+refrigeration:
+    label: refrigeration
+    names: refrigeration
+    jobs:
+        - $fix, $fit, regas, warm, not cold, not cooling, leak + chiller, cold room, cooler, display fridge,
+          commercial fridge, walk in fridge, walk in freezer, ice machine, cellar cooling
+    hints: chiller, cold room
+electrical:
+    label: electrical work
+    names:
+        electrician, electrical, electrics, sparky, rewire, fuse box, fusebox, fuse board, fuseboard, consumer
+        unit, breaker panel, circuit breaker, eicr, ev charger, niceic, part p, electrical repair, electrical
+        installation
+    jobs:
+        - $fix, $fit, wire, move, flicker, trip, spark, blow, blown, buzzing, more, hang + socket, outlet,
+          lights, lighting, light fitting, light fixture, light switch, switches, fuse, breaker, wiring, plug,
+          power point, downlight, spotlight, ceiling fan, circuit, power, dimmer, rcd, security light, outside
+          light, pendant light, charging point
+    hints: wiring, socket, outlets, fuse, downlight, lighting, wired
+    covers: pat-testing
+pat-testing:
+    label: appliance safety testing
+    names: pat test, pat tester, portable appliance, test and tag, pat certificate
+solar:
+    label: solar panels
+    names: solar, solar panel, photovoltaic, battery storage, solar installation
+carpentry:
+    label: carpentry
+    names:
+        carpenter, carpentry, joiner, joinery, woodwork, woodworker, cabinet maker, cabinetmaker, cabinetry,
+        millwork, built ins, shopfitter, shopfitting, shop fitting, woodturning
+    jobs:
+        - $make, fitted, wooden, oak, timber, plywood, made to measure + shelves, shelving, shelf, bookcase,
+          bookshelves, cabinet, cupboard, wardrobe, counter, table, bench, furniture, staircase, display unit,
+          display stand, desk, closet, alcove, seating, window seat, planter, storage unit
+        - $fix, $fit, hang, hung, rehang, plane, stick, creak, creaky, rotten, warped + door, skirting,
+          baseboard, architrave, stairs, banister, floorboard, door frame
+    hints: shelving, timber, wooden, skirting
+    covers: kitchen-fitting
+handyman:
+    label: odd jobs
+    names: handyman, handywoman, handyperson, handy man, handy person, odd job, diy, small repairs, minor
+        repairs, general repairs, home repairs, household repairs, property maintenance, general maintenance,
+        building maintenance, honey do, someone handy, snagging, little repairs
+    jobs:
+        - put up, putting up, hang, hung, mount, wobbly, loose, wonky, fix + shelf, shelves, picture, mirror,
+          curtain pole, curtain rail, curtain rod, hooks, whiteboard, noticeboard, handle, hinge
+        - put up, putting up, hang, hung, mount + tv, television, blinds
+    hints: shelves, shelf, small jobs, little jobs, drill
+    covers: flat-pack
+flat-pack:
+    label: furniture assembly
+    names: flat pack, flatpack, flat pack furniture, ikea
+    jobs:
+        - assemble, assembly, put together, putting together + furniture, wardrobe, desk, bed, bookcase,
+          chairs, drawers, cabinet, shelving, units
+        - $make + flat pack, flatpack, ikea, flat pack furniture, ikea furniture
+decorating:
+    label: painting and decorating
+    names: decorator, painter, redecorate, painting and decorating, wallpaper, repaint, lick of paint, coat of
+        paint, paint job, paintwork, paperhanging, wall covering, fresh paint, painting contractor
+    jobs:
+        - paint, painter, decorate, gloss, peeling, freshen up + $premises, wall, ceiling, interior, exterior,
+          shopfront, shop front, storefront, woodwork, door, fence, outside, inside, frontage, skirting, trim,
+          window frames, stairwell
+    hints: paint, decorating, emulsion
+plastering:
+    label: plastering
+    names: plaster, replaster, plasterboard, plasterwork, drywall, dry lining, sheetrock, skim coat, skimming,
+        skimmed, reskim, stucco, artex, coving
+    jobs:
+        - skim, render, patch, crack, hole, smooth, crumbling + wall, ceiling
+    hints: skim, rendering
+tiling:
+    label: tiling
+    names: tiler, tiling, tiled, retile, regrout, grout, splashback, backsplash, terrazzo, tile my
+    jobs:
+        - $fix, $fit, lay, laid, crack, loose, setter + tile, mosaic, floor tile, wall tile
+        - tile + floor, wall, bathroom, kitchen, shower
+    hints: tile
+flooring:
+    label: flooring
+    names: flooring, floor layer, parquet, lino, linoleum, lvt, underlay, screed, karndean
+    jobs:
+        - $fit, lay, laid, relay, layer, new, repair, worn + floor, carpet, laminate, vinyl floor, hardwood,
+          carpet tiles
+        - lay, laid, fit, fitter + vinyl
+        - sand, refinish, varnish, restore, seal, polish + floor, floorboard, hardwood
+    hints: laminate, floorboard, floor
+roofing:
+    label: roofing
+    names: roofer, roofing, reroof, flat roof, leadwork, fascia, soffit, thatch, thatcher
+    jobs:
+        - $fix, $fit, leak, leaky, slipped, missing, loose, patch, new, hole, rain, water, blown, blew, storm,
+          inspect, came off + roof, slate, shingle, roof tile, flashing, skylight
+        - tile + roof
+    hints: roof, slates, shingles
+    covers: gutters
+gutters:
+    label: gutter work
+    names: guttering
+    jobs:
+        - $fix, $fit, $clean, clear, clearance, block, unblock, clog, overflow, leak, leaves, empty + gutter,
+          downpipe, downspout, eavestrough
+    hints: gutter, downpipe, downspout
+building:
+    label: building work
+    names:
+        builder, building work, general contractor, building contractor, construction, loft conversion, garage
+        conversion, house extension, home extension, rear extension, kitchen extension, knock through,
+        groundwork, underpinning, demolition, home improvement, siding
+    jobs:
+        - renovate, refurbish, refurb, remodel, convert + house, home, shop, premises, property, building,
+          loft, attic, basement, garage, unit, flat, office
+        - build, built, knock down, knock out, take out, remove + extension, partition, porch, outbuilding,
+          internal wall, stud wall, addition
+        - knock + wall
+    hints: renovation, extension, remodeling, refurbishment
+    covers: bricklaying
+bricklaying:
+    label: brick and stone work
+    names: bricklayer, bricklaying, brickie, brickwork, masonry, stonemason, stonemasonry, mason, stonework,
+        repoint, tuckpointing, blockwork, dry stone wall
+    jobs:
+        - build, built, rebuild, rebuilt, repair, crumbling, collapsed + brick, garden wall, stone wall,
+          boundary wall, retaining wall, brick wall
+    hints: pointing, brick, mortar
+paving:
+    label: paving and driveways
+    names: paving, paver, tarmac, asphalt, blacktop, concreting, concrete work
+    jobs:
+        - lay, laid, relay, resurface, new, build, pour, repair, pothole, install + patio, driveway, path,
+          slabs, concrete, car park, parking lot, sidewalk
+    hints: patio, driveway, concrete
+fencing:
+    label: fences and decking
+    names: fencing, decking, fence panel, pergola
+    jobs:
+        - $fix, $fit, $make, erect, blown, blew, new, rotten, fallen, leaning + fence, gate, deck, trellis,
+          shed
+    hints: fence
+glazing:
+    label: glazing
+    names: glazier, glazing, double glazed, reglaze, upvc, sash window
+    jobs:
+        - $fix, $fit, crack, smash, shatter, misted, draughty, drafty, board up + window, glass, pane
+    hints: pane
+locksmith:
+    label: locks and keys
+    names: locksmith, locked out, lockout, rekey, deadbolt, deadlock, locked myself out
+    jobs:
+        - $fix, $fit, jam, stuck, stiff, stick, new, snapped + lock, padlock
+        - cut, copy, duplicate, spare, lost, snapped + key
+    hints: lock
+security-systems:
+    label: alarms and CCTV
+    names:
+        cctv, burglar alarm, intruder alarm, security camera, security system, alarm system, access control,
+        surveillance, video doorbell, door entry, intercom, security alarm
+    jobs:
+        - $fit, set up, monitor, going off + alarm, cameras
+    hints: alarm
+fire-safety:
+    label: fire safety
+    names:
+        fire safety, fire risk, fire risk assessment, fire alarm, extinguisher, smoke alarm, smoke detector,
+        fire sprinkler, emergency lighting, fire door, fire marshal, fire warden
+    taught: true
+kitchen-fitting:
+    label: kitchen fitting
+    jobs:
+        - $fit, remodel, renovate, refurbish + kitchen, worktop, countertop, kitchen units, kitchen cabinets
+    hints: worktop, countertop, new kitchen
+bathroom-fitting:
+    label: bathroom fitting
+    names: wet room, wetroom
+    jobs:
+        - $fit, remodel, renovate, refurbish + bathroom, en suite, ensuite, washroom
+    hints: new bathroom
+insulation:
+    label: insulation
+    names: insulate, draught proofing, draft proofing, soundproofing, soundproof, weatherproofing
+damp-proofing:
+    label: damp treatment
+    names: damp proofing, rising damp, dry rot, wet rot, waterproofing, tanking, woodworm, damp survey
+    jobs:
+        - treat, treatment, remove, removal, remediation, rid, black, patch, problem + damp, mould, mold,
+          mildew, condensation
+    hints: damp, mould, mold
+scaffolding:
+    label: scaffolding
+    names: scaffold, scaffold tower, scaffolding hire
+metalwork:
+    label: welding and metalwork
+    names: weld, welder, metalwork, metal work, blacksmith, ironwork, wrought iron, sheet metal, steelwork,
+        machining, machinist, machine shop, powder coating, fabrication
+    jobs:
+        - $make, $fix, fabricate + metal, steel, railings, brackets, metal gate, iron gate, steel frame,
+          aluminium, aluminum
+    hints: railings
+shutters:
+    label: shutters and garage doors
+    names: roller shutter, roller door, garage door, security shutter, awning
+    jobs:
+        - $fix, $fit, stuck, jam + shutter, roller shutter, garage door, roller door, overhead door
+chimneys:
+    label: chimney sweeping
+    names: wood burner, woodburner, log burner, wood stove
+    jobs:
+        - $clean, sweep, swept, line, inspect, block + chimney, flue, fireplace
+    hints: chimney, flue
+architecture:
+    label: architectural drawings
+    names:
+        architect, architecture, architectural, planning permission, planning application, planning drawings,
+        building regs, building regulations, building permit, blueprint, draughtsman, draftsman, floor plan,
+        cad drawing, drafting services, change of use
+    jobs:
+        - plans, drawings, design + extension, loft conversion, conversion, new build, addition, renovation
+        - draw, drawn + plans
+surveying:
+    label: surveying
+    names:
+        surveyor, surveying, building survey, land survey, structural survey, structural engineer, structural
+        calculations, party wall, home inspection, home inspector, building inspection, homebuyer report,
+        dilapidations
+energy-advice:
+    label: energy advice
+    names:
+        epc, energy assessment, energy assessor, energy audit, energy efficiency, energy bills, energy broker,
+        carbon footprint, net zero, sustainability, utility bills
+interior-design:
+    label: interior design
+    names: interior design, interior decorator, interior decorating, interior stylist, interior styling, home
+        staging, colour scheme, color scheme, space planning, mood board, visual merchandising, window
+        display, window dressing, colour consultation
+    jobs:
+        - design, redesign, restyle, layout, makeover, rethink, styling + interior, room, shop, cafe, salon,
+          office, restaurant, space, decor, reception, waiting area, kitchen
+    hints: decor, interiors

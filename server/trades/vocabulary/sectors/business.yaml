@@ -1,0 +1,167 @@
+bookkeeping:
+    label: bookkeeping
+    names: bookkeeping, bookkeeper, book keeping, book keeper, xero, quickbooks, freeagent, freshbooks,
+        reconcile, reconciliation, accounts payable, accounts receivable, vat, vat return, sales tax, making
+        tax digital, ledger, invoicing, bank rec
+    jobs:
+        - do, doing, done, keep, kept, sort, balance, tidy, behind, mess, messy, help, hand, straighten, catch
+          up, manage, look after, in order, up to date, on top of, organise, untangle, handle, take over,
+          shoebox, pile, drowning, log, enter, track, record, monthly, sense + books, receipts, invoices,
+          expenses, finances, bank statements, financial records, transactions
+    hints: books, receipts, invoices, expenses, sage
+    covers: accountancy, payroll, credit-control
+    taught: true
+accountancy:
+    label: accounts and tax
+    names:
+        accountant, accountancy, accounting, cpa, tax, taxation, taxman, tax return, tax advice, tax planning,
+        self assessment, hmrc, irs, year end accounts, annual accounts, company accounts, management accounts,
+        companies house, profit and loss, balance sheet, cash flow, cashflow, financial statements, enrolled
+        agent, auditor, schedule c
+    jobs:
+        - do, doing, done, file, prepare, sort, submit, help, year end, end of year, tidy, mess, keep, behind
+          + accounts
+    hints: accounts, year end, my numbers
+    covers: bookkeeping, payroll
+payroll:
+    label: payroll
+    names: payroll, payslip, pay slip, paye, pay stub, paycheck, auto enrolment, pay run, wage slip
+    jobs:
+        - run, work out, calculate, process, do, sort, handle, pay + wages, salaries, staff pay
+    hints: wages, paying my staff, pay my staff
+credit-control:
+    label: chasing payments
+    names: credit control, debt collection, debt collector, debt recovery, collection agency, late payers,
+        debtors
+    jobs:
+        - chase, unpaid, overdue, recover + invoice, payment, debt
+financial-advice:
+    label: financial advice
+    names: financial advice, financial adviser, financial advisor, financial planning, financial planner, ifa,
+        pension, retirement planning, investment, wealth management, 401k
+    hints: retirement, savings, investing
+mortgages:
+    label: mortgages and loans
+    names: mortgage, remortgage, refinance, business loan, loan broker, asset finance, commercial finance
+insurance:
+    label: insurance
+    names: insurance, public liability, professional indemnity, liability cover, insure my
+funding:
+    label: grants and bids
+    names:
+        grant application, grant writing, grant writer, bid writing, bid writer, funding application, funding
+        bid, fundraising, crowdfunding, kickstarter, tender writing, grant proposal
+    jobs:
+        - $write, apply, find, win + grant, tender, bid, funding
+    hints: grant, funding, tenders
+legal:
+    label: legal advice
+    names: solicitor, lawyer, attorney, legal, law, paralegal, barrister, conveyancing, conveyancer, probate,
+        terms and conditions, t and cs, ts and cs, trademark, trade mark, copyright, patent, intellectual
+        property, small claims, litigation, nda, terms of business, terms of service, will writing, will
+        writer, wills, my will, shareholder agreement
+    jobs:
+        - $write, review, check, look over, looked over, looking over, look at, read, draw up, drawn up,
+          drawing up, negotiate, dispute, advice, go over, go through, eye over, breach + contract, lease,
+          agreement, terms
+    hints: contracts, my lease, dispute, sue
+    covers: data-protection
+notary:
+    label: notary services
+    names: notary, notarise, notarisation, apostille
+data-protection:
+    label: data protection
+    names: gdpr, data protection, privacy policy, privacy notice, ccpa
+hr:
+    label: HR advice
+    names: hr, human resources, staff handbook, employee handbook, disciplinary, grievance, redundancy,
+        employment contract, staff contract, contract of employment, dismissal, staff policies, employee
+        relations, appraisals, performance review, maternity leave, sick leave
+    jobs:
+        - difficult, dismiss, sack, fire, underperforming, problem, issue, dispute, absence + employee, staff,
+          member of staff
+        - $write, review, draw up + employment contract, staff contract, staff handbook, employee handbook
+    covers: recruitment
+recruitment:
+    label: recruitment
+    names: recruit, headhunter, headhunting, staffing, employment agency, temp agency, job ad, job advert,
+        executive search, talent acquisition
+    jobs:
+        - hire, find, interview, shortlist, screen, source + staff, candidates, employee, apprentice,
+          applicants
+careers:
+    label: CVs and careers
+    names: cv, cvs, resume, cover letter, career coach, career advice, career change, interview practice,
+        interview coaching, interview prep
+business-advice:
+    label: business advice
+    names: business advice, business adviser, business advisor, business coach, business mentor, business
+        consultant, business consulting, business consultancy, business plan, business strategy, management
+        consultant, management consulting, growth strategy, growth plan, pricing strategy, startup advice,
+        start up advice, executive coach, leadership coach, sounding board, leadership training
+    hints: mentor, strategy, grow my business, pricing, scale my business
+admin:
+    label: admin help
+    names:
+        admin, administrative, virtual assistant, va, personal assistant, virtual pa, secretary, secretarial,
+        data entry, typist, word processing, clerical, back office, office support, office manager
+    jobs:
+        - manage, organise, sort, tame, clear, handle, on top of, drowning, answer, look after, overflowing,
+          schedule, reply, deal + inbox, diary, calendar, emails, paperwork, appointments, bookings, filing
+    hints: paperwork, filing, inbox, typing, pa, scheduling, administration
+    covers: call-answering
+call-answering:
+    label: call answering
+    names: receptionist, answering service, call handling, reception cover, call centre, call center, phone cover
+    jobs:
+        - answer, take, cover, missing, pick up + calls, phones, my phone, telephone
+transcription:
+    label: transcription
+    names: transcribe, transcript, audio typing, subtitle, captioning, minute taking, court reporting,
+        stenographer
+    jobs:
+        - type + interview, recording, audio, dictation
+translation:
+    label: translation
+    names: translate, interpreter, interpreting, interpretation, localisation
+    jobs:
+        - into, version + $language, english
+        - menu, menus, website, leaflet, brochure, document, labels + $language
+    kinds: $language
+sales:
+    label: sales help
+    names:
+        lead generation, lead gen, cold call, telesales, telemarketing, appointment setting, sales training,
+        sales coach, sales calls, sales pitch, sales funnel, sales rep, business development, prospecting
+health-and-safety:
+    label: health and safety
+    names:
+        health and safety, h and s, risk assessment, method statement, osha, coshh, workplace safety, manual
+        handling, safety audit
+    covers: fire-safety
+    taught: true
+food-safety:
+    label: food hygiene
+    names: food hygiene, food safety, haccp, allergen training, food handler, hygiene rating, hygiene
+        certificate, hygiene inspection
+    taught: true
+first-aid:
+    label: first aid
+    names: first aid, first aider, cpr, defibrillator, life support
+    taught: true
+public-speaking:
+    label: public speaking
+    names: public speaking, presentation skills, presentation coaching, elocution, pitch coaching, speaking in
+        public, stage fright, media training
+    taught: true
+shredding:
+    label: shredding and scanning
+    names: shred, confidential waste, document scanning, document destruction, archiving
+investigation:
+    label: private investigation
+    names: private investigator, private investigation, detective, background check, process server
+valuations:
+    label: valuations and auctions
+    names: auctioneer, appraiser, valuer, auction
+    jobs:
+        - value, valuation, appraise + antique, jewellery, jewelry, painting, collection, art
