@@ -6,8 +6,12 @@ import { confirmationFlagOf, LIVE_STATES, standingAt } from "./responses.js";
 
 function ending({ post, responses, now }, fromStates, state, endReason) {
     return responses
-        .filter((response) => fromStates.includes(standingAt(response, post, now).state))
-        .map((response) => ({ response, changes: { state, endReason } }));
+        .filter((response) => fromStates.includes(response.state))
+        .map((response) => {
+            // One that the deadline has declined is stored so, since a closed post no longer implies it.
+            const standing = standingAt(response, post, now);
+            return { response, changes: standing.state === response.state ? { state, endReason } : standing };
+        });
 }
 
 export const closing = (deal) => ({
