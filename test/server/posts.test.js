@@ -139,3 +139,13 @@ test("only the author changes a post, never its type, and edits only while it is
     await author.act(response, "accept");
     await assertRefused(author.request("PATCH", path, { title: "New terms" }), 409, "wrong_state");
 });
+
+test("retiring an expired post from the index changes nothing that members read", async () => {
+    const { responder, post, response } = await startChat(server);
+    server.clock.advance(64 * DAY);
+    const before = await responder.get(`/responses/${response.id}`);
+
+    await server.runJob("retire-expired-posts");
+    assert.equal((await server.db.Post.findByPk(post.id)).stage, "expired");
+    assert.deepEqual(await responder.get(`/responses/${response.id}`), before);
+});

@@ -10,6 +10,7 @@ export function createCaller(server, token) {
         const response = await fetch(server.url + path, {
             method,
             headers: {
+                ...server.proxyHeaders,
                 ...(token && { Authorization: `Bearer ${token}` }),
                 ...(body !== undefined && { "Content-Type": "application/json" }),
                 ...headers,
@@ -49,7 +50,8 @@ export function createCaller(server, token) {
         put: succeeding("PUT"),
         patch: succeeding("PATCH"),
         delete: succeeding("DELETE"),
-        connect: (target = server) => openSocket(target, { headers: { Authorization: `Bearer ${token}` } }),
+        connect: (target = server) =>
+            openSocket(target, { headers: { ...target.proxyHeaders, Authorization: `Bearer ${token}` } }),
     };
 }
 

@@ -95,7 +95,7 @@ export const up = ({ sql }) =>
         best_before timestamptz,
         urgency text,
         needed_by timestamptz,
-        stage text NOT NULL DEFAULT 'open' CHECK (stage IN ('open', 'matched', 'closed')),
+        stage text NOT NULL DEFAULT 'open' CHECK (stage IN ('open', 'matched', 'closed', 'expired')),
         is_hidden boolean NOT NULL DEFAULT false,
         is_deleted boolean NOT NULL DEFAULT false CHECK (NOT is_deleted OR stage = 'closed'),
         accepted_count integer NOT NULL DEFAULT 0,
