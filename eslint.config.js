@@ -10,7 +10,7 @@ const SERVER_LAYERS = [
     ["server/actions"],
     ["server/presenters", "server/db"],
 ];
-const APP = [...APP_LAYERS.flat(), "services", "index.js"];
+const APP = [...APP_LAYERS.flat(), "services", "index.js", "Goodturn.jsx"];
 const PRODUCT = [...APP, "server", "rules"];
 
 const forbid = (target, from, message) => ({ target, from, message });

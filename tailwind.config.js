@@ -4,7 +4,7 @@ const { createPalette } = require("./utils/palette");
 const colourNames = Object.keys(createPalette("light"));
 
 module.exports = {
-    content: { relative: true, files: ["./app/**/*.{js,jsx}", "./components/**/*.{js,jsx}"] },
+    content: [`${__dirname}/{app,components}/**/*.{js,jsx}`],
     presets: [require("nativewind/preset")],
     darkMode: "class",
     // Components build these from a `tone` prop, where Tailwind cannot see them.
@@ -20,6 +20,6 @@ module.exports = {
             firm: "SpaceGrotesk_500Medium",
             heavy: "SpaceGrotesk_700Bold",
         },
-        extend: { maxWidth: { page: "640px" } },
+        extend: { screens: { roomy: "360px" }, maxWidth: { page: "640px" } },
     },
 };

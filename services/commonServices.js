@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { createConnectivity } from "./connectivity";
+import { deviceLocation } from "./deviceLocation";
 import { haptics } from "./haptics";
 import { createRestApi } from "./restApi";
 import { createSocketChat } from "./socketChat";
@@ -13,5 +14,6 @@ export const createCommonServices = ({ serverUrl, openSocket }) => ({
     connectivity: createConnectivity({ serverUrl }),
     storage: AsyncStorage,
     haptics,
+    location: deviceLocation,
     newId: randomUUID,
 });

@@ -46,5 +46,12 @@
  * @property {() => void} success
  * @property {() => void} failure
  *
+ * @typedef {object} Location Where the phone is.
+ * @property {() => Promise<{lat: number, lng: number, isApproximate: boolean} | {failure: string}>} locate
+ *   Asks for permission first. `failure` is "refused", "refusedForGood" or "unavailable".
+ * @property {() => Promise<void>} openSettings
+ *
+ * @typedef {Function} DateTimeInput The component inside the kit's DateTimeField, which lists its props.
+ *
  * @typedef {() => void} Unsubscribe
  */

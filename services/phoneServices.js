@@ -1,5 +1,6 @@
 import { createCommonServices } from "./commonServices";
 import { createKeychain } from "./keychain";
+import { PhoneDateTimeInput } from "./PhoneDateTimeInput";
 
 const openSocket = (url, token) =>
     new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } });
@@ -9,5 +10,6 @@ export function createPhoneServices({ serverUrl }) {
     return {
         ...common,
         keychain: createKeychain(common.storage),
+        DateTimeInput: PhoneDateTimeInput,
     };
 }

@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { OfflineBanner } from "./OfflineBanner";
 
 /**
  * A whole page: clear of the status bar and the keyboard, and no wider than reads well.
@@ -17,6 +18,7 @@ export function Screen({ footer, backdrop, children }) {
                 keyboardVerticalOffset={-bottom}
                 style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
             >
+                <OfflineBanner />
                 <View className="w-full max-w-page flex-1 self-center">{children}</View>
                 {footer ? (
                     <View className="border-t border-line bg-page" style={{ paddingBottom: bottom }}>

@@ -1,4 +1,5 @@
 import { createCommonServices } from "../../services/commonServices";
+import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { createStorageKeychain } from "./storageKeychain";
 
 // A browser cannot set a header on the handshake, so the token travels as a subprotocol.
@@ -9,5 +10,6 @@ export function createBrowserServices({ serverUrl }) {
     return {
         ...common,
         keychain: createStorageKeychain(common.storage),
+        DateTimeInput: BrowserDateTimeInput,
     };
 }

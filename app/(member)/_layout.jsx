@@ -1,0 +1,9 @@
+import { Stack } from "expo-router";
+
+// A screen opened by a link has the tabs behind it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+/** Every route in this folder is for signed-in members with a profile. */
+export default function MemberStack() {
+    return <Stack screenOptions={{ headerShown: false }} />;
+}

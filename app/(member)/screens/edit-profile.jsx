@@ -1,0 +1,9 @@
+import { BusinessFields } from "../../../components/profile/BusinessFields";
+import { ProfileChangeForm } from "../../../components/profile/ProfileChangeForm";
+import { useMember } from "../../../hooks/useMember";
+
+export default function EditProfile() {
+    const { displayName, businessName, category, servicesOffered } = useMember();
+    const values = { displayName, businessName, category, servicesOffered };
+    return <ProfileChangeForm title="Edit profile" values={values} Fields={BusinessFields} />;
+}

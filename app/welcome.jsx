@@ -1,0 +1,66 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+import { Button, Card, Heading, IconTile, Notice, Screen, ScrollBody, Text } from "../components/kit";
+import { Wordmark } from "../components/shell/Wordmark";
+import { SoftCircles } from "../components/welcome/SoftCircles";
+import { useSession } from "../hooks/useSession";
+
+const WAYS = [
+    {
+        icon: "swap-horizontal",
+        tone: "blue",
+        title: "Swap a service",
+        example: "Your haircuts for their bookkeeping.",
+    },
+    {
+        icon: "gift",
+        tone: "green",
+        title: "Share what's spare",
+        example: "Today's bread, last year's shelves.",
+    },
+    { icon: "hand-left", tone: "amber", title: "Ask for help", example: "A ladder, a van, a pair of hands." },
+];
+
+export default function Welcome() {
+    const router = useRouter();
+    const { hasLapsed } = useSession();
+    return (
+        <Screen backdrop={<SoftCircles />}>
+            <ScrollBody className="gap-6">
+                <Wordmark />
+                <View className="grow justify-center gap-5">
+                    <Heading
+                        variant="display"
+                        label="For local businesses"
+                        title="One good turn deserves another"
+                    />
+                    <Text tone="grey">
+                        Cut costs, pool resources and back each other up, with the owners and self-employed
+                        people near you.
+                    </Text>
+                    <Card className="gap-4">
+                        {WAYS.map(({ icon, tone, title, example }) => (
+                            <View key={title} className="flex-row items-center gap-3">
+                                <IconTile icon={icon} tone={tone} size={44} />
+                                <View className="flex-1">
+                                    <Text variant="strong">{title}</Text>
+                                    <Text variant="small" tone="muted">
+                                        {example}
+                                    </Text>
+                                </View>
+                            </View>
+                        ))}
+                    </Card>
+                </View>
+                <View className="gap-3">
+                    <Notice message={hasLapsed && "You were signed out. Sign in again to carry on."} />
+                    <Button
+                        icon="mail"
+                        label="Continue with e-mail"
+                        onPress={() => router.push("/screens/sign-in")}
+                    />
+                </View>
+            </ScrollBody>
+        </Screen>
+    );
+}

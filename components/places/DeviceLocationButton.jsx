@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useServices } from "../../context/ServicesContext";
+import { Button, Notice } from "../kit";
+
+const FAILURES = {
+    refused: "Goodturn wasn't allowed to use your location.",
+    refusedForGood: "Location is turned off for Goodturn. You can allow it in your phone's settings.",
+    unavailable: "Your phone couldn't tell where it is. Check that location is on, and try again.",
+};
+
+/** Asks the phone where it is, and gives `onFound` a `{lat, lng, label, isApproximate}`. */
+export function DeviceLocationButton({ onFound }) {
+    const { location } = useServices();
+    const [isBusy, setIsBusy] = useState(false);
+    const [failure, setFailure] = useState(null);
+
+    async function handlePress() {
+        setFailure(null);
+        setIsBusy(true);
+        const found = await location.locate();
+        setIsBusy(false);
+        if (found.failure) setFailure(found.failure);
+        else onFound({ ...found, label: "Where you are now" });
+    }
+
+    return (
+        <>
+            <Button
+                variant="secondary"
+                icon="locate"
+                label="Use my location"
+                isBusy={isBusy}
+                onPress={handlePress}
+            />
+            <Notice
+                tone="red"
+                message={FAILURES[failure]}
+                actionLabel="Open settings"
+                onAction={failure === "refusedForGood" ? location.openSettings : undefined}
+            />
+        </>
+    );
+}

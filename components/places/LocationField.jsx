@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { Field, Notice, SettingsRow } from "../kit";
+import { DeviceLocationButton } from "./DeviceLocationButton";
+import { HomeQuestion } from "./HomeQuestion";
+
+const ROUGH_FIX =
+    "Your phone gave only a rough position, so distances may be off. Allow precise location and try again.";
+
+/**
+ * Chooses a place. `value` is `{lat, lng, atHome, label?}`, and has no `lat` until one is chosen.
+ * A new point clears `atHome`, so that a home is never shown exactly on the strength of an old answer.
+ */
+export function LocationField({ label = "Location", hint, value, onChange, error }) {
+    const hasPoint = Number.isFinite(value?.lat);
+    const handlePlace = (place) => onChange({ ...place, atHome: null });
+
+    return (
+        <View className="gap-5">
+            <Field label={label} hint={hasPoint ? undefined : hint} error={hasPoint ? undefined : error}>
+                {hasPoint && (
+                    <SettingsRow
+                        icon="location"
+                        tone="green"
+                        label={value.label || "Chosen spot"}
+                        detail={`${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`}
+                    />
+                )}
+                <Notice tone="amber" message={value?.isApproximate && ROUGH_FIX} />
+                <DeviceLocationButton onFound={handlePlace} />
+            </Field>
+            {hasPoint && (
+                <HomeQuestion
+                    value={value.atHome}
+                    onChange={(atHome) => onChange({ ...value, atHome })}
+                    error={error}
+                />
+            )}
+        </View>
+    );
+}

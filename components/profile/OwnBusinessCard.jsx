@@ -1,0 +1,22 @@
+import { CATEGORY_LABELS } from "@goodturn/rules/members";
+import { View } from "react-native";
+import { Avatar, Card, Tag, Text } from "../kit";
+
+export function OwnBusinessCard({ member }) {
+    return (
+        <Card className="gap-4">
+            <View className="flex-row items-center gap-4">
+                <Avatar name={member.businessName} size={64} />
+                <View className="flex-1">
+                    <Text variant="title">{member.businessName}</Text>
+                    <Text tone="muted">{member.displayName}</Text>
+                </View>
+            </View>
+            {member.servicesOffered ? <Text>{member.servicesOffered}</Text> : null}
+            <View className="flex-row flex-wrap gap-2">
+                <Tag icon="pricetag" label={CATEGORY_LABELS[member.category]} />
+                {member.atHome && <Tag icon="home" tone="green" label="Address hidden" />}
+            </View>
+        </Card>
+    );
+}

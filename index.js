@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { createElement } from "react";
+import { Goodturn } from "./Goodturn";
+import { createPhoneServices } from "./services/phoneServices";
+
+const services = createPhoneServices({ serverUrl: Constants.expoConfig.extra.serverUrl });
+
+registerRootComponent(() => createElement(Goodturn, { services }));
