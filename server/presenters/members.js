@@ -26,12 +26,17 @@ export const truePlaceOf = ({ trueLat, trueLng, atHome }) => ({ lat: trueLat, ln
 
 export const hasLeft = (member) => !member || member.status === "deleting";
 
-export const presentSelf = (member, { email, blockedIds }) => ({
+export const presentSelf = (member, { email, blockedIds, contactEmail }) => ({
     ...pick(member, OWN_FIELDS),
     ...truePlaceOf(member),
     geohash: geohashOf(truePlaceOf(member)),
     authId: member.id,
     email,
     blockedIds,
+    suspension: member.suspendedAt && {
+        since: member.suspendedAt,
+        reason: member.suspensionReason,
+        contactEmail,
+    },
     notifyPrefs: { ...DEFAULT_NOTIFY_PREFS, ...member.notifyPrefs },
 });

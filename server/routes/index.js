@@ -2,8 +2,10 @@ import { authRoutes } from "./auth.js";
 import { conversationRoutes } from "./conversations.js";
 import { healthRoutes } from "./health.js";
 import { memberRoutes } from "./members.js";
+import { moderationRoutes } from "./moderation.js";
 import { postRoutes } from "./posts.js";
 import { responseRoutes } from "./responses.js";
+import { safetyRoutes } from "./safety.js";
 
 export const ROUTES = [
     // Express tries routes in order, so the busiest come first.
@@ -12,5 +14,7 @@ export const ROUTES = [
     ...responseRoutes,
     ...memberRoutes,
     ...authRoutes,
+    ...safetyRoutes,
+    ...moderationRoutes,
     ...healthRoutes,
 ];

@@ -2,13 +2,17 @@ import { publicPlace } from "@goodturn/rules/postPlace";
 import { notFound, signedOut } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
 
-export async function readProfile({ db }, member) {
+export async function readProfile({ db, settings }, member) {
     if (!member) throw notFound("profile");
     const [{ email }, blocks] = await Promise.all([
         db.Account.findByPk(member.id),
         db.Block.findAll({ where: { blockerId: member.id }, attributes: ["blockedId"] }),
     ]);
-    return presentSelf(member, { email, blockedIds: blocks.map(({ blockedId }) => blockedId) });
+    return presentSelf(member, {
+        email,
+        blockedIds: blocks.map(({ blockedId }) => blockedId),
+        contactEmail: settings.CONTACT_EMAIL,
+    });
 }
 
 async function blurEarlierPosts({ db }, authorId, transaction) {

@@ -8,13 +8,14 @@ import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
+import { screenWords } from "../reports/wordFilter.js";
 import { announcePost, lockVisibleDeal } from "../responses/deal.js";
 import { readPost } from "./read.js";
 
 const BLANK_FIELDS = Object.fromEntries(KIND_SPECIFIC_FIELDS.map((field) => [field, null]));
 
 /** Checks what the author wrote and stores it, with all that follows from it. */
-function savePost(context, post, author, input, transaction) {
+async function savePost(context, post, author, input, transaction) {
     const now = context.clock.now();
     const fields = {
         ...BLANK_FIELDS,
@@ -27,7 +28,8 @@ function savePost(context, post, author, input, transaction) {
         updatedAt: now,
         expiresAt: expiryOf(fields),
     });
-    return post.save({ transaction });
+    await post.save({ transaction });
+    await screenWords(context, post, transaction);
 }
 
 export async function publishPost(context, member, input, attempt) {

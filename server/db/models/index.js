@@ -2,6 +2,7 @@ import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
 import { defineMembers } from "./members.js";
 import { definePosts } from "./posts.js";
+import { defineReports } from "./reports.js";
 import { defineRequests } from "./requests.js";
 import { defineResponses } from "./responses.js";
 
@@ -14,5 +15,6 @@ export function defineModels(sequelize) {
     definePosts(sequelize);
     defineResponses(sequelize);
     defineChat(sequelize);
+    defineReports(sequelize);
     return sequelize.models;
 }

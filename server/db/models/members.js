@@ -23,6 +23,8 @@ export const MEMBER_ATTRIBUTES = {
     radiusKm: { type: INTEGER, defaultValue: DEFAULT_RADIUS_KM },
     role: TEXT,
     status: TEXT,
+    suspendedAt: DATE,
+    suspensionReason: TEXT,
     // Only the toggles that the member has set. The rest follow DEFAULT_NOTIFY_PREFS.
     notifyPrefs: JSONB,
     timeZone: TEXT,
@@ -33,5 +35,11 @@ export function defineMembers(sequelize) {
     const Member = sequelize.define("Member", MEMBER_ATTRIBUTES);
     Member.belongsTo(sequelize.models.Account, { as: "account", foreignKey: "id" });
 
-    sequelize.define("Block", { id: primaryId(), blockerId: UUID, blockedId: UUID, createdAt: DATE });
+    const Block = sequelize.define("Block", {
+        id: primaryId(),
+        blockerId: UUID,
+        blockedId: UUID,
+        createdAt: DATE,
+    });
+    Block.belongsTo(Member, { as: "blocked", foreignKey: "blockedId" });
 }

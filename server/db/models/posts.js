@@ -25,6 +25,8 @@ export const POST_ATTRIBUTES = {
     neededBy: DATE,
     stage: TEXT,
     isHidden: BOOLEAN,
+    hiddenAt: DATE,
+    hiddenBy: TEXT,
     isDeleted: BOOLEAN,
     acceptedCount: INTEGER,
     pendingCount: INTEGER,

@@ -1,0 +1,33 @@
+import * as z from "zod";
+import { choice, text } from "./fields.js";
+import { notAllowed, wrongState } from "./refusals.js";
+import { REPORT_TARGETS } from "./reports.js";
+
+export const DECISION_REASON_LENGTH = { max: 300 };
+
+/** What the member is told when a moderator adds no words of their own, by the report's reason. */
+export const STANDARD_REASONS = {
+    spam: "Spam and advertising are against the community rules.",
+    unsafe: "Unsafe or misleading offers are against the community rules.",
+    offensive: "Offensive or abusive content is against the community rules.",
+    other: "A moderator found that the community rules were broken.",
+};
+
+export const decisionSchema = z.object({
+    action: choice(["hide", "dismiss", "suspend"], "Choose hide, dismiss or suspend."),
+    reason: text(DECISION_REASON_LENGTH).nullish(),
+});
+
+export const whyNotJudge = (moderator, subjectId) =>
+    moderator.id === subjectId
+        ? notAllowed("Another moderator has to decide this, as it is about you.")
+        : null;
+
+/** A report that was acted on can still lead to the other sanction, but a dismissal is final. */
+export function whyNotDecide(action, { state, targetType }) {
+    if (state === "dismissed" || (state === "actioned" && action === "dismiss")) {
+        return wrongState("This report has already been decided.");
+    }
+    const isPossible = action !== "hide" || REPORT_TARGETS[targetType].canBeHidden;
+    return isPossible ? null : wrongState(`A ${targetType} can't be hidden.`);
+}

@@ -1,0 +1,48 @@
+import { BLOCKS_A_DAY, whyNotBlock } from "@goodturn/rules/blocks";
+import { findPage } from "../../db/paging.js";
+import { notFound, refuseIf } from "../../errors.js";
+import { presentBlock } from "../../presenters/blocks.js";
+import { hasLeft } from "../../presenters/members.js";
+import { spendAllowance } from "../allowances.js";
+import { endLiveResponses } from "../responses/endLiveResponses.js";
+
+/** Holds both rows, so that neither can respond to the other meanwhile. Returns the other's. */
+async function lockPair({ db }, member, otherId, transaction) {
+    const pair = await db.Member.findAll({
+        where: { id: [member.id, otherId] },
+        order: ["id"],
+        lock: transaction.LOCK.NO_KEY_UPDATE,
+        transaction,
+    });
+    const other = pair.find(({ id }) => id === otherId);
+    if (hasLeft(other)) throw notFound("member");
+    return other;
+}
+
+/** Blocking someone again returns the first block. */
+export const blockMember = (context, member, otherId) =>
+    context.db.transaction(async (transaction) => {
+        const { db, clock, events } = context;
+        refuseIf(whyNotBlock(member, otherId));
+        const other = await lockPair(context, member, otherId, transaction);
+        const pair = { blockerId: member.id, blockedId: otherId };
+        const earlier = await db.Block.findOne({ where: pair, transaction });
+        if (earlier) return presentBlock(earlier, other);
+
+        await spendAllowance(context, BLOCKS_A_DAY, member.id, transaction);
+        // First, because a deal leaves out the responses across a block.
+        await endLiveResponses(context, member, { otherId }, transaction);
+        const block = await db.Block.create({ ...pair, createdAt: clock.now() }, { transaction });
+        events.send([member.id, otherId], { type: "member" }, transaction);
+        return presentBlock(block, other);
+    });
+
+export async function unblockMember({ db, events }, member, otherId) {
+    const removed = await db.Block.destroy({ where: { blockerId: member.id, blockedId: otherId } });
+    if (removed > 0) events.send([member.id, otherId], { type: "member" });
+}
+
+export const listBlocks = ({ db }, member, page) =>
+    findPage(db.Block, { where: { blockerId: member.id }, include: "blocked" }, page, (block) =>
+        presentBlock(block, block.blocked),
+    );

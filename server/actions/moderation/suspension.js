@@ -1,0 +1,49 @@
+import { whyNotJudge } from "@goodturn/rules/moderation";
+import { Op } from "sequelize";
+import { findPage } from "../../db/paging.js";
+import { notFound, refuseIf } from "../../errors.js";
+import { hasLeft } from "../../presenters/members.js";
+import { presentSubject } from "../../presenters/reports.js";
+import { recordDecision } from "./recordDecision.js";
+
+/** The member whom a decision is about, held so that two moderators take turns. They may be leaving. */
+export async function lockSubject({ db }, moderator, id, transaction) {
+    refuseIf(whyNotJudge(moderator, id));
+    const subject = await db.Member.findByPk(id, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+    if (!subject) throw notFound("member");
+    return subject;
+}
+
+/** A member who is leaving stays "deleting", and `suspendedAt` alone says that they were suspended. */
+async function changeStanding(context, subject, { status, ...fields }, transaction) {
+    await subject.update(hasLeft(subject) ? fields : { ...fields, status }, { transaction });
+    context.events.send([subject.id], { type: "member" }, transaction);
+}
+
+export async function suspendMember(context, subject, { moderator, reason }, transaction) {
+    if (subject.suspendedAt) return;
+    const standing = { status: "suspended", suspendedAt: context.clock.now(), suspensionReason: reason };
+    await changeStanding(context, subject, standing, transaction);
+    await recordDecision(
+        context,
+        { action: "suspend", moderator, subjectId: subject.id, reason },
+        transaction,
+    );
+}
+
+export const liftSuspension = (context, moderator, id) =>
+    context.db.transaction(async (transaction) => {
+        const subject = await lockSubject(context, moderator, id, transaction);
+        if (!subject.suspendedAt) return;
+        const standing = { status: "active", suspendedAt: null, suspensionReason: null };
+        await changeStanding(context, subject, standing, transaction);
+        await recordDecision(context, { action: "reinstate", moderator, subjectId: id }, transaction);
+    });
+
+export const listSuspendedMembers = ({ db }, page) =>
+    findPage(
+        db.Member,
+        { where: { suspendedAt: { [Op.ne]: null } }, newestBy: "suspendedAt" },
+        page,
+        presentSubject,
+    );
