@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { choice, flag, latitude, longitude, photoUrl, text } from "./fields.js";
+import { NOTIFY_TOGGLES } from "./notices.js";
 
 export const CATEGORY_LABELS = {
     food: "Food & drink",
@@ -21,7 +22,9 @@ export const CATEGORY_LABELS = {
 export const RADIUS_CHOICES_KM = [1, 3, 5, 10];
 export const DEFAULT_RADIUS_KM = 3;
 
-export const DEFAULT_NOTIFY_PREFS = { responses: true, messages: true, nearbyHelp: true };
+export const DEFAULT_NOTIFY_PREFS = Object.fromEntries(
+    Object.entries(NOTIFY_TOGGLES).map(([name, { isOnAtFirst }]) => [name, isOnAtFirst]),
+);
 
 export const PROFILE_LENGTHS = {
     displayName: { min: 2, max: 30 },

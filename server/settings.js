@@ -5,6 +5,8 @@ const required = (what) => ({ error: `must be ${what}` });
 // Express takes a number of hops, true, or a list of addresses and names such as "loopback".
 const proxyTrust = z.union([z.string().regex(/^\d+$/).transform(Number), z.stringbool(), z.string()]);
 
+const storeListing = z.url({ protocol: /^https$/, ...required("the https address of the app's listing") });
+
 const databaseSchema = z.object({
     DATABASE_URL: z.string(required("a postgres:// address")).regex(/^postgres(ql)?:\/\//),
 });
@@ -22,6 +24,8 @@ const serverSchema = databaseSchema
         SMTP_URL: z.url({ protocol: /^smtps?$/, ...required("an smtp:// or smtps:// address") }),
         MAIL_FROM: z.string(required("the address that mail is sent from")).includes("@"),
         CONTACT_EMAIL: z.email(required("an e-mail address that members can write to")),
+        APP_STORE_URL: storeListing.optional(),
+        PLAY_STORE_URL: storeListing.optional(),
         SECRET_KEY: z.string(required("at least 32 random characters")).min(32),
     })
     .refine((settings) => Boolean(settings.TLS_CERT_FILE) === Boolean(settings.TLS_KEY_FILE), {

@@ -30,6 +30,7 @@ export async function startServer({ transport = ENCRYPTED_ONLY, routes = ROUTES,
         await Promise.all([sockets.close(), drained]);
         clearTimeout(deadline);
         await context.close();
+        context.mailer.close();
     }
 
     return {

@@ -1,8 +1,10 @@
 import { forgetExpired } from "../actions/forgetExpired.js";
 import { retireExpiredPosts } from "../actions/posts/retire.js";
+import { noticeJobs } from "./notices.js";
 
 export const JOBS = [
     // A schedule is a cron pattern in UTC. Each tick runs in one process only.
     { name: "forget-expired", schedule: "20 * * * *", run: forgetExpired },
     { name: "retire-expired-posts", schedule: "25 * * * *", run: retireExpiredPosts },
+    ...noticeJobs,
 ];

@@ -1,8 +1,10 @@
 import { authRoutes } from "./auth.js";
 import { conversationRoutes } from "./conversations.js";
+import { fontRoutes } from "./fonts.js";
 import { healthRoutes } from "./health.js";
 import { memberRoutes } from "./members.js";
 import { moderationRoutes } from "./moderation.js";
+import { noticeRoutes } from "./notices.js";
 import { postRoutes } from "./posts.js";
 import { responseRoutes } from "./responses.js";
 import { safetyRoutes } from "./safety.js";
@@ -13,8 +15,10 @@ export const ROUTES = [
     ...conversationRoutes,
     ...responseRoutes,
     ...memberRoutes,
+    ...noticeRoutes,
     ...authRoutes,
     ...safetyRoutes,
     ...moderationRoutes,
+    ...fontRoutes,
     ...healthRoutes,
 ];

@@ -1,5 +1,6 @@
 import { whereNotBlocked } from "../../db/conditions.js";
 import { notFound } from "../../errors.js";
+import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
 
 // A deal is a post with its responses, held under the post's row lock. Every change of state passes
@@ -42,6 +43,7 @@ export async function settleDeal(context, deal, { stage, updates }, transaction)
         await response.update(changes, { transaction });
         announceResponse(context, response, transaction);
     }
+    await noticeResponseUpdates(context, updates, transaction);
     if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);
     await deal.post.update({ stage, ...countsOf(deal) }, { transaction });
 }

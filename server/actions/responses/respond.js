@@ -3,6 +3,7 @@ import { responseSchemaFor, whyNotRespond } from "@goodturn/rules/responses";
 import { parseInput, Refusal, refuseIf } from "../../errors.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
+import { noticeNewResponse } from "../notices/responseNotices.js";
 import { addResponse, lockVisibleDeal } from "./deal.js";
 import { readResponse } from "./read.js";
 
@@ -16,7 +17,9 @@ export async function respondToPost(context, member, postId, input, attempt) {
             throw new Refusal(notAllowed("This post isn't taking responses."));
 
         const offerText = parseInput(responseSchemaFor(deal.post), input).offerText || null;
-        await addResponse(context, deal, { id, responderId: responder.id, offerText }, transaction);
+        const fields = { id, responderId: responder.id, offerText };
+        const response = await addResponse(context, deal, fields, transaction);
+        await noticeNewResponse(context, response, transaction);
     });
     return readResponse(context, member, responseId);
 }

@@ -1,6 +1,7 @@
 import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
 import { defineMembers } from "./members.js";
+import { defineNotices } from "./notices.js";
 import { definePosts } from "./posts.js";
 import { defineReports } from "./reports.js";
 import { defineRequests } from "./requests.js";
@@ -16,5 +17,6 @@ export function defineModels(sequelize) {
     defineResponses(sequelize);
     defineChat(sequelize);
     defineReports(sequelize);
+    defineNotices(sequelize);
     return sequelize.models;
 }

@@ -1,0 +1,34 @@
+import * as z from "zod";
+import { id } from "./fields.js";
+import { rateLimit } from "./rateLimits.js";
+import { DAY, MINUTE } from "./time.js";
+
+const on = (label, detail) => ({ label, detail, isOnAtFirst: true });
+const optIn = (label, detail) => ({ label, detail, isOnAtFirst: false });
+
+/** The keys of a member's `notifyPrefs`, with the words that Settings and the unsubscribe page use. */
+export const NOTIFY_TOGGLES = {
+    responses: on("Responses", "Someone responds to your post, or accepts your offer"),
+    messages: on("Messages", "A chat has been unread for ten minutes"),
+    nearbyHelp: on("Nearby help", "A neighbour within your radius needs a hand"),
+    nearbyFood: optIn("Surplus food", "Food is given away within your radius"),
+    digest: optIn("Weekly digest", "The week's new posts near you, on Monday morning"),
+    reports: on("New reports", "A report is waiting for a moderator"),
+};
+
+export const hasToggleOn = (member, toggle) =>
+    member.notifyPrefs[toggle] ?? NOTIFY_TOGGLES[toggle].isOnAtFirst;
+
+export const UNREAD_CHAT_WAIT = 10 * MINUTE;
+export const EXPIRY_WARNING = DAY;
+
+export const MAILS_A_DAY = rateLimit("mails", 30, DAY);
+
+// How many of an author's posts are mailed to the neighbourhood.
+export const URGENT_ALERTS_A_DAY = rateLimit("urgent-alerts", 2, DAY);
+export const FOOD_ALERTS_A_DAY = rateLimit("food-alerts", 3, DAY);
+
+// Of each kind, for each recipient. Urgent help and food together cannot use up MAILS_A_DAY.
+export const MAX_NEARBY_NOTICES_A_DAY = 10;
+
+export const noticesReadSchema = z.object({ newestId: id });

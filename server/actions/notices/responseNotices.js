@@ -1,0 +1,43 @@
+import { recordNotices } from "./record.js";
+
+const about = ({ id, postId }) => ({ responseId: id, postId });
+
+const toAuthor = (kind, response) => ({
+    ...about(response),
+    kind,
+    memberId: response.postAuthorId,
+    actorId: response.responderId,
+});
+
+const toResponder = (kind, response) => ({
+    ...about(response),
+    kind,
+    memberId: response.responderId,
+    actorId: response.postAuthorId,
+});
+
+/** For a response that ended because of what became of its post. */
+export const endedNotice = (response, endReason) => ({
+    ...toResponder("response_ended", response),
+    details: { endReason },
+    onceKey: response.id,
+});
+
+function noticesOf({ response, changes: { state, endReason, authorConfirmed, responderConfirmed } }) {
+    if (authorConfirmed || responderConfirmed) {
+        const toOtherParty = authorConfirmed ? toResponder : toAuthor;
+        return toOtherParty(state === "completed" ? "exchange_completed" : "completion_asked", response);
+    }
+    if (state === "accepted") return toResponder("response_accepted", response);
+    if (endReason === "declined") return toResponder("response_declined", response);
+    if (endReason === "withdrawn") return toAuthor("response_withdrawn", response);
+    // A notice would give a block away.
+    return endReason === "member_unavailable" ? [] : endedNotice(response, endReason);
+}
+
+export const noticeNewResponse = (context, response, transaction) =>
+    recordNotices(context, [toAuthor("response_received", response)], transaction);
+
+/** Tells the party who did not cause each of the state table's updates. */
+export const noticeResponseUpdates = (context, updates, transaction) =>
+    recordNotices(context, updates.flatMap(noticesOf), transaction);

@@ -1,0 +1,22 @@
+import { distanceKm } from "@goodturn/rules/distance";
+import { truePlaceOf } from "../members.js";
+
+const inZone = (instant, { timeZone }, parts) =>
+    new Date(instant).toLocaleString("en-GB", { ...parts, timeZone });
+
+/** "Saturday 27 March", where the member is. */
+export const dayFor = (member, instant) =>
+    inZone(instant, member, { weekday: "long", day: "numeric", month: "long" });
+
+/** "Saturday 27 March, 17:00", where the member is. */
+export const timeFor = (member, instant) =>
+    `${dayFor(member, instant)}, ${inZone(instant, member, { timeStyle: "short" })}`;
+
+/** "2.0 km away", or "about 2.0 km away" for a home. */
+export const distanceFor = (member, place) =>
+    `${place.atHome ? "about " : ""}${distanceKm(truePlaceOf(member), place).toFixed(1)} km away`;
+
+export const deadlineFacts = ({ bestBefore, neededBy }, member) => ({
+    "Best before": bestBefore && timeFor(member, bestBefore),
+    "Needed by": neededBy && dayFor(member, neededBy),
+});
