@@ -1,5 +1,5 @@
 import { KIND_SPECIFIC_FIELDS } from "@goodturn/rules/postFields";
-import { isLive, stateAt } from "@goodturn/rules/postLife";
+import { isLive, stageAt, stateAt } from "@goodturn/rules/postLife";
 import { presentCard } from "./members.js";
 import { pick } from "./pick.js";
 
@@ -25,6 +25,7 @@ export const LISTED_POST_FIELDS = [
 
 export const presentPost = (post, author, now) => ({
     ...pick(post, LISTED_POST_FIELDS),
+    stage: stageAt(post, now),
     state: stateAt(post, now),
     author: presentCard(author),
     isDeleted: post.isDeleted,
