@@ -3,12 +3,13 @@ import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 /** A real SMTP listener on loopback that keeps what it is sent, parsed, and passes nothing on. */
-export async function startMailCatcher({ port = 0, mails = [], onMail = () => {} } = {}) {
+export async function startMailCatcher({ port = 0, mails = [], onMail = () => {}, ...hooks } = {}) {
     const smtp = new SMTPServer({
         authOptional: true,
         disabledCommands: ["STARTTLS"],
         disableReverseLookup: true,
         closeTimeout: 100,
+        ...hooks,
         onData(stream, { envelope }, done) {
             simpleParser(stream).then((parsed) => {
                 const mail = { ...parsed, recipient: envelope.rcptTo[0].address };

@@ -1,3 +1,20 @@
+import { spreadBroadcast } from "../actions/notices/broadcasts.js";
+import { noticeDigests } from "../actions/notices/digests.js";
+import {
+    noticeExpiringPosts,
+    noticeLapsedResponses,
+    noticeUnreadChats,
+} from "../actions/notices/reminders.js";
 import { sendDueMail } from "../actions/notices/sendMail.js";
 
-export const noticeJobs = [{ name: "send-mail", schedule: "* * * * *", run: sendDueMail }];
+const EVERY_MINUTE = "* * * * *";
+
+export const noticeJobs = [
+    // These two are also queued as soon as they have work. The schedule covers crashes and outages.
+    { name: "spread-broadcasts", schedule: EVERY_MINUTE, run: spreadBroadcast },
+    { name: "send-mail", schedule: EVERY_MINUTE, run: sendDueMail },
+    { name: "notice-unread-chats", schedule: EVERY_MINUTE, run: noticeUnreadChats },
+    { name: "notice-expiring-posts", schedule: EVERY_MINUTE, run: noticeExpiringPosts },
+    { name: "notice-lapsed-responses", schedule: EVERY_MINUTE, run: noticeLapsedResponses },
+    { name: "notice-digests", schedule: "1 * * * *", run: noticeDigests },
+];

@@ -8,6 +8,7 @@ import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
+import { broadcastPost } from "../notices/broadcasts.js";
 import { screenWords } from "../reports/wordFilter.js";
 import { announcePost, lockVisibleDeal } from "../responses/deal.js";
 import { readPost } from "./read.js";
@@ -36,14 +37,10 @@ export async function publishPost(context, member, input, attempt) {
     const postId = await createOnce(context, attempt, async (id, transaction) => {
         const author = await lockMember(context, member, transaction);
         refuseIf(whyNotContribute(author));
-        await savePost(
-            context,
-            context.db.Post.build({ id, authorId: author.id }),
-            author,
-            input,
-            transaction,
-        );
+        const post = context.db.Post.build({ id, authorId: author.id });
+        await savePost(context, post, author, input, transaction);
         await spendAllowance(context, POSTS_A_DAY, author.id, transaction);
+        await broadcastPost(context, post, transaction);
     });
     return readPost(context, member, postId);
 }
@@ -65,6 +62,7 @@ export async function editPost(context, member, id, changes) {
         if (input.type !== deal.post.type) throw invalid({ type: "A post's type can't be changed." });
         await savePost(context, deal.post, author, input, transaction);
         announcePost(context, deal, "edited", transaction);
+        if (deal.post.urgency === "urgent") await broadcastPost(context, deal.post, transaction);
     });
     return readPost(context, member, id);
 }

@@ -1,3 +1,6 @@
+import { digestKinds } from "./digest.js";
+import { neighbourhoodKinds } from "./neighbourhood.js";
+import { reminderKinds } from "./reminders.js";
 import { responseKinds } from "./responses.js";
 
 /**
@@ -20,4 +23,7 @@ import { responseKinds } from "./responses.js";
  */
 export const NOTICE_KINDS = {
     ...responseKinds,
+    ...neighbourhoodKinds,
+    ...reminderKinds,
+    ...digestKinds,
 };

@@ -1,0 +1,76 @@
+import { cellsAround } from "@goodturn/rules/geohash";
+import { RADIUS_CHOICES_KM } from "@goodturn/rules/members";
+import { FOOD_ALERTS_A_DAY, MAX_NEARBY_NOTICES_A_DAY, URGENT_ALERTS_A_DAY } from "@goodturn/rules/notices";
+import { isListed } from "@goodturn/rules/postLife";
+import { DAY, earlier } from "@goodturn/rules/time";
+import { NEIGHBOURS_TO_TELL } from "../../db/queries/neighbourhood.js";
+import { tryToSpend } from "../allowances.js";
+import { NOTICE_KINDS } from "./kinds/index.js";
+import { hurryJob, recordNotices } from "./record.js";
+
+const WIDEST_RADIUS_KM = Math.max(...RADIUS_CHOICES_KM);
+
+/** The kinds that are mailed, with what a post becomes once its author has reached the limit. */
+const RATIONED = {
+    urgent_help: { limit: URGENT_ALERTS_A_DAY, otherwise: "nearby_help" },
+    nearby_food: { limit: FOOD_ALERTS_A_DAY, otherwise: null },
+};
+
+function kindOf({ type, urgency, itemKind }) {
+    if (type === "help") return urgency === "urgent" ? "urgent_help" : "nearby_help";
+    return itemKind === "food" ? "nearby_food" : null;
+}
+
+/** Records that the neighbours must hear of a post, once. It is one row, however many they are. */
+export async function broadcastPost(context, post, transaction) {
+    const kind = kindOf(post);
+    if (!kind) return;
+    const broadcast = { postId: post.id, kind, isSpread: false, createdAt: context.clock.now() };
+    await context.db.Broadcast.bulkCreate([broadcast], { ignoreDuplicates: true, transaction });
+    hurryJob(context, "spread-broadcasts", transaction);
+}
+
+async function rationedKind(context, { kind, post }, transaction) {
+    const ration = RATIONED[kind];
+    const isAllowed = !ration || (await tryToSpend(context, ration.limit, post.authorId, transaction));
+    return isAllowed ? kind : ration.otherwise;
+}
+
+async function tellNeighbours(context, kind, { id, authorId, lat, lng, expiresAt }, transaction) {
+    const values = {
+        lat,
+        lng,
+        kind,
+        authorId,
+        cells: cellsAround({ lat, lng }, WIDEST_RADIUS_KM),
+        toggle: NOTICE_KINDS[kind].toggle,
+        since: earlier(context.clock.now(), DAY),
+        maxNotices: MAX_NEARBY_NOTICES_A_DAY,
+    };
+    const neighbours = await context.db.run(NEIGHBOURS_TO_TELL, values, transaction);
+    const notice = { kind, actorId: authorId, postId: id, onceKey: id, expiresAt };
+    const notices = neighbours.map((neighbour) => ({ ...notice, memberId: neighbour.id }));
+    await recordNotices(context, notices, transaction);
+}
+
+/** Turns the oldest waiting broadcast into a notice for each neighbour, and queues itself for the next. */
+export const spreadBroadcast = (context) =>
+    context.db.transaction(async (transaction) => {
+        const { Broadcast } = context.db;
+        const broadcast = await Broadcast.findOne({
+            where: { isSpread: false },
+            include: "post",
+            order: ["createdAt"],
+            lock: { level: transaction.LOCK.UPDATE, of: Broadcast },
+            skipLocked: true,
+            transaction,
+        });
+        if (!broadcast) return;
+
+        if (isListed(broadcast.post, context.clock.now())) {
+            const kind = await rationedKind(context, broadcast, transaction);
+            if (kind) await tellNeighbours(context, kind, broadcast.post, transaction);
+        }
+        await broadcast.update({ isSpread: true }, { transaction });
+        hurryJob(context, "spread-broadcasts", transaction);
+    });
