@@ -16,7 +16,7 @@ export const URGENCY_LOOKS = {
     urgent: { label: "Urgent", icon: "flash", tone: "red" },
 };
 
-/** In the order that My activity lists them: what needs attention first. */
+// States are in the order that lists show them: what needs attention first.
 export const POST_STATE_LOOKS = {
     hidden: { label: "Hidden", icon: "eye-off", tone: "red" },
     matched: { label: "Matched", icon: "people", tone: "purple" },
@@ -34,5 +34,5 @@ export const RESPONSE_STATE_LOOKS = {
 };
 
 /** One of the tables above as the options of a choice. */
-export const optionsOf = (looks, usualTone) =>
-    Object.entries(looks).map(([value, { label, icon, tone = usualTone }]) => ({ value, label, icon, tone }));
+export const optionsOf = (looks) =>
+    Object.entries(looks).map(([value, { label, icon, tone }]) => ({ value, label, icon, tone }));

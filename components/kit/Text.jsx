@@ -3,6 +3,7 @@ import { Text as NativeText } from "react-native";
 const VARIANTS = {
     display: "font-heavy text-[40px] uppercase leading-[42px] tracking-[-1.2px]",
     heading: "font-heavy text-[30px] uppercase leading-[34px] tracking-[-0.8px]",
+    headline: "font-heavy text-[26px] leading-[32px] tracking-[-0.5px]",
     title: "font-heavy text-[20px] leading-[26px] tracking-[-0.3px]",
     strong: "font-heavy text-[16px] leading-[22px]",
     body: "font-plain text-[16px] leading-[24px]",
@@ -14,7 +15,7 @@ const VARIANTS = {
 };
 
 // Headings start large, and at twice the size one word would be wider than a phone.
-const MAX_GROWTH = { display: 1.1, heading: 1.2 };
+const MAX_GROWTH = { display: 1.1, heading: 1.2, headline: 1.4 };
 
 /** All text. `tone` is a palette colour: ink, muted, white, accent, green… `className` is for layout. */
 export function Text({ variant = "body", tone = "ink", className = "", ...props }) {

@@ -1,5 +1,6 @@
 export { Avatar } from "./Avatar";
 export { Button } from "./Button";
+export { Byline } from "./Byline";
 export { Card } from "./Card";
 export { Pill, ChoicePills } from "./ChoicePills";
 export { CountBadge } from "./CountBadge";

@@ -1,0 +1,46 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { PostComposer } from "../../../components/posts/form/PostComposer";
+import { WithPost } from "../../../components/posts/WithPost";
+import { useMember } from "../../../hooks/useMember";
+import { useWhyNotWrite } from "../../../hooks/useWhyNotWrite";
+import { blankValues, postDraftName, valuesToRepeat } from "../../../utils/postForm";
+import { publishOnce } from "../../../utils/publishing";
+import { showToast } from "../../../utils/toast";
+
+const TITLE = "Create post";
+
+/** `?type=` chooses the type to start on, and `?from=` names a post to post again. */
+export default function CreatePost() {
+    const { type, from } = useLocalSearchParams();
+    const router = useRouter();
+    const member = useMember();
+    const disabledReason = useWhyNotWrite("post");
+
+    function handlePublished({ post, earlierPost }) {
+        showToast({
+            title: "Post published",
+            message: earlierPost && `"${earlierPost.title}" went out earlier. You'll find it in My activity.`,
+        });
+        router.replace(`/post/${post.id}`);
+    }
+
+    const renderComposer = (original) => (
+        <PostComposer
+            title={TITLE}
+            submitLabel="Publish"
+            disabledReason={disabledReason}
+            name={postDraftName(original)}
+            startValues={original ? valuesToRepeat(original, member) : blankValues(type)}
+            write={(send, fields, keys) => publishOnce(send, member, fields, keys)}
+            onDone={handlePublished}
+        />
+    );
+
+    return from ? (
+        <WithPost id={from} title={TITLE}>
+            {renderComposer}
+        </WithPost>
+    ) : (
+        renderComposer()
+    );
+}

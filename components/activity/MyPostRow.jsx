@@ -1,0 +1,34 @@
+import { isLive } from "@goodturn/rules/postLife";
+import { View } from "react-native";
+import { formatAge } from "../../utils/format";
+import { RESPONSE_STATE_LOOKS } from "../../utils/postKinds";
+import { describeLifetime } from "../../utils/postWording";
+import { Tag } from "../kit";
+import { ActivityRow } from "./ActivityRow";
+
+export function MyPostRow({ post, now }) {
+    const counts = Object.entries({
+        accepted: post.acceptedCount,
+        pending: isLive(post, now) ? post.pendingCount : 0,
+    }).filter(([, count]) => count > 0);
+
+    return (
+        <ActivityRow
+            post={post}
+            details={[describeLifetime(post, now) ?? `Posted ${formatAge(post.createdAt, now)}`]}
+            href={`/post/${post.id}`}
+        >
+            {counts.length > 0 && (
+                <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+                    {counts.map(([state, count]) => (
+                        <Tag
+                            key={state}
+                            tone={RESPONSE_STATE_LOOKS[state].tone}
+                            label={`${count} ${state}`}
+                        />
+                    ))}
+                </View>
+            )}
+        </ActivityRow>
+    );
+}

@@ -1,0 +1,34 @@
+import { useRouter } from "expo-router";
+import { useMember } from "../../hooks/useMember";
+import { POST_KINDS } from "../../utils/postKinds";
+import { Button, EmptyState } from "../kit";
+
+const INVITATIONS = {
+    all: { idea: "Swap a service, share what you have spare or ask for a hand.", action: "Write a post" },
+    swap: { idea: "Trade something you are good at for something you need.", action: "Offer a swap" },
+    share: {
+        idea: "Spare stock, old furniture and today's leftovers all find a use.",
+        action: "Share something",
+    },
+    help: { idea: "A ladder, a second pair of hands or ten minutes of advice.", action: "Ask for help" },
+};
+
+export function EmptyFeed({ type }) {
+    const router = useRouter();
+    const { radiusKm } = useMember();
+    const kind = POST_KINDS[type];
+    const { idea, action } = INVITATIONS[type];
+    return (
+        <EmptyState
+            icon={`${kind?.icon ?? "storefront"}-outline`}
+            tone={kind?.tone}
+            message="No posts near you yet. Be the first."
+            detail={`${idea} Posts within ${radiusKm} km of you will show here.`}
+        >
+            <Button
+                label={action}
+                onPress={() => router.push(kind ? `/post/new?type=${type}` : "/post/new")}
+            />
+        </EmptyState>
+    );
+}

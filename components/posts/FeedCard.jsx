@@ -1,0 +1,39 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+import { useMember } from "../../hooks/useMember";
+import { useNow } from "../../hooks/useNow";
+import { formatAge } from "../../utils/format";
+import { POST_KINDS } from "../../utils/postKinds";
+import { describeDistance } from "../../utils/postWording";
+import { Card, Tag, Text } from "../kit";
+import { MemberLine } from "../members/MemberLine";
+import { PostGist } from "./PostGist";
+import { PostTypeTag } from "./PostTypeTag";
+
+export function FeedCard({ post }) {
+    const router = useRouter();
+    const member = useMember();
+    const now = useNow();
+    return (
+        <Card
+            tone={POST_KINDS[post.type].tone}
+            onPress={() => router.push(`/post/${post.id}`)}
+            className="gap-3"
+        >
+            <MemberLine
+                member={post.author}
+                details={[describeDistance(member, post), formatAge(post.createdAt, now)]}
+                numberOfLines={1}
+            >
+                <PostTypeTag type={post.type} />
+            </MemberLine>
+            <View className="flex-row items-start gap-3">
+                <Text variant="title" className="flex-1">
+                    {post.title}
+                </Text>
+                {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
+            </View>
+            <PostGist post={post} />
+        </Card>
+    );
+}

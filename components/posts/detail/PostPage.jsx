@@ -1,0 +1,46 @@
+import { useMember } from "../../../hooks/useMember";
+import { useNow } from "../../../hooks/useNow";
+import { usePagedList } from "../../../hooks/usePagedList";
+import { POST_KINDS } from "../../../utils/postKinds";
+import { InnerScreen, Section } from "../../kit";
+import { BusinessCard } from "../../members/BusinessCard";
+import { PostResponses } from "../../responses/PostResponses";
+import { RespondButton } from "../../responses/RespondButton";
+import { AuthorActions } from "./AuthorActions";
+import { PostNotices } from "./PostNotices";
+import { PostStory } from "./PostStory";
+import { PostTerms } from "./PostTerms";
+
+export function PostPage({ post, suggestedOffer }) {
+    const member = useMember();
+    const now = useNow([post.expiresAt]);
+    const responses = usePagedList(`/posts/${post.id}/responses`);
+    const scene = { member, post, now };
+    const isAuthor = member.id === post.authorId;
+
+    return (
+        <InnerScreen
+            label={post.areaLabel}
+            title={`${isAuthor ? "Your" : POST_KINDS[post.type].label} post`}
+            footer={
+                isAuthor ? (
+                    <AuthorActions {...scene} />
+                ) : (
+                    <RespondButton
+                        {...scene}
+                        ownResponses={responses.items}
+                        suggestedOffer={suggestedOffer}
+                    />
+                )
+            }
+        >
+            <PostStory {...scene} />
+            <PostTerms {...scene} />
+            <PostNotices post={post} isAuthor={isAuthor} />
+            <PostResponses {...scene} responses={responses} />
+            <Section title="Posted by">
+                <BusinessCard member={post.author} />
+            </Section>
+        </InnerScreen>
+    );
+}

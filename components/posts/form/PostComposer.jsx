@@ -1,0 +1,66 @@
+import { POST_LENGTHS } from "@goodturn/rules/postFields";
+import { useRef } from "react";
+import { useDialog } from "../../../context/DialogContext";
+import { useDraftForm } from "../../../hooks/useDraftForm";
+import { resolvePost } from "../../../utils/postForm";
+import { Button, InnerScreen, Notice } from "../../kit";
+import { PostFields } from "./PostFields";
+import { SubmitDraft } from "./SubmitDraft";
+
+const DISCARD_QUESTION = {
+    title: "Discard this draft?",
+    message: "What you have typed here will be cleared.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep writing",
+    icon: "trash",
+    isDanger: true,
+};
+
+/** The page on which a post is written or edited. The props not named here go to `useDraftForm`. */
+export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed = false, ...draft }) {
+    const { confirm } = useDialog();
+    const form = useDraftForm({ ...draft, incidental: ["type"], resolver: resolvePost });
+    const body = useRef(null);
+
+    // A text field in error takes the focus. The other inputs that can be wrong end the page.
+    function handleInvalid(errors) {
+        if (!Object.keys(errors).some((name) => name in POST_LENGTHS)) body.current?.scrollToEnd();
+    }
+
+    async function handleDiscard() {
+        if (await confirm(DISCARD_QUESTION)) form.discard();
+    }
+
+    return (
+        <InnerScreen
+            ref={body}
+            label={form.hasDraft ? "Draft saved" : "For your neighbours"}
+            title={title}
+            footer={
+                <SubmitDraft
+                    form={form}
+                    label={submitLabel}
+                    disabledReason={disabledReason}
+                    onInvalid={handleInvalid}
+                />
+            }
+        >
+            <Notice
+                icon="document-text"
+                message={form.isRestored && "Your draft is as you left it."}
+                actionLabel="Discard draft"
+                onAction={handleDiscard}
+            />
+            <PostFields control={form.control} isTypeFixed={isTypeFixed} />
+            {form.hasDraft && !form.isRestored && (
+                <Button
+                    variant="quiet"
+                    isCompact
+                    icon="trash-outline"
+                    label="Discard draft"
+                    onPress={handleDiscard}
+                />
+            )}
+        </InnerScreen>
+    );
+}

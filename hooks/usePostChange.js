@@ -1,0 +1,57 @@
+import { keepsAcceptedOnReopen, whyConfirmDeletion } from "@goodturn/rules/postLife";
+import { useState } from "react";
+import { useDialog } from "../context/DialogContext";
+import { postDraftName } from "../utils/postForm";
+import { showToast } from "../utils/toast";
+import { useAction } from "./useAction";
+import { useDraft } from "./useDraft";
+import { useGoBack } from "./useGoBack";
+
+const QUESTIONS = {
+    close: () => ({
+        title: "Close this post?",
+        message: "It leaves the feed, and any pending responses are declined. You can post it again later.",
+        confirmLabel: "Close post",
+        icon: "lock-closed",
+    }),
+    reopen: (post) =>
+        !keepsAcceptedOnReopen(post) && {
+            title: "Reopen this post?",
+            message: "It goes back in the feed, and the response you accepted is declined.",
+            confirmLabel: "Reopen post",
+            icon: "refresh",
+        },
+    delete: (post) => ({
+        title: "Delete this post?",
+        message: `${whyConfirmDeletion(post)?.message ?? "It will be gone for everyone."} This can't be undone.`,
+        confirmLabel: "Delete post",
+        icon: "trash",
+        isDanger: true,
+    }),
+};
+
+/** Closes, reopens or deletes the member's own post, after saying what that will do. */
+export function usePostChange(post) {
+    const { confirm } = useDialog();
+    const { clearDraft } = useDraft(postDraftName(post));
+    const goBack = useGoBack();
+    const [lastAction, setLastAction] = useState(null);
+
+    const write = useAction(async (send, action) => {
+        if (action !== "delete") return send("PATCH", `/posts/${post.id}`, { action });
+        // Confirms only what the member was told: the server refuses if a response was accepted meanwhile.
+        await send("DELETE", `/posts/${post.id}${whyConfirmDeletion(post) ? "?confirm=true" : ""}`);
+        clearDraft();
+        showToast({ title: "Post deleted" });
+        goBack();
+    });
+
+    async function change(action) {
+        const question = QUESTIONS[action](post);
+        if (question && !(await confirm(question))) return;
+        setLastAction(action);
+        await write.run(action);
+    }
+
+    return { change, busyAction: write.isBusy ? lastAction : null, error: write.error };
+}

@@ -1,0 +1,42 @@
+import { MAX_DAYS_AHEAD } from "@goodturn/rules/postFields";
+import { DAY, HOUR, later, MINUTE } from "@goodturn/rules/time";
+import { addDays } from "date-fns/addDays";
+import { endOfDay } from "date-fns/endOfDay";
+import { min } from "date-fns/min";
+import { setHours } from "date-fns/setHours";
+import { startOfDay } from "date-fns/startOfDay";
+import { startOfMinute } from "date-fns/startOfMinute";
+import { formatClock, formatDay } from "./format";
+
+// The server checks the limit by its own clock, and a phone's may run a little fast.
+const CLOCK_SLACK = 5 * MINUTE;
+
+const CLOSING_HOURS = [17, 21];
+const NOON = 12;
+const NEEDED_BY_DAYS = { Today: 0, Tomorrow: 1, "In a week": 7 };
+
+/** The furthest that `bestBefore` or `neededBy` can be. */
+export const latestDeadline = (field, now) => later(now, MAX_DAYS_AHEAD[field] * DAY - CLOCK_SLACK);
+
+/** Help needed on a day is needed until that day ends where the member is. */
+export const neededByOn = (day, now) => min([endOfDay(day), latestDeadline("neededBy", now)]).toISOString();
+
+export const bestBeforeAt = (time) => startOfMinute(time).toISOString();
+
+export const neededByChoices = (now) =>
+    Object.entries(NEEDED_BY_DAYS).map(([label, days]) => ({
+        label,
+        value: neededByOn(addDays(now, days), now),
+    }));
+
+/** Soon, the next closing time that is still an hour off, and tomorrow's lunch. */
+export function bestBeforeChoices(now) {
+    const atHour = (day, hour) => setHours(startOfDay(day), hour);
+    const soon = { label: "In 2 hours", value: bestBeforeAt(later(now, 2 * HOUR)) };
+    const closing = CLOSING_HOURS.map((hour) => atHour(now, hour)).find((time) => time >= later(now, HOUR));
+    const onTheHour = [closing, atHour(addDays(now, 1), NOON)].filter(Boolean).map((time) => ({
+        label: `${formatDay(time, now)} ${formatClock(time)}`,
+        value: bestBeforeAt(time),
+    }));
+    return [soon, ...onTheHour.filter(({ value }) => value !== soon.value)];
+}

@@ -1,0 +1,60 @@
+import { messagesByField } from "@goodturn/rules/fields";
+import { publicPoint } from "@goodturn/rules/geohash";
+import { profileSchema } from "@goodturn/rules/members";
+import { POST_TYPES, postSchemaAt } from "@goodturn/rules/postFields";
+
+// The form holds every type's fields at once, so that trying another type loses nothing.
+// A null `place` stands for the member's business.
+const BLANK_VALUES = {
+    type: "swap",
+    title: "",
+    description: "",
+    photoUrls: [],
+    offerText: "",
+    wantText: "",
+    itemKind: "item",
+    quantity: "",
+    bestBefore: null,
+    urgency: "normal",
+    neededBy: null,
+    place: null,
+};
+
+const placeSchema = profileSchema.pick({ lat: true, lng: true, atHome: true });
+
+export const placeOf = ({ lat, lng, atHome }) => ({ lat, lng, atHome });
+
+/** Editing a post and posting it again have a draft apart from the new post's, and never overwrite it. */
+export const postDraftName = (post) => `post/${post?.id ?? "new"}`;
+
+export const blankValues = (type) => ({ ...BLANK_VALUES, ...(POST_TYPES.includes(type) && { type }) });
+
+export function valuesOf(post, member) {
+    const business = publicPoint(member);
+    const isAtBusiness = post.lat === business.lat && post.lng === business.lng;
+    const written = Object.entries(BLANK_VALUES).map(([name, blank]) => [name, post[name] ?? blank]);
+    return {
+        ...Object.fromEntries(written),
+        place: isAtBusiness ? null : { ...placeOf(post), label: post.areaLabel },
+    };
+}
+
+export const valuesToRepeat = (post, member) => ({
+    ...valuesOf(post, member),
+    bestBefore: null,
+    neededBy: null,
+});
+
+/** A react-hook-form resolver: the fields to send, or each input's error. */
+export function resolvePost({ place, ...values }) {
+    const post = postSchemaAt(new Date()).safeParse(values);
+    const where = place && placeSchema.safeParse(place);
+    const problems = Object.entries({
+        ...(post.error && messagesByField(post.error)),
+        ...(where?.error && { place: where.error.issues[0].message }),
+    });
+    return {
+        values: problems.length > 0 ? {} : { ...post.data, ...where?.data },
+        errors: Object.fromEntries(problems.map(([name, message]) => [name, { type: "invalid", message }])),
+    };
+}

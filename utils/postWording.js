@@ -1,0 +1,46 @@
+import { distanceKm } from "@goodturn/rules/distance";
+import { isLive } from "@goodturn/rules/postLife";
+import { formatDay, formatDayAndClock, formatDistance } from "./format";
+import { ITEM_KIND_LOOKS, URGENCY_LOOKS } from "./postKinds";
+
+/** How far a post or a business is from the member. */
+export const describeDistance = (member, place) => formatDistance(distanceKm(member, place), place.atHome);
+
+// "Today" and "Tomorrow" are ordinary words inside a phrase; a month keeps its capital.
+const inPhrase = (when) => when.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase());
+
+/** "Expires 8 Mar", for as long as the post can still expire. */
+export const describeLifetime = (post, now) =>
+    isLive(post, now) ? `Expires ${inPhrase(formatDay(post.expiresAt, now))}` : null;
+
+function deadlineTerm(label, value) {
+    return { label, value, icon: "time-outline", phrase: `${label} ${inPhrase(value)}` };
+}
+
+const TERMS = {
+    swap: (post) => [
+        { label: "I offer", value: post.offerText, icon: "arrow-forward" },
+        { label: "I want", value: post.wantText, icon: "arrow-back" },
+    ],
+    share(post, now) {
+        const { label, icon } = ITEM_KIND_LOOKS[post.itemKind];
+        return [
+            { label: "Category", value: label, icon },
+            { label: "Quantity", value: post.quantity, icon: "layers-outline", phrase: post.quantity },
+            ...(post.bestBefore
+                ? [deadlineTerm("Best before", formatDayAndClock(post.bestBefore, now))]
+                : []),
+        ];
+    },
+    help(post, now) {
+        const { label, icon, tone } = URGENCY_LOOKS[post.urgency];
+        const phrase = post.urgency === "urgent" ? label : `${label} urgency`;
+        return [
+            { label: "Urgency", value: label, icon, tone, phrase },
+            deadlineTerm("Needed by", formatDay(post.neededBy, now)),
+        ];
+    },
+};
+
+/** The fields of a post's own type, as `{label, value, icon, tone?}`. A `phrase` is one's short form. */
+export const termsOf = (post, now) => TERMS[post.type](post, now);

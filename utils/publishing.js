@@ -1,0 +1,36 @@
+import { isListed } from "@goodturn/rules/postLife";
+import { hasPassed, HOUR, later } from "@goodturn/rules/time";
+import { placeOf } from "./postForm";
+
+/** An edit that names no place would leave the post where it is, so the business is named outright. */
+export const sendEdit = (send, member, post, fields) =>
+    send("PATCH", `/posts/${post.id}`, { ...placeOf(member), ...fields });
+
+// A draft that is found days later and rewritten must not replace the post that it once made.
+function isCorrectionOf(post, fields, now) {
+    const isRecent = !hasPassed(later(post.createdAt, HOUR), now);
+    return post.type === fields.type && isListed(post, now) && (isRecent || post.title === fields.title);
+}
+
+function nullIfDeleted(error) {
+    if (error.status === 404) return null;
+    throw error;
+}
+
+/**
+ * Publishes a draft once, however many replies are lost. If an earlier try went through, changes made
+ * since are applied to that post. If they make it another post, the first is returned as `earlierPost`.
+ */
+export async function publishOnce(send, member, fields, { key, renewKey }) {
+    const create = (idempotencyKey) => send("POST", "/posts", fields, { idempotencyKey });
+    try {
+        return { post: await create(key) };
+    } catch (error) {
+        const earlierPost = error.recordId
+            ? await send("GET", `/posts/${error.recordId}`).catch(nullIfDeleted)
+            : nullIfDeleted(error);
+        return earlierPost && isCorrectionOf(earlierPost, fields, new Date())
+            ? { post: await sendEdit(send, member, earlierPost, fields) }
+            : { post: await create(renewKey()), earlierPost };
+    }
+}
