@@ -14,6 +14,9 @@ function runFrom(tokens, start, ends) {
 
 const endsIntroduction = (token) => isJoiner(token) || isFullStop(token) || GRAMMAR.asking.has(token.word);
 
+const opensClause = ({ first }, tokens) =>
+    first === 0 || isBoundary(tokens[first - 1]) || GRAMMAR.filler.has(tokens[first - 1].word);
+
 /** "My plumbing firm", as the positions of its words. */
 function ownBusinessAt(tokens, start) {
     if (!GRAMMAR.own.has(tokens[start].article)) return [];
@@ -31,7 +34,9 @@ export function withoutAsker(phrases, tokens) {
     const premises = new Set(businesses.map((name) => name.at(-1)));
     const aboutAsker = new Set([
         ...businesses.flat(),
-        ...INTRODUCTIONS.findIn(tokens).flatMap(({ last }) => runFrom(tokens, last + 1, endsIntroduction)),
+        ...INTRODUCTIONS.findIn(tokens)
+            .filter((introduction) => opensClause(introduction, tokens))
+            .flatMap(({ last }) => runFrom(tokens, last + 1, endsIntroduction)),
     ]);
     return phrases.filter(
         ({ role, last }) => !aboutAsker.has(last) || (role === "thing" && premises.has(last)),

@@ -1,4 +1,5 @@
 import { withoutAsker } from "./asker.js";
+import { describedTrades } from "./cues.js";
 import { hasMeaning, isDistinctive, isListed, respell } from "./english.js";
 import { mentionsAmong } from "./mentions.js";
 import { isActivity, subjectsOf } from "./subjects.js";
@@ -27,6 +28,15 @@ function isLesson({ trade, first, last }, tokens) {
         clause.some(({ word }) => LESSON_BEFORE.test(word))
     );
 }
+
+/** "The floors and toilets" hint at two trades, but together they describe a third. */
+const outweighs = ([described], mentions, phrases) =>
+    described &&
+    mentions.every(
+        ({ role, first }) =>
+            role === "hint" &&
+            phrases.some((phrase) => phrase.trade === described.trade && phrase.first === first),
+    );
 
 function tradesOf(mentions, phrases, tokens) {
     const hasMoreThanHints = mentions.some(({ role }) => role !== "hint");
@@ -67,15 +77,13 @@ export function classify(text, side) {
     const phrases = side === "want" ? withoutAsker(listed, tokens) : listed;
     const subjects = subjectsOf(tokens, mentionsAmong(phrases, tokens));
     const mentions = subjects.flatMap((subject) => subject.mentions);
-    const trades = tradesOf(
-        mentions.filter((mention) => !isRuledOut(mention, tokens, side)),
-        phrases,
-        tokens,
-    );
+    const meant = mentions.filter((mention) => !isRuledOut(mention, tokens, side));
+    const described = describedTrades(phrases, tokens);
+    const trades = tradesOf(outweighs(described, mentions, phrases) ? described : meant, phrases, tokens);
 
     // Beside a known trade, stray words are mostly detail ("a logo, ideally minimalist").
     const isOwnSubject = (subject) =>
-        trades.length === 0 || (side === "offer" && subject.tokens.some((token) => !isListed(token)));
+        meant.length === 0 || (side === "offer" && subject.tokens.some((token) => !isListed(token)));
     const unknown = subjects.filter((subject) => subject.mentions.length === 0 && isOwnSubject(subject));
 
     return {

@@ -9,9 +9,12 @@ const wordsGraded = (grades) =>
         ["english", "english/british", "english/american"].flatMap((list) => wordlists[`${list}/${grade}`]),
     );
 
+const COMMONEST_STEMS = new Set(wordsGraded([10]).map(stem));
 const COMMON_WORDS = new Set(wordsGraded([10, 20]));
 const REAL_WORDS = new Set(wordsGraded([10, 20, 35, 40, 50, 55, 60]));
 const LISTED_STEMS = new Set(TRADE_PHRASES.words.map((token) => token.stem));
+
+const DESCRIBING_WORD = /(y|ed|al|ous|ive|ful|ish|ic|ble|ent|ant|less)$/;
 
 const MIN_RESPELT_LENGTH = 6;
 
@@ -41,4 +44,10 @@ const EMPTY_WORDS = new Set(
 export const hasMeaning = (token) =>
     /^\p{L}{3}/u.test(token.word) && !isBoundary(token) && !EMPTY_WORDS.has(token.word);
 
-export const isDistinctive = (token) => hasMeaning(token) && !COMMON_WORDS.has(token.word);
+export const looksDescribing = ({ word }) => DESCRIBING_WORD.test(word);
+
+export const isRare = (token) => hasMeaning(token) && !COMMON_WORDS.has(token.word);
+
+/** Enough on its own to say what a text is about: "kiln" or "racket", but not "reliable" or "table". */
+export const isDistinctive = (token) =>
+    hasMeaning(token) && !COMMONEST_STEMS.has(token.stem) && (isRare(token) || !looksDescribing(token));

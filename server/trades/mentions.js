@@ -1,11 +1,11 @@
-import { isDistinctive } from "./english.js";
+import { isRare, looksDescribing } from "./english.js";
+import { WORK_PHRASES } from "./vocabulary.js";
 import { GRAMMAR, isFullStop, isJoiner, opensSetting } from "./words.js";
 
 // A mention is one place where a text speaks of a trade: by a name ("plumber"), by a job, which is an action
 // near a thing ("the tap is leaking"), or by a mere hint ("tap").
 
 const MAX_WORDS_INSIDE_JOB = 6;
-const DESCRIBING_WORD = /(y|ed|al|ous|ive|ful|ish|ic|ble|ent|ant|less)$/;
 
 const positionsOf = ({ first, last }) => Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
@@ -31,10 +31,24 @@ function jobsAmong(phrases, tokens) {
 }
 
 /** In "clean my shop windows" the shop is not what gets cleaned. */
-function onlyDescribes({ thing, action }, others, tokens) {
+function onlyDescribes({ thing, action, trade }, others, tokens) {
     const next = thing.last + 1;
-    if (next === action.first || tokens[next]?.article) return false;
+    const namesTrade = others.some(
+        (other) => !other.thing && other.trade === trade && other.last === thing.last,
+    );
+    if (namesTrade || next === action.first || tokens[next]?.article) return false;
     return others.some((other) => (other.thing ?? other).first === next);
+}
+
+/** In "new headshots for my website" it is not the website that is new. */
+function hasCloserObject({ action, thing, between, trade }, phrases) {
+    const setting = action.last + 1 + between.findIndex(opensSetting);
+    const closer = phrases.filter(
+        ({ role, first }) => !["action", "cue"].includes(role) && action.last < first && first < setting,
+    );
+    return (
+        action.first < thing.first && closer.length > 0 && !closer.some((phrase) => phrase.trade === trade)
+    );
 }
 
 /** "Cleaning" hints at a cleaner, but "chandelier cleaning" is something else. */
@@ -42,8 +56,8 @@ function isChangedByNeighbour({ first, last, trade }, phrases, tokens) {
     return [first - 1, last + 1].some(
         (at) =>
             tokens[at] &&
-            isDistinctive(tokens[at]) &&
-            !DESCRIBING_WORD.test(tokens[at].word) &&
+            isRare(tokens[at]) &&
+            !looksDescribing(tokens[at]) &&
             !phrases.some(
                 (phrase) => phrase.first === at && (phrase.trade === trade || phrase.role === "name"),
             ),
@@ -90,18 +104,22 @@ function settle(candidates) {
             free.forEach((at) => owners.set(at, mention));
         }
     }
-    return mentions.sort((a, b) => a.at - b.at);
+    return mentions;
 }
 
-/** The mentions that these vocabulary phrases make, in the order of the text. */
+/** The mentions that these vocabulary phrases make. */
 export function mentionsAmong(phrases, tokens) {
     const withRole = (wanted) => phrases.filter(({ role }) => role === wanted).map(phraseMention);
     const names = withRole("name");
     const jobs = jobsAmong(phrases, tokens);
+    // A bike hints at a repair, unless it is for hire.
+    const hints = WORK_PHRASES.findIn(tokens).some(({ kind }) => kind === "hire") ? [] : withRole("hint");
     const mentions = settle([
         ...names,
-        ...jobs.filter((job) => !onlyDescribes(job, [...jobs, ...names], tokens)),
-        ...withRole("hint").filter((hint) => !isChangedByNeighbour(hint, phrases, tokens)),
+        ...jobs.filter(
+            (job) => !onlyDescribes(job, [...jobs, ...names], tokens) && !hasCloserObject(job, phrases),
+        ),
+        ...hints.filter((hint) => !isChangedByNeighbour(hint, phrases, tokens)),
     ]);
     return mentions.filter(
         ({ last }) => tokens[last].takesObject || !GRAMMAR.goods.has(tokens[last + 1]?.word),

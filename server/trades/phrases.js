@@ -1,10 +1,21 @@
 import { GRAMMAR, tokensOf } from "./words.js";
 
+const DROPPED_LETTER = /(?<![aeiou])[ey]$/;
+const ENDING = /^[^aeiou]?(s|i?es|i?ed|ing|[eo]rs?|(at)?ions?|e?ments?|als?)$/;
+
 /** A listed word stands for its longer forms only: "book" finds "books", but "books" never finds "book". */
+function isFormOf(listed, { word, stem }) {
+    if (word === listed.word) return true;
+    const root = listed.word.replace(DROPPED_LETTER, "");
+    return stem === listed.stem && word.startsWith(root) && ENDING.test(word.slice(root.length));
+}
+
 function fits(listed, token) {
-    if (token?.stem !== listed.stem || !token.word.startsWith(listed.word.replace(/[ey]$/, ""))) return false;
+    if (!token || !isFormOf(listed, token)) return false;
     if (listed.takesObject && !token.takesObject) return false;
     if (!listed.article) return true;
+    // An article marks a noun, so "a tire" is not found in "our tired logo".
+    if (token.word !== listed.word && !token.word.endsWith("s")) return false;
     return GRAMMAR.definite.has(listed.article)
         ? GRAMMAR.definite.has(token.article)
         : Boolean(token.article);

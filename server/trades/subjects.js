@@ -1,7 +1,9 @@
-import { isDistinctive, isListed } from "./english.js";
+import { hasMeaning, isListed, isRare } from "./english.js";
 import { GRAMMAR, isBoundary, isFullStop, isJoiner, opensSetting } from "./words.js";
 
-const BEFORE_VERB = new Set(["to", "can", "will", "could", "i", "we", "ill"]);
+const BEFORE_VERB = new Set(["to", "can", "will", "could", "i", "we", "ill", "help"]);
+const COMPLETING = new Set(["to", "of", "in", "with", "on", "about", "from", "by"]);
+const PLACING = new Set(["at", "above", "over", "under", "behind", "beside", "near", "outside"]);
 
 /** Cuts a text at punctuation, joiners and prepositions, but never inside a mention's own wording. */
 function partsOf(tokens, mentions) {
@@ -30,7 +32,8 @@ function actsOnWhatFollows({ first, last, role }, tokens) {
 }
 
 /** "Photograph my cakes" is about its verb, and "cake photography" about its last word. */
-function mainMentions(mentions, tokens) {
+function mainMentions(part, tokens) {
+    const mentions = part.mentions.toSorted((a, b) => a.last - b.last);
     const main =
         mentions.slice(0, -1).find((mention) => actsOnWhatFollows(mention, tokens)) ??
         mentions.findLast(({ role }) => role !== "hint") ??
@@ -55,11 +58,26 @@ function startsAfresh(part, tokens) {
     );
 }
 
+const onlyHints = ({ mentions }) => mentions.every(({ role }) => role === "hint");
+
 /** "Falconry for my yoga retreat" has a subject, though the vocabulary does not know it. */
-const hasUnlistedSubject = (part, next) =>
-    part.tokens.some((token) => isDistinctive(token) && !isListed(token)) &&
-    ["for", "at"].includes(next?.opener.word) &&
-    (GRAMMAR.definite.has(next.tokens[0]?.article) || next.mentions.every(({ role }) => role === "hint"));
+function hasUnlistedSubject(part, next) {
+    if (PLACING.has(next?.opener.word) && onlyHints(next)) return part.tokens.some(hasMeaning);
+    if (!["for", "at"].includes(next?.opener.word)) return false;
+    if (onlyHints(next)) return part.tokens.some(isRare);
+    const isUnlisted = (token) => isRare(token) && !isListed(token);
+    return part.tokens.some(isUnlisted) && GRAMMAR.definite.has(next.tokens[0].article);
+}
+
+/** A hint gives way to a firm mention that completes it: "French to English translation". */
+const leadsOn = (part, next) =>
+    onlyHints(part) &&
+    COMPLETING.has(next?.opener.word) &&
+    !GRAMMAR.definite.has(next.tokens[0]?.article) &&
+    !onlyHints(next);
+
+const settlesSubject = (part, next) =>
+    part.mentions.length > 0 ? !leadsOn(part, next) : hasUnlistedSubject(part, next);
 
 /**
  * The parts of a text that say what is offered or wanted, as `{tokens, mentions}`.
@@ -83,8 +101,8 @@ export function subjectsOf(tokens, mentions) {
         isInSetting = hasSubject;
         if (isInSetting) return;
 
-        subjects.push({ tokens: part.tokens, mentions: mainMentions(part.mentions, tokens) });
-        hasSubject = part.mentions.length > 0 || hasUnlistedSubject(part, parts[index + 1]);
+        subjects.push({ tokens: part.tokens, mentions: mainMentions(part, tokens) });
+        hasSubject = settlesSubject(part, parts[index + 1]);
     });
     return subjects;
 }

@@ -19,10 +19,11 @@ const meaning = (list, value) =>
         .flatMap(synonymsOf)
         .map((phrase) => [phrase, value]);
 
-function phrasesOfTrade([trade, { names, hints, jobs = [], kinds }]) {
+function phrasesOfTrade([trade, { names, hints, cues, jobs = [], kinds }]) {
     return [
         ...meaning(names, { trade, role: "name" }),
         ...meaning(hints, { trade, role: "hint" }),
+        ...meaning(cues, { trade, role: "cue" }),
         ...jobs.flatMap((job) => {
             const [actions, things] = job.split(/\s\+\s/);
             return [

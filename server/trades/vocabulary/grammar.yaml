@@ -11,7 +11,7 @@ joiners: and, or, plus, also, including, offering, providing, specialising, like
 settings:
     for, at, in, of, on, about, from, with, to, so, because, while, whilst, when, after, before, by, into,
     onto, as, since, who, that, which, if, near, without, during, until, using, ahead, featuring, showing,
-    promoting, outside, inside, behind, around, across
+    promoting, outside, inside, behind, around, across, over, above, under, beside, through
 
 # These begin a new request in the middle of a list.
 openers: someone, somebody, anyone, help, i, we, need, maybe, possibly, ideally
@@ -20,19 +20,20 @@ negations: not, except, excluding
 
 # "I run a bakery" says who is asking, up to the word that begins the asking.
 introductions:
-    im a, am a, are a, were a, as a, i run, we run, i own, we own, i sell, we sell, i make, we make, i teach,
-    we teach, opening a, opened a, starting a, started a, launching a
+    im a, were a, as a, i run, we run, i own, we own, i sell, we sell, i make, we make, i teach, we teach,
+    opening a, opened a, starting a, started a, launching a, we are a, i am a
 asking: need, needs, needing, want, wants, wanting, looking, seeking, after, would, could, with, who, whose, in
 
 businesses:
     business, businesses, company, companies, firm, firms, shop, shops, store, stores, studio, studios, salon,
     salons, practice, clinic, clinics, agency, centre, center, school, stall, cafe, restaurant, bakery,
     brewery, barbershop, barbers, florists, gym, nursery, spa, parlour, parlor, boutique, brand, brands,
-    startup, venture, classes, clients, customers, round
+    startup, venture, classes, clients, customers, round, bar, pub, deli, florist, garage, gallery, hotel,
+    farm, club
 
 # "Yoga mats" are not yoga.
 goods: supplies, products, equipment, materials, mats, mat, kit, kits, gear, tools, accessories, parts, boxes,
-    stands, tins, magazine, magazines
+    stands, tins, magazine, magazines, bag, bags, case, cases
 
 # Words that any post might hold, and that say nothing of what is wanted.
 filler:
@@ -62,4 +63,5 @@ filler:
     fridays, saturdays, sundays, spring, summer, autumn, winter, restore, restored, restoring, restoration,
     refurbishment, refurbished, install, installed, installation, inspection, inspections, removal, treatment,
     treatments, therapy, workshop, workshops, supply, supplier, making, maker, made, design, designs,
-    management, planning, testing
+    management, planning, testing, better, look, first, keep, built, above, here, there, myself, twice,
+    helper, fresh

@@ -3,7 +3,9 @@ fix: fix, repair, repairman, mend, broken, broke, bust, faulty, fault, serviced,
     service, annual service, full service, maintain, maintenance, not working, stopped, stops, wont, doesnt
     work, isnt working, playing up, acting up, packed up, packed in, on the blink, died, dead, damaged, look
     at, looked at, looking at, sort, overhaul, troubleshoot, diagnose, problem, trouble, issue, dodgy,
-    knackered, engineer, technician, noise, noisy, failed, failing, given up, gave up, seeing to
+    knackered, engineer, technician, noise, noisy, failed, failing, given up, gave up, seeing to, on its last
+    legs, kaput, conked out, not starting, out of order, acting funny, on the fritz, tlc, wrong, seen to,
+    checked, checking, once over
 fit: fit, fitter, install, instal, installation, replace, put in, put up, putting up, putting in, refit,
     upgrade, swap out, change, add, extra
 make: make, made, maker, build, built, builder, create, bespoke, custom, handmade, produce, commission, knock
@@ -23,7 +25,7 @@ vehicle: car, van, vehicle, truck, auto, automobile, automotive, motor, lorry, p
     transit, campervan
 dog: dog, puppy, pup, pooch, doggy, doggie, canine, spaniel, labrador, poodle, cockapoo, terrier, collie,
     retriever, labradoodle, doodle, dachshund, greyhound, whippet, beagle, pug, bulldog, husky, schnauzer,
-    lurcher
+    lurcher, my lab, shepherd, staffie, hound, mutt
 pet: pet, cat, kitten, rabbit, guinea pig, hamster, animal, parrot, chickens, hens
 child: child, children, kid, toddler, baby, son, daughter, little one, twins, infant, year old
 garment: clothes, clothing, garment, dress, suit, trousers, pants, jeans, jacket, coat, skirt, shirt, gown,

@@ -4,12 +4,16 @@ plumbing:
         plumber, plumb, plumbing work, water pressure, stopcock, ballcock, pipework, u bend, burst pipe, water
         leak, pipe fitter, repipe
     jobs:
-        - $fix, $fit, leak, leaky, drip, burst, running, overflow, flush, frozen, stuck + tap, faucet, toilet,
-          loo, sink, basin, pipe, shower, cistern, water tank, garbage disposal, sump pump, urinal, bath,
-          bathtub, valve, wc, spigot
+        - $fix, $fit, leak, leaky, drip, burst, running, overflow, flush, frozen, stuck, no pressure, low
+          pressure, slow, gurgle + tap, faucet, toilet, loo, sink, basin, pipe, shower, cistern, water tank,
+          garbage disposal, sump pump, urinal, bath, bathtub, valve, wc, spigot
         - block, unblock, clog, unclog, backed up, backing up, draining, wont drain + toilet, loo, sink,
           basin, shower, bath, plughole, urinal
-    hints: tap, faucet, toilet, loo, leak, pipes, sink, cistern, drip
+    hints: tap, faucet, toilet, loo, leak, pipes, sink, cistern, drip, basin, shower, urinal, plughole, water
+        tank, garbage disposal, sump pump, water softener, waterworks, flush, standpipe, overflow, burst,
+        spigot, bidet
+    cues: water, puddle, flood, gurgle, trickle, dribble, washer, seal, drain, plug, wet, mains, cylinder,
+        pressure, gushing, seeping
     covers: drains, heating, bathroom-fitting
 drains:
     label: drain clearing
@@ -22,11 +26,16 @@ heating:
     label: heating and boilers
     names:
         heating engineer, gas engineer, gas fitter, gas safe, gas safety, gas certificate, gas check, central
-        heating, underfloor heating, power flush, no hot water, no heating, no heat, heat pump, cp12, gas work
+        heating, underfloor heating, power flush, no hot water, no heating, no heat, heat pump, cp12, gas
+        work, gas fitting
     jobs:
         - $fix, $fit, service, bleed, cold, leak, check, pressure, cutting out, banging, lukewarm + boiler,
           radiator, furnace, heating, heater, thermostat, hot water, gas fire, combi
-    hints: boiler, radiator, furnace, heating, thermostat, combi
+    hints:
+        boiler, radiator, furnace, heating, thermostat, combi, hot water, heater, pilot light, immersion, gas,
+        rads
+    cues: freezing, heat, warm, warming, gas, pilot light, fire up, chilly, hot, cold, water, tank, immersion,
+        winter, flue
 air-conditioning:
     label: air conditioning
     names: air conditioning, air conditioner, aircon, air con, hvac, ventilation, ductwork, mini split, ac unit
@@ -50,8 +59,16 @@ electrical:
         - $fix, $fit, wire, move, flicker, trip, spark, blow, blown, buzzing, more, hang + socket, outlet,
           lights, lighting, light fitting, light fixture, light switch, switches, fuse, breaker, wiring, plug,
           power point, downlight, spotlight, ceiling fan, circuit, power, dimmer, rcd, security light, outside
-          light, pendant light, charging point
-    hints: wiring, socket, outlets, fuse, downlight, lighting, wired
+          light, pendant light, charging point, a light, lamp, bulb
+        - wire, hardwire, connect + oven, cooker, hob, kiln, shed, garage, workshop, extension, kitchen,
+          shower, heater
+    hints:
+        wiring, socket, outlets, fuse, downlight, lighting, wired, breaker, plug points, power points, light
+        fittings, light fixtures, light switch, spotlights, dimmer, rcd, leds, led lights, lights, three
+        phase, power cut, electricity, earthing, cabling
+    cues:
+        power, electric, electricity, light, switch, cable, bulb, wire, shock, amp, volt, three phase, meter,
+        led, lamp, cutting out, board
     covers: pat-testing
 pat-testing:
     label: appliance safety testing
@@ -63,14 +80,23 @@ carpentry:
     label: carpentry
     names:
         carpenter, carpentry, joiner, joinery, woodwork, woodworker, cabinet maker, cabinetmaker, cabinetry,
-        millwork, built ins, shopfitter, shopfitting, shop fitting, woodturning
+        millwork, built ins, shopfitter, shopfitting, shop fitting, woodturning, a chippy, a chippie
     jobs:
         - $make, fitted, wooden, oak, timber, plywood, made to measure + shelves, shelving, shelf, bookcase,
           bookshelves, cabinet, cupboard, wardrobe, counter, table, bench, furniture, staircase, display unit,
-          display stand, desk, closet, alcove, seating, window seat, planter, storage unit
+          display stand, desk, closet, alcove, seating, window seat, planter, storage unit, ramp, bar, cubby,
+          rack, boxes, steps, headboard, stall, booth, worktable, workbench
         - $fix, $fit, hang, hung, rehang, plane, stick, creak, creaky, rotten, warped + door, skirting,
-          baseboard, architrave, stairs, banister, floorboard, door frame
-    hints: shelving, timber, wooden, skirting
+          baseboard, architrave, stairs, banister, floorboard, door frame, sill, window sill, window frames,
+          joists, cupboard, cabinet, drawer, counter, steps
+    hints:
+        shelving, timber, wooden, skirting, bookcase, bookshelves, cabinets, cupboards, staircase, banister,
+        wood, shelves, bench seating, window seat, window sill, windowsill, sills, window frames, door frame,
+        doors, worktops, panelling, paneling, wainscoting, crown molding, trim work, floorboards, joists, a
+        counter, wardrobes, drawers, dovetail
+    cues:
+        wood, timber, oak, pine, plywood, mdf, drawers, doors, frame, panelling, paneling, reclaimed, storage,
+        fitted
     covers: kitchen-fitting
 handyman:
     label: odd jobs
@@ -81,7 +107,14 @@ handyman:
         - put up, putting up, hang, hung, mount, wobbly, loose, wonky, fix + shelf, shelves, picture, mirror,
           curtain pole, curtain rail, curtain rod, hooks, whiteboard, noticeboard, handle, hinge
         - put up, putting up, hang, hung, mount + tv, television, blinds
-    hints: shelves, shelf, small jobs, little jobs, drill
+        - $fix, few, little + bits and bobs, bits and pieces, odds and ends
+    hints:
+        shelves, shelf, small jobs, little jobs, drill, curtain pole, curtain rail, sealant, caulking, hinges,
+        door handle, toolbox, fixer, bits and bobs, repairs, maintenance
+    cues:
+        bits and bobs, bits and pieces, odds and ends, fixed, fixing, jobs, list, screw, drill, wall, squeaky,
+        sealant, silicone, caulk, doorknob, around the shop, around the house, around the place, put up, rail,
+        bracket
     covers: flat-pack
 flat-pack:
     label: furniture assembly
@@ -93,26 +126,34 @@ flat-pack:
 decorating:
     label: painting and decorating
     names: decorator, painter, redecorate, painting and decorating, wallpaper, repaint, lick of paint, coat of
-        paint, paint job, paintwork, paperhanging, wall covering, fresh paint, painting contractor
+        paint, paint job, paintwork, paperhanging, wall covering, fresh paint, painting contractor,
+        paintbrush, paint brush, handy with a paintbrush, handy with a brush
     jobs:
-        - paint, painter, decorate, gloss, peeling, freshen up + $premises, wall, ceiling, interior, exterior,
-          shopfront, shop front, storefront, woodwork, door, fence, outside, inside, frontage, skirting, trim,
-          window frames, stairwell
-    hints: paint, decorating, emulsion
+        - paint, painter, decorate, gloss, peeling, freshen up, coats, a coat, colour change, magnolia, brush,
+          roller + $premises, wall, ceiling, interior, exterior, shopfront, shop front, storefront, woodwork,
+          door, fence, outside, inside, frontage, skirting, trim, window frames, stairwell, front, back wall,
+          shed, railings, cabinets, shutters
+        - sand, gloss, varnish, stain, strip + woodwork, skirting, banisters
+    hints:
+        paint, decorating, emulsion, gloss, undercoat, primer, eggshell, feature wall, accent wall, whitewash,
+        papering, papered
+    cues: walls, ceiling, colour, color, white, scuffed, scuffs, freshen, coat, stripped, sanded, primer,
+        brighten, flaking, tired, shabby, varnish, touch up
 plastering:
     label: plastering
     names: plaster, replaster, plasterboard, plasterwork, drywall, dry lining, sheetrock, skim coat, skimming,
         skimmed, reskim, stucco, artex, coving
     jobs:
         - skim, render, patch, crack, hole, smooth, crumbling + wall, ceiling
-    hints: skim, rendering
+    hints: skim, rendering, ceiling, filler, render
+    cues: wall, ceiling, bumpy, uneven, bare, filler, fill, blown, cracks, lumpy
 tiling:
     label: tiling
     names: tiler, tiling, tiled, retile, regrout, grout, splashback, backsplash, terrazzo, tile my
     jobs:
         - $fix, $fit, lay, laid, crack, loose, setter + tile, mosaic, floor tile, wall tile
         - tile + floor, wall, bathroom, kitchen, shower
-    hints: tile
+    hints: tile, mosaic
 flooring:
     label: flooring
     names: flooring, floor layer, parquet, lino, linoleum, lvt, underlay, screed, karndean
@@ -129,7 +170,9 @@ roofing:
         - $fix, $fit, leak, leaky, slipped, missing, loose, patch, new, hole, rain, water, blown, blew, storm,
           inspect, came off + roof, slate, shingle, roof tile, flashing, skylight
         - tile + roof
-    hints: roof, slates, shingles
+        - rain, rainwater + getting in, coming in, coming through, comes in, gets in, ceiling, dripping
+    hints: roof, slates, shingles, flashing, ridge tiles, skylight
+    cues: rain, ceiling, loft, attic, bucket, wind, ridge, felt, tiles, drip, chimney, leak
     covers: gutters
 gutters:
     label: gutter work
@@ -173,7 +216,7 @@ fencing:
     jobs:
         - $fix, $fit, $make, erect, blown, blew, new, rotten, fallen, leaning + fence, gate, deck, trellis,
           shed
-    hints: fence
+    hints: fence, gate
 glazing:
     label: glazing
     names: glazier, glazing, double glazed, reglaze, upvc, sash window
@@ -182,11 +225,14 @@ glazing:
     hints: pane
 locksmith:
     label: locks and keys
-    names: locksmith, locked out, lockout, rekey, deadbolt, deadlock, locked myself out
+    names:
+        locksmith, locked out, lockout, rekey, deadbolt, deadlock, locked myself out, wont lock, doesnt lock,
+        wont unlock
     jobs:
         - $fix, $fit, jam, stuck, stiff, stick, new, snapped + lock, padlock
         - cut, copy, duplicate, spare, lost, snapped + key
-    hints: lock
+    hints: lock, keys, padlock, latch, yale, mortice, mortise, break in
+    cues: door, key, lock, break in, burglary, secure, get into, cant get in, safe, latch
 security-systems:
     label: alarms and CCTV
     names:
@@ -194,7 +240,7 @@ security-systems:
         surveillance, video doorbell, door entry, intercom, security alarm
     jobs:
         - $fit, set up, monitor, going off + alarm, cameras
-    hints: alarm
+    hints: alarm, cameras
 fire-safety:
     label: fire safety
     names:
@@ -270,6 +316,8 @@ interior-design:
         staging, colour scheme, color scheme, space planning, mood board, visual merchandising, window
         display, window dressing, colour consultation
     jobs:
-        - design, redesign, restyle, layout, makeover, rethink, styling + interior, room, shop, cafe, salon,
-          office, restaurant, space, decor, reception, waiting area, kitchen
+        - design, redesign, restyle, layout, makeover, rethink, styling, look better, look nicer, more
+          inviting, more welcoming, spruce up, transform, style, rearrange, colours, colors, ideas + interior,
+          room, shop, cafe, salon, office, restaurant, space, decor, reception, waiting area, kitchen
     hints: decor, interiors
+    cues: cosy, cozy, look, feel, furniture, colours, colors, layout, inviting, atmosphere, vibe, inside, scheme

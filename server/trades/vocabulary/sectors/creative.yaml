@@ -2,20 +2,29 @@ graphic-design:
     label: graphic design
     names: graphic design, graphic artist, graphics, logo, branding, rebrand, brand identity, visual identity,
         brand guidelines, brand kit, brand colours, brand colors, canva, infographic, typesetting, typography,
-        indesign, desktop publishing, commercial art, wordmark
+        indesign, desktop publishing, commercial art, wordmark, artwork for, new identity, brand refresh,
+        brand look, colour palette, color palette, social media graphics, instagram templates, social media
+        templates, instagram graphics
     jobs:
-        - $design + logo, brand, flyer, flier, leaflet, poster, menu, menus, brochure, business card, label,
-          packaging, banner, stationery, price list, catalogue, catalog, advert, pitch deck, slides, book
-          cover, loyalty card, voucher, print, identity, letterhead
+        - $design, fresh look, new look, look for + logo, brand, flyer, flier, leaflet, poster, menu, menus,
+          brochure, business card, label, packaging, banner, stationery, price list, catalogue, catalog,
+          advert, pitch deck, slides, book cover, loyalty card, voucher, print, identity, letterhead
         - draw, make, made, sketch + logo
-    hints: designer, design, brand, new look, flyer, poster, leaflet, brochure
+    hints: designer, design, brand, new look, flyer, poster, leaflet, brochure, packaging, menus, price list,
+        emblem, icons, fonts, letterhead, visuals, photoshop, illustrator files, pitch deck, slide deck,
+        labels, business cards
+    cues: look, colours, colors, fonts, font, identity, emblem, badge, icon, visuals, templates, eye catching,
+        stand out, style, brand, mark
 illustration:
     label: illustration
     names: illustrate, cartoon, cartoonist, caricature, caricaturist, pet portrait, portrait artist, portrait
         painter, line drawing, character design, comic, hand drawn
     jobs:
         - draw, drawn, sketch, paint, watercolour, watercolor + portrait, picture, character, mascot, map
+        - pictures, art, artwork, drawings + children book, picture book, storybook, kids book
     hints: draw, sketch, artist, artwork, watercolour, watercolor
+    cues: pictures, children book, storybook, picture book, ink, doodle, sketch, characters, cute, story, art,
+        drawings
 murals:
     label: murals
     names: mural, muralist, street art, graffiti art, graffiti artist, wall art, window art
@@ -31,7 +40,11 @@ signs:
           board, fascia board
         - wrap, lettering, lettered, graphics, logo, name, branding, livery + $vehicle, shopfront, above the
           door, over the door, shop window
-    hints: signs, a sign, a board, lettering
+        - vinyl, phone number, details, opening hours, stickers, writing + $vehicle, door, window, shopfront,
+          storefront
+    hints: signs, a sign, a board, lettering, fascia, vinyl, lightbox, neon, nameplate, menu board, gold leaf
+    cues: shopfront, shop front, storefront, fascia, name, above the door, letters, gold leaf, board, passers
+        by, opening hours, window, hanging
 printing:
     label: printing
     names: print shop, print run, printing services, photocopy, litho, lithographic, letterpress, risograph,
@@ -41,7 +54,10 @@ printing:
         - print, reprint, printer, run off, copies + flyer, flier, leaflet, poster, menu, menus, brochure,
           business card, card, label, sticker, banner, booklet, stationery, postcard, invitation, programme,
           catalogue, catalog, voucher, letterhead, price list, calendar
-    hints: print, business cards, flyer, flier, leaflet, poster, stickers, banner, brochure, a printer
+    hints:
+        print, business cards, flyer, flier, leaflet, poster, stickers, banner, brochure, a printer, labels,
+        menus, postcards, booklets, stationery, copies, letterheads, invitations, roller banner
+    cues: copies, a3, a4, a5, a6, glossy, matt, double sided, paper, batch, gsm
 garment-printing:
     label: printed and embroidered clothing
     names: embroidery, embroider, screen print, screenprint, workwear, merch, branded merchandise, promotional
@@ -55,22 +71,34 @@ photography:
     label: photography
     names:
         photograph, photographer, photography, photo, photoshoot, photo shoot, headshot, head shot, packshot,
-        portraiture, retouch, pics, lookbook, profile picture, brand shoot, portrait session
+        portraiture, retouch, pics, lookbook, profile picture, brand shoot, portrait session, with a camera,
+        good camera, decent camera, proper camera, behind the lens, linkedin picture, snap my, shoot my
     jobs:
         - take, taken, shoot, snap, professional, decent, good, proper, better, nice, new, quality, product,
           team, staff, food, family, lifestyle, fresh, great + pictures, shots, portraits, images, snaps,
-          imagery
+          imagery, picture, image
         - shoot, shot + product, wedding, range, collection, dishes, menu, food, event, stock
-    hints: pictures, portrait, shots, images, snaps, shoot
+        - snap, shoot, capture + jewellery, jewelry, cakes, team, staff, premises, our work, my work, party,
+          launch, the day, interiors
+    hints: pictures, portrait, shots, images, snaps, shoot, my camera, imagery, a camera, a picture, mugshot,
+        mugshots, stills, close ups
+    cues: camera, lens, picture, snap, capture, white background, listing, catalogue, catalog, lighting,
+        profile, pose, image, shot, album
+    covers: drones
 video:
     label: video
     names: video, videographer, videography, filming, filmed, filmmaker, filmmaking, film maker, cameraman,
         camera operator, showreel, footage, film my, post production, cinematographer, vlog, motion picture
     jobs:
         - $make, shoot, shot, edit, editor, promo, promotional, short, brand, production, cut, record + video,
-          film, clip, footage, documentary, movie
+          film, clip, footage, documentary, movie, reel
         - film, shoot, edit + reels, youtube, advert, commercial
-    hints: film, youtube, clips
+        - production, producer + television, tv, commercials
+    hints: film, youtube, clips, a clip, a reel, promo, explainer, testimonial film, timelapse, time lapse, a
+        trailer, livestream, live stream
+    cues: clip, film, camera, promo, minute, second, testimonial, behind the scenes, trailer, youtube, tour,
+        interview, advert
+    covers: drones
 animation:
     label: animation
     names: animate, motion graphics, motion design, animated video, animated explainer, after effects, 3d
@@ -92,19 +120,26 @@ voice-over:
     label: voice-overs
     names: voice over, voiceover, voice actor, voice artist, voice talent, narrate, voicemail greeting, phone
         greeting, on hold message
-    hints: a voice
+    jobs:
+        - voice, record, read + phone menu, voicemail, answerphone, greeting, advert, radio ad, explainer,
+          audiobook, script
+    hints: a voice, voice
 copywriting:
     label: copywriting
     names:
         copywriter, copywriting, content writer, content writing, ghostwriter, ghostwriting, wordsmith, blog,
         blogger, product description, tagline, slogan, strapline, case studies, about page, about us page,
-        tone of voice, technical writing, way with words, good with words, speechwriter
+        tone of voice, technical writing, way with words, good with words, speechwriter, tell my story, tell
+        the story, brand story, about me page, sales page, sales letter, website wording
     jobs:
-        - $write, words, copy, text + website, site, web, homepage, home page, page, blog, article, brochure,
-          leaflet, flyer, newsletter, bio, description, content, sales, marketing, speech, script, advert,
-          blurb, emails, seo
+        - $write, words, copy, text, read better, sound better, reads badly + website, site, web, homepage,
+          home page, page, blog, article, brochure, leaflet, flyer, newsletter, bio, description, content,
+          sales, marketing, speech, script, advert, blurb, emails, seo
         - $write, punchy, better, snappy, catchy + copy, words, text
-    hints: copy, writer, writing, wording, articles, words
+    hints: copy, writer, writing, wording, articles, words, bio, blurb, text, strapline, mission statement,
+        elevator pitch, speech, scripts
+    cues: words, write, wording, text, sound, story, voice, describe, page, punchy, catchy, paragraphs,
+        sentences, message
     covers: proofreading
 proofreading:
     label: proofreading and editing
@@ -114,16 +149,23 @@ proofreading:
     jobs:
         - edit, editor, check, read through, read over, proof, polish + manuscript, book, novel, thesis,
           dissertation, report, essay, document, spelling, grammar, draft, writing
+        - check, proof, spot, look over, read, catch, second pair of eyes, correct + mistakes, errors, typos,
+          spelling, punctuation, grammar
     hints: editor, editing, grammar, spelling, manuscript
 social-media:
     label: social media
     names: social media, socials, instagram, insta, tiktok, tik tok, facebook, pinterest, linkedin, twitter,
         reels, hashtag, followers, influencer, content calendar, content creator, content creation, community
-        management, social posts, social content, social media marketing
+        management, social posts, social content, social media marketing, post for us, post for me, on the
+        gram
     jobs:
         - manage, run, grow, post, schedule, help, look after, sort, do + social accounts, social media
           accounts, instagram accounts, social channels, ig
-    hints: posting, social, my feed
+    hints: posting, social, my feed, posts, captions, tweets, stories, likes, engagement, content, snapchat,
+        threads
+    cues:
+        post, posts, stories, feed, likes, captions, content, account, engagement, grid, following, audience,
+        viral, page, profile, channels, reach, presence
     covers: online-ads
     taught: true
 seo:
@@ -135,7 +177,8 @@ seo:
         - rank, found, find, show up, showing up, shows up, appear, top, higher, first page, page one,
           visible, invisible, climb, come up, nowhere, up + google, search, searches, bing
         - website, site + google, rank, traffic, search results, seo
-    hints: google, ranking
+    hints: google, ranking, search traffic, web traffic, rankings, searchable, bing
+    cues: search, found, find, results, traffic, clicks, visitors, online, top, competitors, visibility, listing
     taught: true
 online-ads:
     label: online advertising
@@ -150,18 +193,26 @@ marketing:
         marketing, marketer, marketeer, market research, advertising, brand strategy, customer survey, get the
         word out, spread the word
     hints: promote, more customers, more clients, new customers, footfall, campaign, advertise
+    cues:
+        customers, clients, attract, footfall, noticed, known, audience, sales, leads, awareness, through the
+        door, exposure, reach, name out, busy, quiet
     covers: social-media, online-ads, email-marketing, seo
     taught: true
 email-marketing:
     label: e-mail marketing
     names:
         email marketing, mailchimp, klaviyo, newsletter, mailing list, email campaign, email list, mailshot,
-        email sequence, email automation, mailerlite
+        email sequence, email automation, mailerlite, monthly email, weekly email, regular email, marketing
+        emails, email blast
+    jobs:
+        - email, emails + customers, subscribers, regulars, client list
     taught: true
 pr:
     label: publicity
     names: pr, public relations, press release, publicist, publicity, press coverage, media coverage, media
-        relations, local paper, local press, journalists, press kit
+        relations, local paper, local press, journalists, press kit, lobbying, lobbyist, public affairs, local
+        news, in the papers, in the paper, in the news, local radio, in the press, media attention, press
+        attention
     jobs:
         - $write + press release
     hints: the press, newspaper, magazines
@@ -170,10 +221,11 @@ leafleting:
     names: leafleting, flyering, door drop, direct mail
     jobs:
         - deliver, delivery, distribute, drop, hand out, handing out, handed out, letterboxes, through doors,
-          door to door + leaflet, flyer, flier, circulars
+          door to door, door drop + leaflet, flyer, flier, circulars
 calligraphy:
     label: calligraphy
-    names: calligraphy, calligrapher, hand lettering, hand lettered, handwritten, wedding stationery, place cards
+    names: calligraphy, calligrapher, hand lettering, hand lettered, wedding stationery, place cards
+    hints: handwriting
 framing:
     label: picture framing
     names: framer, framing, framed, picture frame, mount cutting, reframe, custom frames, bespoke frames
@@ -207,5 +259,5 @@ bookbinding:
         - bind, bound, restore, repair + book, thesis
 bookselling:
     label: books to read
-    names: bookshop, bookstore, bookseller, second hand books, secondhand books, used books, children books,
-        paperbacks, rare books, comic books, old books, picture books
+    names: bookshop, bookstore, bookseller, second hand books, secondhand books, used books, paperbacks, rare
+        books, comic books, old books

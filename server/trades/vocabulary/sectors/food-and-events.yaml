@@ -7,7 +7,10 @@ catering:
         - food, lunch, feed, sandwiches, cater, cook, dinner, breakfast, refreshments, bbq, barbecue, spread +
           party, event, guests, people, meeting, launch, wedding, team, staff, office, workshop, crew,
           conference, opening, away day, corporate, working, training day, crowd
-    hints: food, lunch, sandwiches, cater
+    hints:
+        food, lunch, sandwiches, cater, barbecue, bbq, refreshments, a spread, snacks, afternoon tea, wraps,
+        samosas, paella, tacos
+    cues: feed, guests, hungry, people, menu, spread, snacks, vegan, vegetarian, hot, tea, dishes, bites, mouths
     covers: meals
 meals:
     label: meals
@@ -23,17 +26,22 @@ cakes:
         cookies, biscuits, dessert, cheesecake, gateau, sweet treats
     jobs:
         - bake, baker, $make, $design, decorate + cake, cupcake
+    hints: sponge, something sweet, treats, puddings, tarts, bakes, baking, baker, icing, flapjacks
+    cues: sweet, icing, iced, tier, tiers, sponge, birthday, bake, fondant, buttercream, treats, chocolate,
+        gluten free
 bread:
     label: bread and pastries
     names:
         bread, sourdough, loaf, loaves, pastries, pastry, croissant, baguette, bagel, focaccia, baked goods,
-        buns, scones, muffins, doughnuts, donuts, brioche, ciabatta
+        buns, scones, muffins, doughnuts, donuts, brioche, ciabatta, pretzels
     hints: bakery, baker, baking, bakes, rolls, pies
 coffee:
     label: coffee
     names: coffee beans, coffee roaster, roastery, roasted coffee, barista, coffee cart, coffee van, espresso
         bar, flat white, latte, cappuccino, speciality coffee, specialty coffee, free coffee, coffee supply,
         coffee supplier, espresso beans, roasted beans, espresso blend
+    jobs:
+        - bags, supply, kilo, roast, brew, cups, daily, morning, free + coffee, beans
     hints: coffee, espresso, beans, hot drinks, caffeine
 drinks:
     label: beer, wine and spirits
@@ -72,15 +80,19 @@ event-planning:
     label: event planning
     names: event management, event manager, on the day coordination
     jobs:
-        - plan, planner, organise, organiser, coordinate, arrange, pull together + event, wedding, party,
-          launch, conference, celebration, festival, away day, retreat, opening, anniversary, trade show,
-          gala, convention, christmas do
+        - plan, planner, organise, organiser, coordinate, arrange, pull together, manager, promoter, logistics
+          + event, wedding, party, launch, conference, celebration, festival, away day, retreat, opening,
+          anniversary, trade show, gala, convention, christmas do, trade fair, craft fair, open day,
+          fundraiser
+    cues: guest list, suppliers, vendors, running order, party, event, logistics, venue, on the day
 floristry:
     label: flowers
     names: florist, floristry, flowers, floral, bouquet, flower arrangement, flower arranging, buttonholes,
         boutonniere, corsage, wreath, centrepiece, centerpiece, posy, blooms, floral design, flower delivery,
         table arrangements
-    hints: flower, stems, arrangements
+    hints: flower, stems, arrangements, vase, roses, peonies, tulips, a bunch, weekly bunch, garland, foliage,
+        lilies, orchids, dahlias, petals, sunflowers
+    cues: vase, roses, tulips, peonies, stems, fresh, arrangement, bunch, foliage, dried, tables, arch, greenery
 event-decor:
     label: balloons and party decor
     names:
@@ -111,6 +123,7 @@ dj:
     jobs:
         - spin, play + records, tunes, tracks, decks
     hints: music, playlist, the decks, dance floor, dancefloor
+    cues: tunes, dancing, party, dance, records, set, spin
 live-music:
     label: live music
     names: live music, musician, live band, wedding band, covers band, cover band, function band, ceilidh,
@@ -118,7 +131,11 @@ live-music:
         set, acoustic duo, vocalist, busker, piper, bagpiper
     jobs:
         - live, perform, acoustic + $instrument, music, songs
+        - sing, play, perform + night, evening, wedding, party, pub, event, launch, reception, guests,
+          opening, ceremony, set, brunch, diners
+        - play, playing + at my, for my guests, for my customers, for diners
     hints: band, music, gig, acoustic, duo, trio
+    cues: sing, play, songs, tunes, set, covers, background, live
 entertainers:
     label: party entertainment
     names: entertainer, magician, magic show, close up magic, clown, face paint, face painter, facepainting,

@@ -3,72 +3,99 @@ cleaning:
     names:
         cleaner, cleaning lady, janitor, janitorial, housekeeping, housekeeper, housework, maid, deep clean,
         spring clean, end of tenancy, custodial, hoover, vacuuming, mop, dusting, housecleaning, builders
-        clean, move out clean
+        clean, move out clean, end of lease
     jobs:
         - $clean + $premises, domestic, commercial, residential, floor, building, desks
-    hints: clean, scrub, vacuum
+    hints: clean, scrub, vacuum, cleanings, tidying, a going over, a once over, a spruce up, blitz, tidy up,
+        changeovers, elbow grease, dust, sanitise, disinfect
+    cues: dust, floors, bins, toilets, surfaces, wipe, sweep, tidy, mess, closing, after hours, top to bottom,
+        grime, sparkle, changeover, turnover, guests, polish, shipshape, once a week, loos, kitchen
     covers: oven-cleaning
 window-cleaning:
     label: window cleaning
-    names: squeegee, water fed pole, reach and wash
+    names: squeegee, water fed pole, reach and wash, glass sparkling, windows sparkling
     jobs:
-        - $clean, streak, streaky, smear, smeary, polish, smudge + window, glass, shopfront, shop front,
-          storefront, conservatory, skylight
-    hints: windows done, windows doing, do my windows
+        - $clean, streak, streaky, smear, smeary, polish, smudge, dirt, grime, bird mess, gleaming, shiny,
+          fingerprints + window, glass, shopfront, shop front, storefront, conservatory, skylight
+    hints: windows done, windows doing, do my windows, windows
 carpet-cleaning:
     label: carpet and upholstery cleaning
     jobs:
-        - $clean, shampoo, steam, stain, smell + carpet, rug, upholstery, sofa, couch, mattress
+        - $clean, shampoo, steam, stain, smell, deep clean, steam clean + carpet, rug, upholstery, sofa,
+          couch, mattress
+    hints: carpets, rugs
 oven-cleaning:
     label: oven cleaning
     jobs:
-        - $clean, greasy, grease + oven, hob, extractor, range hood, cooker, grill, canopy, fryer
+        - $clean, greasy, grease, deep clean + oven, hob, extractor, range hood, cooker, grill, canopy, fryer
 pressure-washing:
     label: pressure washing
     names: pressure wash, jet wash, jetwash, power wash, powerwash, soft wash, graffiti removal, sandblasting,
         pressure clean
     jobs:
-        - $clean, pressure wash, jet wash, power wash, blast, moss, mossy, algae, slippery, hose + patio,
-          driveway, decking, deck, paving, forecourt, pavement, sidewalk, graffiti, terrace, courtyard
+        - $clean, pressure wash, jet wash, power wash, blast, moss, mossy, algae, slippery, hose, chewing gum,
+          grime, green slime + patio, driveway, decking, deck, paving, forecourt, pavement, sidewalk,
+          graffiti, terrace, courtyard, step, front step, brickwork, yard, path, car park
         - remove, rid + graffiti
 laundry:
     label: laundry and ironing
     names: laundry, launder, launderette, laundrette, laundromat, ironing, ironed, dry clean, dry cleaner,
-        drycleaning, drycleaner, wash and fold, service wash, linen service, linen supply
+        drycleaning, drycleaner, wash and fold, service wash, linen service, linen supply, dry and iron, wash
+        and iron, wash and dry, washed and pressed, washed and folded, washed and dried
     jobs:
         - $clean, iron, press + towels, linen, sheets, tablecloths, shirts, napkins, bedding, uniforms,
-          aprons, clothes, whites, duvet, suits, garment
+          aprons, clothes, whites, duvet, suits, garment, pillow, blanket, curtains, kit, robes
+    hints: linen, towels, my washing, pressing, tablecloths
 waste-removal:
     label: rubbish removal
     names: house clearance, office clearance, garage clearance, shop clearance, tip run, dump run, skip hire,
-        dumpster, waste carrier, recycling, to the tip, to the dump, cleanout, scrap metal
+        dumpster, waste carrier, recycling, to the tip, to the dump, cleanout, scrap metal, van load of
+        rubbish, van load of junk
     jobs:
         - remove, removal, clear, clearance, collect, haul, take away, taken away, taking away, rid, dispose,
           cart, pick up, pickup, shift + rubbish, junk, waste, trash, garbage, rubble, debris, cardboard,
-          refuse, scrap
+          refuse, scrap, pallets, offcuts, clutter
         - haul away, take away, taken away, taking away, rid, dispose, cart away, hauled away + furniture,
-          sofa, fridge, mattress, couch, fittings, desks, appliance, stuff
-    hints: rubbish, junk, trash, clearance, haul away, clear out, cleared out
+          sofa, fridge, mattress, couch, fittings, desks, appliance, stuff, counter, carpet, shelving, old,
+          chairs, freezer, boxes
+        - clear out, cleared out, clear, empty + garage, shed, loft, attic, cellar, basement, lock up,
+          stockroom, storeroom, back room, unit
+    hints:
+        rubbish, junk, trash, clearance, haul away, clear out, cleared out, rubble, garbage, debris, skip, the
+        tip, the dump, waste, cardboard, clutter
+    cues: van load, load, skip, tip, dump, gone, to go, bags, pile, unwanted, broken, bin, rubble, leftover
 pest-control:
     label: pest control
     names: pest, pest control, exterminate, fumigate, infestation, vermin, rodent, mice, rats, cockroach,
-        roaches, bed bugs, bedbug, termite, wasp, hornet, ants, bird proofing, mole catcher, droppings
+        roaches, bed bugs, bedbug, termite, wasp, hornet, ants, bird proofing, mole catcher, droppings,
+        mosquito, pest eradication
     jobs:
         - rid, problem, trap, control, remove, removal, nest, treatment, deter + mouse, rat, pigeon, moth,
           flea, squirrel, mole, seagull, gull, flies, raccoon, ant, bugs, insect
-    hints: rat, fleas, moths, pigeons, a mouse
+    hints: rat, fleas, moths, pigeons, a mouse, rat, squirrels, insects, bugs, critters, nest, mouse, flies,
+        moles, silverfish, beetles, spiders, weevils, gulls, seagulls, raccoons
+    cues:
+        scratching, gnaw, chew, scurrying, walls, loft, attic, traps, bait, holes, crawling, visitors, furry,
+        unwanted, sacks, cellar
 gardening:
     label: gardening
     names: gardener, gardening, garden work, yard work, yardwork, lawn care, lawncare, mow, mown, weeding,
         weeded, strim, groundskeeping, groundskeeper, grounds maintenance, green fingers, green thumb, leaf
-        clearing
+        clearing, green fingered
     jobs:
         - cut, trim, tidy, prune, weed, overgrown, maintain, maintenance, clear, clearance, look after,
-          looking after, rake, plant, water, sort, jungle, clean up, cleanup, tame, dig, care, keep + garden,
-          lawn, grass, hedge, yard, backyard, shrub, bushes, borders, flower bed, flowerbed, roses, leaves,
-          allotment, planters, ivy, brambles, hanging baskets, window boxes
-    hints: garden, lawn, hedge, weeds, grass, pruning, planting, hanging baskets
-    covers: landscaping
+          looking after, rake, plant, water, sort, jungle, clean up, cleanup, tame, dig, care, keep, seed,
+          reseed, feed, aerate, scarify, mulch + garden, lawn, grass, hedge, yard, backyard, shrub, bushes,
+          borders, flower bed, flowerbed, roses, leaves, allotment, planters, ivy, brambles, hanging baskets,
+          window boxes
+    hints:
+        garden, lawn, hedge, weeds, grass, pruning, planting, hanging baskets, mower, borders, shrubs, flower
+        beds, ivy, brambles, nettles, mulch, topiary, allotment, yard, backyard, planters, window boxes,
+        leaves, veg patch, compost, horticulture
+    cues:
+        plants, flowers, beds, bulbs, compost, soil, pots, nettles, patio, outside, outdoor, greenery, verge,
+        veg patch, out of control, green, wild, courtyard
+    covers: landscaping, tree-surgery
 landscaping:
     label: landscaping
     names:
@@ -84,8 +111,11 @@ tree-surgery:
         reduction, pollard
     jobs:
         - cut, fell, prune, trim, remove, removal, lop, overhang, take down, taking down, taken down, dead,
-          chop, fallen, come down + tree, branch, conifer, sycamore, limb, leylandii, my oak, old oak, willow
-    hints: tree
+          chop, fallen, come down, hanging, reduce, thin, overgrown, leaning, dangerous, too tall, shape,
+          diseased + tree, branch, conifer, sycamore, limb, leylandii, my oak, old oak, willow
+    hints: tree, branches, a branch, conifer, leylandii
+    cues: oak, ash, beech, birch, pine, maple, elm, poplar, cherry, apple, come down, chainsaw, roots, trunk,
+        crown, cut back, blocking the light
 house-plants:
     label: indoor plants
     names:
@@ -144,11 +174,16 @@ room-hire:
     label: room hire
     names:
         meeting space, event space, studio space, rehearsal space, function room, somewhere to hold, somewhere
-        to host, somewhere to run, banquet hall, pop up space
+        to host, somewhere to run, banquet hall, pop up space, space to hold, space to run, space to host,
+        space to teach, somewhere quiet, somewhere private, somewhere to meet, somewhere to interview, quiet
+        room
     jobs:
         - $hire, spare, by the hour, to hold, to host, to run, to teach + room, venue, hall, studio, space,
           boardroom, meeting room, treatment room
+        - room, space, venue, somewhere, a place, hall + meeting, workshop, seats, classes, meet, event,
+          party, rehearse, gathering, exhibition, see clients, interview, hold, host, teach, class, clients
     hints: venue, meeting room, conference room, boardroom, a room, a hall, treatment room, therapy room
+    taught: true
 kitchen-hire:
     label: kitchen hire
     names: kitchen space, kitchen time, commissary, prep space, oven time

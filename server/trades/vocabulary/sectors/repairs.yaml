@@ -30,24 +30,30 @@ alterations:
         darning, invisible mending
     jobs:
         - alter, take in, taken in, taking in, take up, taken up, taking up, let out, shorten, mend, repair,
-          resize, sew, patch, torn, ripped, tailor, stitch, turn up, too long, too big, adjust, fix +
-          $garment, aprons
+          resize, sew, patch, torn, ripped, tailor, stitch, turn up, too long, too big, adjust, fix, fits,
+          doesnt fit, too tight, too loose, baggy, needle, sewn, hemmed, made, make, fitted + $garment, aprons
         - $fix, replace, new, sew, stuck + zip, zipper, buttons, lining, seam
         - shorten, take up, taken up, taking up + curtains
-    hints: sew, tailor, zip, zipper, stitching
+    hints: sew, tailor, zip, zipper, stitching, trousers, my suit, mending, my jeans, my dress, wedding dress,
+        sewn, sleeves, waistband, cuffs, buttons, aprons, bridesmaid dress
+    cues: waist, inch, inches, length, shorter, longer, fit, rip, tear, hole, button, fabric, bridesmaid, thread
 shoe-repair:
     label: shoe and leather repair
     names: cobbler, resole, reheel, re sole, re heel, leatherwork, leather goods, shoemaker, new soles, new
-        heels, shoe shine, saddler
+        heels, shoe shine, saddler, saddlery
     jobs:
         - $fix, heel, sole, stretch, restore, stitch + shoe, boots, handbag, leather, brogues, belt, luggage,
           sneakers, footwear
+    hints: shoes, boots, heels, soles
 upholstery:
     label: upholstery
     names: upholstery, upholster, upholsterer, reupholster, reupholstery, loose covers, slipcover
     jobs:
-        - recover, re cover, restuff, new fabric, torn, ripped, sagging, new covers, worn, threadbare + chair,
-          sofa, armchair, couch, seat, seating, bench, banquette, booth, stool, settee, headboard
+        - recover, re cover, restuff, new fabric, torn, ripped, sagging, new covers, worn, threadbare, seat
+          covers, fabric, padding, springs, tatty, shabby, split + chair, sofa, armchair, couch, seat,
+          seating, bench, banquette, booth, stool, settee, headboard
+        - $fix + upholstery
+    hints: armchair, sofa, banquettes, seat pads, recovering
 furniture-restoration:
     label: furniture restoration
     names: french polish, upcycle, caning
@@ -60,17 +66,19 @@ jewellery:
     jobs:
         - $fix, $make, resize, reset, restring, clasp, remodel + ring, necklace, bracelet, earrings, pendant,
           brooch
+    hints: necklace, earrings, bracelet, engagement ring, wedding rings
 clocks:
     label: watch and clock repair
     names: watchmaker, clockmaker, horologist
     jobs:
         - $fix, battery, strap, restore, restoration, service + watch, clock, wristwatch, timepiece
+    hints: my watch, clock
 sharpening:
     label: sharpening
     jobs:
         - sharpen, blunt, dull, grind, hone + knife, knives, scissors, shears, blades, tools, chisels, saw,
           clippers
-    hints: sharpening
+    hints: sharpening, knives, scissors, shears
 instrument-repair:
     label: instrument tuning and repair
     names: luthier
@@ -82,18 +90,24 @@ bike-repair:
     names: bike shop, wheel truing, wheel building, derailleur
     jobs:
         - $fix, service, mechanic, tune, puncture, brakes, gears, chain, flat, tyre, tire, wheel + bike,
-          bicycle, cycle, ebike, pushbike
-    hints: bike, bicycle, puncture
+          bicycle, cycle, ebike, pushbike, delivery bike, cargo bike, electric bike
+    hints: bike, bicycle, puncture, delivery bike, cargo bike
 car-repair:
     label: vehicle repair
     names:
         mechanic, mot, mots, oil change, brake pads, clutch, cambelt, timing belt, gearbox, alternator, engine
-        light, muffler, auto shop, smog check, auto electrician, garage services, head gasket, starter motor
+        light, muffler, auto shop, smog check, auto electrician, garage services, head gasket, starter motor,
+        grease monkey
     jobs:
         - $fix, service, tune up, diagnostics, rattle, brakes, engine, battery, inspection, overheating,
-          stalling, exhaust, knocking + $vehicle
+          stalling, exhaust, knocking, wipers, tune, check, oil, steering, warning light, misfire, squeak,
+          leak, breakdown, broken down + $vehicle
         - $fix, replace, squeal, squeak, grind, new + brake, engine, exhaust, transmission, suspension
-    hints: brakes, exhaust, diagnostics
+    hints: brakes, exhaust, diagnostics, my car, my van, engine, my truck, a garage, wipers, spark plugs,
+        carburettor, carburetor, suspension, coolant, breakdown
+    cues:
+        engine, warning light, dashboard, oil, gears, steering, wheel, battery, start, smoke, coolant, squeak,
+        miles, wipers
     covers: tyres
 motorbike-repair:
     label: motorbike repair

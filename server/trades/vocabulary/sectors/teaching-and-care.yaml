@@ -26,9 +26,9 @@ music-lessons:
     label: music lessons
     names: music theory, music school, abrsm, read music
     jobs:
-        - $teach, grade, take up, chords, how to play, get better, start + $instrument, music, sing, voice,
-          vocal, instrument
-    hints: piano, guitar, singing, violin, drums, ukulele
+        - $teach, grade, take up, chords, how to play, get better, start, to play, playing, play, back into,
+          practise, practice + $instrument, music, sing, voice, vocal, instrument
+    hints: piano, guitar, singing, violin, drums, ukulele, chords
     kinds: $instrument, sing/voice/vocal
     taught: true
 dance:
@@ -84,23 +84,28 @@ childcare:
     label: childcare
     names: childcare, child care, childminder, childminding, child minder, babysit, babysitter, baby sitter,
         nanny, au pair, creche, after school club, after school care, holiday club, school run, school pick
-        up, school pickup, preschool, playgroup, wraparound care
+        up, school pickup, preschool, playgroup, wraparound care, kindergarten, pre k, pre school
     jobs:
         - look after, looking after, looked after, mind, watch, care, sit, sitter, pick up, collect, keep an
           eye, daycare + $child
-    hints: daycare, day care, nursery, sitter
+    hints: daycare, day care, nursery, sitter, toddler, little one, kids, childminders, nursery run, playdate
+    cues: kids, school, half term, holidays, bedtime, nap, evening, while i work, after school, inset, occupied
 dog-walking:
     label: dog walking
     names: walkies, dogwalker, dogwalking
     jobs:
         - walk, walker, exercise, take out, taken out, taking out, let out, out, stroll + $dog, pet
-    hints: group walks, solo walks
+    hints: group walks, solo walks, my dog, dog walks
+    cues: dog, lunchtime, midday, park, lead, leash, run, energy, legs, wee
 pet-sitting:
     label: pet sitting
-    names: kennel, cattery, petsitter, petsitting, dogsitter, dogsitting, catsitter, home boarding
+    names:
+        kennel, cattery, petsitter, petsitting, dogsitter, dogsitting, catsitter, home boarding, have my dog,
+        have my cat, take my dog in
     jobs:
         - sit, sitter, board, feed, fed, look after, looking after, looked after, mind, watch, daycare, day
           care, care, visits, pop in, check on, drop in, stay, away + $dog, $pet
+    cues: holiday, vacation, away, overnight, trip, weekend, to have, litter, company
 pet-grooming:
     label: pet grooming
     names: groomer, hand stripping, deshedding

@@ -2,12 +2,20 @@ courier:
     label: deliveries
     names:
         courier, delivery driver, delivery service, local delivery, same day delivery, deliveries, last mile,
-        delivery run, delivery round, messenger, drop offs, multi drop, errand
+        delivery run, delivery round, messenger, drop offs, multi drop, errand, drop my, deliver my, deliver
+        to
     jobs:
         - deliver, delivery, drop off, dropped off, dropping off, drop, collect, pick up, picked up,
           transport, take, taken, run, send, ferry, get + parcel, package, orders, goods, documents
         - deliver, delivery + bike, van, customers, across town, around town
-    hints: deliver, delivery, parcels
+        - to deliver, can deliver, delivering + cakes, bread, flowers, bouquets, meals, food, lunches, boxes,
+          hampers, products, stock
+        - delivered, dropped off + my cakes, my bread, my flowers, my bouquets, my meals, my food, my lunches,
+          my boxes, my hampers, my products, my stock
+    hints: delivery, parcels, to deliver, can deliver, i deliver, we deliver, delivering
+    cues:
+        drop, orders, customers, round, route, doorsteps, boxes, depot, post office, driver, run, across town,
+        same day, collect, wholesaler
 removals:
     label: removals
     names:
@@ -19,7 +27,13 @@ removals:
         - move, shift, transport, haul, carry, lug, removals + furniture, sofa, couch, house, office, flat,
           apartment, boxes, piano, premises, stock, equipment, desks, fridge, van, truck, stuff, studio, shop,
           wardrobe, belongings, counter, unit
-    hints: removals, moving, hauling, a van
+        - man, men, woman, guy, lad, someone, somebody, muscle, pair of hands + van, truck, luton, pickup
+        - collect, pick up, picked up, fetch, take, bring + furniture, sofa, cabinet, display cabinet,
+          wardrobe, counter, stock, equipment, table, fridge, dresser
+        - transport + filing cabinets, furniture, sofa, wardrobe, market stall, piano
+    hints: removals, moving, hauling, a van, van, transport, move, shifting, lugging, packing, filing cabinets
+    cues: lift, lifting, heavy, carry, load, unload, muscle, strong, new premises, new unit, new place, across
+        town, move, upstairs, bulky
     covers: courier
 freight:
     label: freight and fulfilment

@@ -3,11 +3,15 @@ hairdressing:
     names: hairdresser, hairdressing, hair stylist, hairstylist, hair salon, haircut, hairstyle, hairdo, blow
         dry, blowdry, blowout, balayage, cut and colour, cut and color, colourist, colorist, perm, updo, hair
         extensions, braids, braiding, cornrows, keratin, locs, dreadlocks, wig, bridal hair, wedding hair,
-        hair and makeup
+        hair and makeup, fresh cut, my greys, my grays, grey roots, new hairstyle, cut and style, cut and
+        finish, wash and cut
     jobs:
         - cut, trim, colour, color, dye, style, restyle, do, done, doing, bleach, curl, straighten, touch up,
           touched up, touching up, tidy, chop + hair, roots, fringe, bangs, highlights, split ends
-    hints: hair, highlights, a trim, stylist, cuts, my roots, a cut
+    hints: hair, highlights, a trim, stylist, cuts, my roots, a cut, foils, fringe, bangs, lowlights, ombre,
+        split ends, a bob, restyle, tint, toner, curls, a colour, a color, new do, extensions
+    cues: grey, gray, greys, blonde, curls, curly, colour, color, cut, trim, layers, bob, locks, tint, mop,
+        style, ends
     covers: barbering
 barbering:
     label: barbering
@@ -22,7 +26,7 @@ nails:
     names:
         manicure, manicurist, pedicure, mani, pedi, nails, nail art, nail tech, nail technician, nail salon,
         nail bar, nail extensions, shellac, gel polish, acrylics, biab, gels, infills
-    hints: nail
+    hints: nail, cuticles, french tips, my toes
 beauty:
     label: beauty treatments
     names: beautician, beauty therapist, beauty therapy, beauty treatment, beauty salon, beauty parlor, beauty
@@ -61,19 +65,25 @@ massage:
         massage, masseuse, masseur, massage therapy, massage therapist, deep tissue, hot stone, shiatsu, back
         rub, shoulder rub, aromatherapy, lymphatic drainage, myofascial, soft tissue, rub down
     jobs:
-        - knot, tight, tense, tension, stiff, ache, achy, sore, loosen, rub, knead + shoulder, neck, my back,
-          muscles, calves, hamstrings, legs, lower back
-    hints: knots, sore back, aching back, stiff back, bad back
+        - knot, tight, tense, tension, stiff, ache, achy, sore, loosen, rub, knead, unknot, work on, ease,
+          soothe, relax, pummel, tired + shoulder, neck, my back, muscles, calves, hamstrings, legs, lower
+          back
+    hints: knots, sore back, aching back, stiff back, bad back, unknot, aches, sore muscles, a rub, pummel
+    cues: relax, unwind, stiff, aches, knots, back, shoulders, muscles, tension, stress, oils, body, pamper,
+        weary, tired, on my feet
 physiotherapy:
     label: physiotherapy
     names: physio, physiotherapy, physiotherapist, physical therapy, physical therapist, sports injury, sports
         therapy, sports therapist, rehab, rehabilitation, sciatica, frozen shoulder, tennis elbow, sprain,
-        rsi, tendonitis, occupational therapy, occupational therapist
+        rsi, tendonitis, occupational therapy, occupational therapist, done my back, put my back out, threw my
+        back out, slipped disc, trapped nerve, pinched nerve, plantar fasciitis
     jobs:
         - pain, injury, injured, hurt, bad, dodgy, pulled, twisted, strain, torn, treat, treatment, recover,
           killing, assess, tweaked, exercises + back, knee, shoulder, neck, hip, ankle, wrist, elbow, muscle,
           hamstring, joint, achilles
-    hints: injury, knee, posture
+    hints: injury, knee, posture, my back, my shoulder, my hip, my ankle, whiplash, arthritis
+    cues: back, lifting, pain, slipped disc, disc, nerve, mobility, limp, elbow, operation, surgery, twinge,
+        spine, niggle
     covers: osteopathy
 osteopathy:
     label: osteopathy and chiropractic
@@ -96,15 +106,22 @@ personal-training:
         strength and conditioning, strength coach, weight training, weightlifting, hiit, crossfit, kettlebell,
         get fit, getting fit, get fitter, keep fit, get me fit, in shape, into shape, gym membership, gym
         session, gym pass, circuit training, running coach, couch to 5k, lift weights, lifting weights, build
-        muscle, get stronger, tone up, spin class, build strength, exercise class, exercise plan
+        muscle, get stronger, tone up, spin class, build strength, exercise class, exercise plan, aerobics,
+        more exercise, some exercise, exercise routine, exercising, to exercise, exercise programme, exercise
+        program, lose a stone, losing weight, shed a few pounds, lose a few pounds, start running
     jobs:
         - train, coach, prepare, plan + marathon, 10k, 5k, triathlon, gym
-    hints: exercise, gym, trainer, lose weight, weight loss, cardio, weights, strength, unfit
+    hints:
+        gym, trainer, lose weight, weight loss, cardio, weights, strength, unfit, fitter, sweat, squats, abs,
+        six pack, stamina, training, deadlift, press ups, push ups
+    cues: fit, fitter, stronger, weight, stone, pounds, stamina, motivate, sweat, run, muscle, routine, shape,
+        belly, train, active, push me, shed, exercise
     taught: true
 yoga:
     label: yoga
     names: yoga, vinyasa, hatha, ashtanga, yin, yogi, sun salutation, downward dog, kundalini
     hints: stretch, flexibility
+    cues: stretch, flexible, bendy, breathing, poses, calm, flow, touch my toes, supple, class
     taught: true
 pilates:
     label: Pilates
@@ -119,9 +136,11 @@ nutrition:
     label: nutrition advice
     names:
         nutrition, nutritionist, dietitian, dietician, meal plan, eating plan, diet, dietary advice, healthy
-        eating, gut health, what to eat, eating habits, nutritional therapist, nutritional therapy, what i eat
+        eating, gut health, what to eat, eating habits, nutritional therapist, nutritional therapy, what i
+        eat, junk food, food diary, macros coaching, weight management, food intolerance
     jobs:
-        - eat + better, healthy, healthier, healthily, properly, well, advice
+        - eat + better, healthy, healthier, healthily, properly, well, advice, less, junk, right, cleaner,
+          energy
     hints: lose weight, weight loss, slimming
     taught: true
 counselling:
@@ -130,6 +149,8 @@ counselling:
         counselling, counseling, counsellor, counselor, psychotherapy, psychotherapist, psychologist, talking
         therapy, talk therapy, cbt, mental health, bereavement, couples therapy
     hints: therapist, therapy, anxiety, depression, grief, burnout, stress, someone to talk to
+    cues: talk, listen, feelings, overwhelmed, anxious, cope, coping, low, worried, hard year, divorce,
+        stressed, confidential, panic
     taught: true
 life-coaching:
     label: life coaching
