@@ -36,6 +36,7 @@ function onlyDescribes({ thing, action, trade }, others, tokens) {
     const namesTrade = others.some(
         (other) => !other.thing && other.trade === trade && other.last === thing.last,
     );
+    if (GRAMMAR.goods.has(tokens[next]?.word)) return true;
     if (namesTrade || next === action.first || tokens[next]?.article) return false;
     return others.some((other) => (other.thing ?? other).first === next);
 }
@@ -102,6 +103,8 @@ function settle(candidates) {
             const mention = { ...candidate, at: free[0] };
             mentions.push(mention);
             free.forEach((at) => owners.set(at, mention));
+        } else if (!spansList(candidate) && rivals.every(({ trade }) => trade === candidate.trade)) {
+            free.forEach((at) => owners.set(at, rivals[0]));
         }
     }
     return mentions;

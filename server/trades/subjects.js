@@ -37,7 +37,7 @@ function mainMentions(part, tokens) {
     const main =
         mentions.slice(0, -1).find((mention) => actsOnWhatFollows(mention, tokens)) ??
         mentions.findLast(({ role }) => role !== "hint") ??
-        mentions.at(-1);
+        mentions.find(({ last }) => !mentions.some(({ first }) => first === last + 1));
     return mentions.filter(({ at }) => at === main.at);
 }
 

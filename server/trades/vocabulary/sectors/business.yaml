@@ -136,7 +136,7 @@ admin:
           schedule, reply, deal, book + inbox, diary, calendar, emails, paperwork, appointments, bookings,
           filing
     hints: paperwork, filing, inbox, typing, pa, scheduling, administration, diary, emails, calendar,
-        appointments, minutes, assistant, correspondence, mail merge
+        appointments, assistant, correspondence, mail merge
     cues: appointments, reminders, emails, letters, notes, type, forms, organised, bookings, enquiries,
         inquiries, quotes, customers, to do list, desk, documents
     covers: call-answering, transcription

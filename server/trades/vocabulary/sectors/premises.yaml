@@ -6,8 +6,8 @@ cleaning:
         clean, move out clean, end of lease
     jobs:
         - $clean + $premises, domestic, commercial, residential, floor, building, desks
-    hints: clean, scrub, vacuum, cleanings, tidying, a going over, a once over, a spruce up, blitz, tidy up,
-        changeovers, elbow grease, dust, sanitise, disinfect
+    hints: clean, scrub, vacuum, cleanings, tidying, a spruce up, blitz, changeovers, elbow grease, dust,
+        sanitise, disinfect, going over, once over
     cues: dust, floors, bins, toilets, surfaces, wipe, sweep, tidy, mess, closing, after hours, top to bottom,
         grime, sparkle, changeover, turnover, guests, polish, shipshape, once a week, loos, kitchen
     covers: oven-cleaning

@@ -31,7 +31,7 @@ removals:
         - collect, pick up, picked up, fetch, take, bring + furniture, sofa, cabinet, display cabinet,
           wardrobe, counter, stock, equipment, table, fridge, dresser
         - transport + filing cabinets, furniture, sofa, wardrobe, market stall, piano
-    hints: removals, moving, hauling, a van, van, transport, move, shifting, lugging, packing, filing cabinets
+    hints: removals, moving, hauling, a van, van, transport, shifting, lugging, packing, filing cabinets
     cues: lift, lifting, heavy, carry, load, unload, muscle, strong, new premises, new unit, new place, across
         town, move, upstairs, bulky
     covers: courier
