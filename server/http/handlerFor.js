@@ -7,7 +7,8 @@ import { keyedHash } from "../actions/hashes.js";
 import { notFound, parseInput } from "../errors.js";
 import { GUARDS } from "./access.js";
 
-const readJson = promisify(express.json({ limit: "64kb" }));
+// Whatever its label, a body is read as JSON. Skipping it would pass it off as an empty one.
+const readJson = promisify(express.json({ limit: "64kb", type: () => true }));
 
 const retryHeaderSchema = z.object({ "idempotency-key": text({ min: 1, max: 200 }).optional() });
 

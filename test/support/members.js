@@ -40,8 +40,10 @@ export const profileOf = (fields) => ({
 });
 
 /** A signed-in member with a profile, and the everyday things that members do. */
-export async function join(server, { email, ...fields } = {}) {
-    const caller = await signIn(server, email);
+export const join = async (server, { email, ...fields } = {}) =>
+    withProfile(await signIn(server, email), fields);
+
+export async function withProfile(caller, fields) {
     let profile = await caller.put("/members/me", profileOf(fields));
 
     return {

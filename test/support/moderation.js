@@ -15,9 +15,11 @@ export const reportPost = (member, post, fields) => member.post("/reports", repo
 export const reportMember = (member, other, fields) =>
     member.post("/reports", reportOn("member", other, fields));
 
-/** A member who has been made a moderator, and the things that moderators do. */
-export async function joinAsModerator(server, fields) {
-    const moderator = await join(server, { ...newStreet(), ...fields });
+export const joinAsModerator = async (server, fields) =>
+    appoint(server, await join(server, { ...newStreet(), ...fields }));
+
+/** Makes a member a moderator, and adds the things that moderators do. */
+export async function appoint(server, moderator) {
     await setRole(server.context, moderator.email, "moderator");
     const decide = ({ id }, action, reason) =>
         moderator.patch(`/moderation/reports/${id}`, { action, reason });

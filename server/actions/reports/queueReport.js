@@ -1,5 +1,22 @@
+import { Op } from "sequelize";
 import { pick } from "../../presenters/pick.js";
+import { recordNotices } from "../notices/record.js";
 import { TARGETS } from "./targets.js";
+
+/** Moderators hear once of each target that joins the queue, however many go on to report it. */
+async function alertModerators(context, { targetType, targetId, subjectId, reason }, transaction) {
+    const { Member, Report } = context.db;
+    if ((await Report.count({ where: { targetId, state: "open" }, transaction })) > 1) return;
+
+    const where = { role: "moderator", status: "active", id: { [Op.ne]: subjectId } };
+    const moderators = await Member.findAll({ where, attributes: ["id"], transaction });
+    const notice = { kind: "report_received", details: { targetType, targetId, reason } };
+    await recordNotices(
+        context,
+        moderators.map(({ id }) => ({ ...notice, memberId: id })),
+        transaction,
+    );
+}
 
 /** Puts a report before the moderators, with a copy of its target as it is now. */
 export async function queueReport(context, target, fields, transaction) {
@@ -14,5 +31,5 @@ export async function queueReport(context, target, fields, transaction) {
         },
         { transaction },
     );
-    return report;
+    await alertModerators(context, report, transaction);
 }

@@ -20,6 +20,7 @@ export async function endLiveResponses(context, member, { otherId }, transaction
     for (const { id, postId } of live) {
         const deal = await lockDeal(context, postId, transaction);
         const response = deal.responses.find((candidate) => candidate.id === id);
+        if (!response) continue;
         await settleDeal(context, deal, leaving(deal, response, member, "member_unavailable"), transaction);
     }
 }

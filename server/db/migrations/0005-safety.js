@@ -4,6 +4,7 @@ export const up = ({ sql }) =>
         ADD suspended_at timestamptz(3),
         ADD suspension_reason text;
     CREATE INDEX members_suspended ON members (suspended_at DESC, id DESC) WHERE suspended_at IS NOT NULL;
+    CREATE INDEX members_moderating ON members (id) WHERE role = 'moderator';
 
     ALTER TABLE posts
         ADD hidden_at timestamptz(3),

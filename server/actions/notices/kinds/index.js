@@ -1,6 +1,7 @@
 import { digestKinds } from "./digest.js";
 import { neighbourhoodKinds } from "./neighbourhood.js";
 import { reminderKinds } from "./reminders.js";
+import { moderationKinds } from "./moderation.js";
 import { responseKinds } from "./responses.js";
 
 /**
@@ -23,6 +24,7 @@ import { responseKinds } from "./responses.js";
  */
 export const NOTICE_KINDS = {
     ...responseKinds,
+    ...moderationKinds,
     ...neighbourhoodKinds,
     ...reminderKinds,
     ...digestKinds,
