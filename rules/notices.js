@@ -3,18 +3,23 @@ import { id } from "./fields.js";
 import { rateLimit } from "./rateLimits.js";
 import { DAY, MINUTE } from "./time.js";
 
-const on = (label, detail) => ({ label, detail, isOnAtFirst: true });
-const optIn = (label, detail) => ({ label, detail, isOnAtFirst: false });
+const on = (label, detail, symbol) => ({ label, detail, symbol, isOnAtFirst: true });
+const optIn = (label, detail, symbol) => ({ label, detail, symbol, isOnAtFirst: false });
 
 /** The keys of a member's `notifyPrefs`, with the words that Settings and the unsubscribe page use. */
 export const NOTIFY_TOGGLES = {
-    responses: on("Responses", "Someone responds to your post, or accepts your offer"),
-    messages: on("Messages", "A chat has been unread for ten minutes"),
-    nearbyHelp: on("Nearby help", "A neighbour within your radius needs a hand"),
-    nearbyFood: optIn("Surplus food", "Food is given away within your radius"),
-    digest: optIn("Weekly digest", "The week's new posts near you, on Monday morning"),
-    reports: on("New reports", "A report is waiting for a moderator"),
+    responses: on("Responses", "Someone responds to your post, or accepts your offer", "response"),
+    messages: on("Messages", "A chat has been unread for ten minutes", "message"),
+    nearbyHelp: on("Nearby help", "A neighbour needs a hand. E-mailed only if it's urgent", "help"),
+    nearbyFood: optIn("Surplus food", "Food is given away within your radius", "food"),
+    digest: optIn("Weekly digest", "The week's new posts near you, on Monday morning", "digest"),
+    reports: { ...on("New reports", "A report is waiting for a moderator", "moderation"), role: "moderator" },
 };
+
+export const togglesFor = (member) =>
+    Object.entries(NOTIFY_TOGGLES)
+        .map(([name, toggle]) => ({ ...toggle, name }))
+        .filter(({ role }) => !role || role === member.role);
 
 export const hasToggleOn = (member, toggle) =>
     member.notifyPrefs[toggle] ?? NOTIFY_TOGGLES[toggle].isOnAtFirst;

@@ -53,5 +53,8 @@
  *
  * @typedef {Function} DateTimeInput The component inside the kit's DateTimeField, which lists its props.
  *
+ * @typedef {(link: {title: string, message: string, url: string}) => Promise<unknown>} Share
+ *   Opens the share sheet. Closing it without sharing is no failure.
+ *
  * @typedef {() => void} Unsubscribe
  */

@@ -1,6 +1,7 @@
 import { createCommonServices } from "./commonServices";
 import { createKeychain } from "./keychain";
 import { PhoneDateTimeInput } from "./PhoneDateTimeInput";
+import { share } from "./share";
 
 const openSocket = (url, token) =>
     new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } });
@@ -11,5 +12,6 @@ export function createPhoneServices({ serverUrl }) {
         ...common,
         keychain: createKeychain(common.storage),
         DateTimeInput: PhoneDateTimeInput,
+        share,
     };
 }

@@ -16,5 +16,6 @@ export const STALE_PATHS = {
     unread: () => ["/conversations"],
     response: ({ postId }) => dealsOf(postId),
     post: ({ id }) => dealsOf(id),
+    notice: () => ["/notices"],
     member: () => EVERYTHING,
 };

@@ -1,5 +1,6 @@
 import { createCommonServices } from "../../services/commonServices";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
+import { shareByClipboard } from "./shareByClipboard";
 import { createStorageKeychain } from "./storageKeychain";
 
 // A browser cannot set a header on the handshake, so the token travels as a subprotocol.
@@ -11,5 +12,6 @@ export function createBrowserServices({ serverUrl }) {
         ...common,
         keychain: createStorageKeychain(common.storage),
         DateTimeInput: BrowserDateTimeInput,
+        share: shareByClipboard,
     };
 }

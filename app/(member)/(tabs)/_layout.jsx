@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { Screen } from "../../../components/kit";
+import { UpdatesBell } from "../../../components/notices/UpdatesBell";
 import { FloatingTabBar, TAB_BAR_COVER } from "../../../components/shell/FloatingTabBar";
 import { Masthead } from "../../../components/shell/Masthead";
 import { BottomRoomProvider } from "../../../context/BottomRoomContext";
@@ -9,7 +10,9 @@ export default function MemberTabs() {
     const unread = useUnreadCount();
     return (
         <Screen>
-            <Masthead />
+            <Masthead>
+                <UpdatesBell />
+            </Masthead>
             <BottomRoomProvider covered={TAB_BAR_COVER}>
                 <Tabs
                     screenOptions={{ headerShown: false }}

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { Heading, ScrollBody, Section, SettingsRow } from "../../../components/kit";
 import { OwnBusinessCard } from "../../../components/profile/OwnBusinessCard";
+import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
 import { useMember } from "../../../hooks/useMember";
 import { useSignOut } from "../../../hooks/useSignOut";
 import { formatMonth } from "../../../utils/format";
@@ -15,6 +16,7 @@ export default function Profile() {
         <ScrollBody className="gap-6">
             <Heading label={`Member since ${formatMonth(member.createdAt)}`} title="My profile" />
             <OwnBusinessCard member={member} />
+            <InviteNeighbourRow />
             <Section title="Settings">
                 <SettingsRow
                     icon="storefront"

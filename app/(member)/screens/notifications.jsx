@@ -1,31 +1,26 @@
-import { InnerScreen, Section } from "../../../components/kit";
+import { togglesFor } from "@goodturn/rules/notices";
+import { InnerScreen, Section, Text } from "../../../components/kit";
 import { NotifySwitch } from "../../../components/profile/NotifySwitch";
+import { useMember } from "../../../hooks/useMember";
+import { lookOfSymbol } from "../../../utils/noticeSymbols";
+
+const renderSwitch = ({ name, label, detail, symbol }) => (
+    <NotifySwitch key={name} name={name} label={label} detail={detail} {...lookOfSymbol(symbol)} />
+);
 
 export default function NotificationSettings() {
+    const member = useMember();
+    const toggles = togglesFor(member);
     return (
-        <InnerScreen label="Settings" title="Notify me">
+        <InnerScreen label="Settings" title="Notify me" className="gap-6">
+            <Text tone="muted">
+                So that you hear in time with the app closed, we write to {member.email}.
+            </Text>
             <Section title="Tell me about">
-                <NotifySwitch
-                    name="responses"
-                    icon="swap-horizontal"
-                    tone="blue"
-                    label="Responses"
-                    detail="Someone responds to your post, or accepts your offer"
-                />
-                <NotifySwitch
-                    name="messages"
-                    icon="chatbubbles"
-                    tone="purple"
-                    label="Messages"
-                    detail="A chat message is waiting for you"
-                />
-                <NotifySwitch
-                    name="nearbyHelp"
-                    icon="hand-left"
-                    tone="amber"
-                    label="Nearby help"
-                    detail="A neighbour within your radius needs a hand"
-                />
+                {toggles.filter(({ isOnAtFirst }) => isOnAtFirst).map(renderSwitch)}
+            </Section>
+            <Section title="If you'd like more">
+                {toggles.filter(({ isOnAtFirst }) => !isOnAtFirst).map(renderSwitch)}
             </Section>
         </InnerScreen>
     );

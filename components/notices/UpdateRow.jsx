@@ -1,0 +1,34 @@
+import { useRouter } from "expo-router";
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import { useNow } from "../../hooks/useNow";
+import { formatAge } from "../../utils/format";
+import { lookOfSymbol } from "../../utils/noticeSymbols";
+import { IconTile, Text } from "../kit";
+
+export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, createdAt, isNew }) {
+    const router = useRouter();
+    const age = formatAge(createdAt, useNow());
+    return (
+        <Pressable
+            role="button"
+            aria-label={[isNew && "New", title, body, age].filter(Boolean).join(", ")}
+            onPress={() => router.navigate(href)}
+            className={`flex-row gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${isNew ? "border-accent-edge bg-card" : "border-line bg-panel"}`}
+        >
+            <IconTile {...lookOfSymbol(symbol)} size={44} />
+            <View className="flex-1 gap-0.5">
+                <Text variant="strong">{title}</Text>
+                <Text variant="small" tone="muted">
+                    {body}
+                </Text>
+                <View className="mt-1 flex-row items-center gap-1.5">
+                    {isNew && <View className="h-2 w-2 rounded-full bg-accent" />}
+                    <Text variant="caption" tone={isNew ? "accent" : "muted"}>
+                        {isNew ? `New · ${age}` : age}
+                    </Text>
+                </View>
+            </View>
+        </Pressable>
+    );
+});
