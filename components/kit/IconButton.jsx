@@ -30,7 +30,7 @@ export function IconButton({
             {...props}
         >
             <Icon name={icon} size={size / 2} tone={tone ?? look.tone} />
-            <CountBadge count={badge} className="absolute -right-2 -top-2" />
+            <CountBadge count={badge} className="absolute -right-2 -top-1.5" />
         </Pressable>
     );
 }

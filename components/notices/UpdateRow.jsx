@@ -6,6 +6,9 @@ import { formatAge } from "../../utils/format";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
 import { IconTile, Text } from "../kit";
 
+// The tabs already lie beneath this screen, so it goes back to them and opens no second set.
+const TAB_PATH = /^\/\w*(\?|$)/;
+
 export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, createdAt, isNew }) {
     const router = useRouter();
     const age = formatAge(createdAt, useNow());
@@ -13,7 +16,7 @@ export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, cr
         <Pressable
             role="button"
             aria-label={[isNew && "New", title, body, age].filter(Boolean).join(", ")}
-            onPress={() => router.navigate(href)}
+            onPress={() => (TAB_PATH.test(href) ? router.dismissTo(href) : router.navigate(href))}
             className={`flex-row gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${isNew ? "border-accent-edge bg-card" : "border-line bg-panel"}`}
         >
             <IconTile {...lookOfSymbol(symbol)} size={44} />

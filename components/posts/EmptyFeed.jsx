@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { POST_KINDS } from "../../utils/postKinds";
 import { Button, EmptyState } from "../kit";
+import { InviteNeighbourButton } from "../sharing/InviteNeighbour";
 
 const INVITATIONS = {
     all: { idea: "Swap a service, share what you have spare or ask for a hand.", action: "Write a post" },
@@ -29,6 +30,7 @@ export function EmptyFeed({ type }) {
                 label={action}
                 onPress={() => router.push(kind ? `/post/new?type=${type}` : "/post/new")}
             />
+            <InviteNeighbourButton />
         </EmptyState>
     );
 }

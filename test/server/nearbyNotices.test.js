@@ -38,7 +38,7 @@ test("urgent help is mailed to those who have it within their own radius", async
         assert.deepEqual([inboxOf(server, member), await kindsOf(member)], [[], []]);
     }
     const [{ text }] = inboxOf(server, near);
-    assert.match(text, /^Fade Barbers needs urgent help, 2\.0 km away/);
+    assert.match(text, /^Fade Barbers needs urgent help\n.*Where: .*2\.0 km away/s);
     assert.ok(text.includes(`http://localhost/open/post/${post.id}`));
 });
 

@@ -1,3 +1,4 @@
+import { isListed } from "@goodturn/rules/postLife";
 import { useMember } from "../../../hooks/useMember";
 import { useNow } from "../../../hooks/useNow";
 import { usePagedList } from "../../../hooks/usePagedList";
@@ -6,6 +7,7 @@ import { InnerScreen, Section } from "../../kit";
 import { BusinessCard } from "../../members/BusinessCard";
 import { PostResponses } from "../../responses/PostResponses";
 import { RespondButton } from "../../responses/RespondButton";
+import { SharePostButton } from "../../sharing/SharePostButton";
 import { AuthorActions } from "./AuthorActions";
 import { PostNotices } from "./PostNotices";
 import { PostStory } from "./PostStory";
@@ -22,6 +24,7 @@ export function PostPage({ post, suggestedOffer }) {
         <InnerScreen
             label={post.areaLabel}
             title={`${isAuthor ? "Your" : POST_KINDS[post.type].label} post`}
+            actions={isListed(post, now) && <SharePostButton post={post} />}
             footer={
                 isAuthor ? (
                     <AuthorActions {...scene} />

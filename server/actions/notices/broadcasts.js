@@ -53,14 +53,14 @@ async function tellNeighbours(context, kind, { id, authorId, lat, lng, expiresAt
     await recordNotices(context, notices, transaction);
 }
 
-/** Turns the oldest waiting broadcast into a notice for each neighbour, and queues itself for the next. */
+/** Turns the newest waiting broadcast into a notice for each neighbour, and queues itself for the next. */
 export const spreadBroadcast = (context) =>
     context.db.transaction(async (transaction) => {
         const { Broadcast } = context.db;
         const broadcast = await Broadcast.findOne({
             where: { isSpread: false },
             include: "post",
-            order: ["createdAt"],
+            order: [["createdAt", "DESC"]],
             lock: { level: transaction.LOCK.UPDATE, of: Broadcast },
             skipLocked: true,
             transaction,

@@ -20,7 +20,7 @@ export const CHATS_LEFT_UNREAD = statement(
     WHERE chat.id = ANY (ARRAY(
             SELECT DISTINCT conversation_id FROM messages WHERE sent_at > $from AND sent_at <= $until
         ))
-        AND first_unread.sent_at <= $until`,
+        AND chat.post_id IS NOT NULL AND first_unread.sent_at <= $until`,
 );
 
 export const UNREAD_IN_CHAT = statement(

@@ -15,7 +15,7 @@ const toggleSummary = (toggle) =>
 
 export const confirmUnsubscribePage = (toggle) => ({
     label,
-    title: "Stop these e-mails?",
+    title: "Turn this one off?",
     body: html`${toggleSummary(toggle)}
         <p>Your other e-mails from Goodturn stay as they are.</p>
         <form method="post"><button>Unsubscribe</button></form>

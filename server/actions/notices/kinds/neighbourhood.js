@@ -4,8 +4,8 @@ import { deadlineFacts, distanceFor } from "../../../presenters/mail/wording.js"
 const onPost =
     (titleOf) =>
     ({ actor, post, member }) => ({
-        title: `${titleOf(actor.businessName)}, ${distanceFor(member, post)}`,
-        body: post.title,
+        title: titleOf(actor.businessName),
+        body: `${post.title} · ${distanceFor(member, post)}`,
         href: `/post/${post.id}`,
     });
 
@@ -14,8 +14,13 @@ const postMail = (subject, action) => ({
     stillMatters: ({ post, now }) => isListed(post, now),
     content: ({ post, member }) => ({
         subject: `${subject}: ${post.title}`,
+        lead: post.title,
         paragraphs: [post.description],
-        facts: { Quantity: post.quantity, ...deadlineFacts(post, member), Area: post.areaLabel },
+        facts: {
+            Quantity: post.quantity,
+            ...deadlineFacts(post, member),
+            Where: [post.areaLabel, distanceFor(member, post)].filter(Boolean).join(", "),
+        },
     }),
 });
 
