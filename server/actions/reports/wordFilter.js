@@ -9,6 +9,7 @@ const TRADE_WORDS = [
     "cummerbund",
     "cumquat",
     "pussy willow",
+    "rapeseed",
     "shiitake",
     "spotted dick",
     "tit for tat",
