@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button, Card, Heading, IconTile, Notice, Screen, ScrollBody, Text } from "../components/kit";
 import { Wordmark } from "../components/shell/Wordmark";
 import { SoftCircles } from "../components/welcome/SoftCircles";
+import { useBottomRoom } from "../context/BottomRoomContext";
 import { useSession } from "../hooks/useSession";
 
 const WAYS = [
@@ -10,23 +11,24 @@ const WAYS = [
         icon: "swap-horizontal",
         tone: "blue",
         title: "Swap a service",
-        example: "Your haircuts for their bookkeeping.",
+        example: "Haircuts for bookkeeping.",
     },
     {
         icon: "gift",
         tone: "green",
         title: "Share what's spare",
-        example: "Today's bread, last year's shelves.",
+        example: "Today's bread, old shelves.",
     },
-    { icon: "hand-left", tone: "amber", title: "Ask for help", example: "A ladder, a van, a pair of hands." },
+    { icon: "hand-left", tone: "amber", title: "Ask for help", example: "A ladder, a van, an hour." },
 ];
 
 export default function Welcome() {
     const router = useRouter();
     const { hasLapsed } = useSession();
+    const bottomRoom = useBottomRoom();
     return (
         <Screen backdrop={<SoftCircles />}>
-            <ScrollBody className="gap-6">
+            <ScrollBody className="gap-6" contentContainerStyle={{ flexGrow: 1 }}>
                 <Wordmark />
                 <View className="grow justify-center gap-5">
                     <Heading
@@ -52,15 +54,15 @@ export default function Welcome() {
                         ))}
                     </Card>
                 </View>
-                <View className="gap-3">
-                    <Notice message={hasLapsed && "You were signed out. Sign in again to carry on."} />
-                    <Button
-                        icon="mail"
-                        label="Continue with e-mail"
-                        onPress={() => router.push("/screens/sign-in")}
-                    />
-                </View>
             </ScrollBody>
+            <View className="gap-3 px-5 pt-3" style={{ paddingBottom: bottomRoom }}>
+                <Notice message={hasLapsed && "You were signed out. Sign in again to carry on."} />
+                <Button
+                    icon="mail"
+                    label="Continue with e-mail"
+                    onPress={() => router.push("/screens/sign-in")}
+                />
+            </View>
         </Screen>
     );
 }

@@ -23,15 +23,15 @@ const GROUNDS = {
 
 const FIXED = { white: "#ffffff", black: "#000000", scrim: "#00000099", shadow: "#0000002e" };
 
-// `fill` goes under white text; `light` and `dark` are the hue as text in each scheme.
+// `fill` goes under white text; `light` and `dark` are the hue as text in each scheme; tints come from `wash`.
 const HUES = {
-    blue: { fill: "#2563eb", light: "#2563eb", dark: "#60a5fa" },
-    purple: { fill: "#9333ea", light: "#7e22ce", dark: "#c084fc" },
-    green: { fill: "#047857", light: "#047857", dark: "#34d399" },
-    amber: { fill: "#b45309", light: "#a84d08", dark: "#fbbf24" },
-    orange: { fill: "#c2410c", light: "#c2410c", dark: "#f97316" },
-    red: { fill: "#dc2626", light: "#b91c1c", dark: "#f87171" },
-    grey: { fill: "#64748b", light: "#475569", dark: "#94a3b8" },
+    blue: { fill: "#2563eb", light: "#2563eb", dark: "#60a5fa", wash: "#3b82f6" },
+    purple: { fill: "#9333ea", light: "#7e22ce", dark: "#c084fc", wash: "#a855f7" },
+    green: { fill: "#047857", light: "#047857", dark: "#34d399", wash: "#10b981" },
+    amber: { fill: "#b45309", light: "#a84d08", dark: "#fbbf24", wash: "#f59e0b" },
+    orange: { fill: "#c2410c", light: "#c2410c", dark: "#f97316", wash: "#f97316" },
+    red: { fill: "#dc2626", light: "#b91c1c", dark: "#f87171", wash: "#ef4444" },
+    grey: { fill: "#64748b", light: "#475569", dark: "#94a3b8", wash: "#64748b" },
 };
 
 export const TONES = ["accent", ...Object.keys(HUES)];
@@ -52,8 +52,8 @@ export function createPalette(scheme, { isOffline = false } = {}) {
     const tones = Object.entries(hues).flatMap(([tone, hue]) => [
         [tone, hue[scheme]],
         [`${tone}-fill`, hue.fill],
-        [`${tone}-tint`, mix(hue[scheme], grounds.card, 0.09)],
-        [`${tone}-edge`, mix(hue[scheme], grounds.card, 0.25)],
+        [`${tone}-tint`, mix(hue.wash, grounds.card, 0.1)],
+        [`${tone}-edge`, mix(hue.wash, grounds.card, 0.25)],
     ]);
     return { ...FIXED, ...grounds, ...Object.fromEntries(tones) };
 }

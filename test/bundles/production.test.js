@@ -1,0 +1,83 @@
+import assert from "node:assert/strict";
+import { execFile } from "node:child_process";
+import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { after, before, describe, test } from "node:test";
+import { promisify } from "node:util";
+
+const ROOT = path.join(import.meta.dirname, "../..");
+const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
+const SERVER_URL = "https://goodturn.example";
+
+// Hermes ships no compiler for Linux on Arm.
+const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
+
+const expo = (args, serverUrl = SERVER_URL) =>
+    promisify(execFile)(process.execPath, [EXPO, ...args], {
+        cwd: ROOT,
+        env: {
+            ...process.env,
+            GOODTURN_SERVER_URL: serverUrl,
+            EXPO_OFFLINE: "1",
+            EXPO_NO_TELEMETRY: "1",
+            EXPO_UNSTABLE_HEADLESS: "1",
+        },
+    });
+
+describe("the production bundles", () => {
+    let folder;
+
+    before(async () => {
+        folder = await mkdtemp(path.join(tmpdir(), "goodturn-bundles-"));
+        await expo(["export", "--source-maps", "--output-dir", folder, ...BYTECODE]);
+    });
+    after(() => rm(folder, { recursive: true, force: true }));
+
+    async function sourcesOf(platform) {
+        const scripts = path.join(folder, "_expo/static/js", platform);
+        const map = (await readdir(scripts)).find((name) => name.endsWith(".map"));
+        const { sources } = JSON.parse(await readFile(path.join(scripts, map), "utf8"));
+        return sources.map((source) => source.replace(ROOT, "").replace(/^\//, ""));
+    }
+
+    for (const platform of ["ios", "android"]) {
+        test(`${platform} holds the screens and the phone's services, and nothing for development`, async () => {
+            const sources = await sourcesOf(platform);
+            assert.ok(sources.includes("app/welcome.jsx"));
+            assert.ok(sources.includes("services/phoneServices.js"));
+            assert.deepEqual(
+                sources.filter((source) => /^(dev|test|bench|server)\//.test(source)),
+                [],
+            );
+        });
+    }
+});
+
+describe("the production settings", () => {
+    test("refuse a server address that is missing or not https", async () => {
+        for (const address of ["", "http://goodturn.example"]) {
+            await assert.rejects(expo(["config"], address), /Set GOODTURN_SERVER_URL/);
+        }
+    });
+
+    test("carry the address, ask only for what the app uses, and keep its data out of backups", async () => {
+        const { stdout } = await expo(["config", "--type", "introspect", "--json"]);
+        const { extra, ios, android } = JSON.parse(stdout);
+
+        assert.equal(extra.serverUrl, SERVER_URL);
+        assert.equal(android.allowBackup, false);
+        assert.doesNotMatch(android.permissions.join(), /RECORD_AUDIO|BACKGROUND|ALERT_WINDOW/);
+        assert.deepEqual(
+            Object.keys(ios.infoPlist)
+                .filter((key) => key.endsWith("UsageDescription"))
+                .sort(),
+            [
+                "NSCameraUsageDescription",
+                "NSLocationWhenInUseUsageDescription",
+                "NSPhotoLibraryUsageDescription",
+            ],
+        );
+    });
+});
