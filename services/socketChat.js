@@ -3,7 +3,7 @@ import { createEmitter } from "../utils/emitter";
 
 const SESSION_ENDED = 4401;
 
-export const LINK_TIMING = {
+const WAITS = {
     firstBackoff: SECOND,
     longestBackoff: 30 * SECOND,
     handshake: 15 * SECOND,
@@ -12,7 +12,7 @@ export const LINK_TIMING = {
 };
 
 /** The `Chat` interface over a WebSocket. `openSocket(url, token)` makes the platform's handshake. */
-export function createSocketChat({ serverUrl, openSocket, timing = LINK_TIMING }) {
+export function createSocketChat({ serverUrl, openSocket }) {
     const url = `${serverUrl.replace(/^http/, "ws")}/ws`;
     const events = createEmitter();
     let token = null;
@@ -34,17 +34,17 @@ export function createSocketChat({ serverUrl, openSocket, timing = LINK_TIMING }
 
     function ping() {
         isAwaitingPong = true;
-        waitFor(timing.pong, redialLater);
+        waitFor(WAITS.pong, redialLater);
         send({ type: "ping" });
     }
 
     function noteSignOfLife() {
         isAwaitingPong = false;
-        waitFor(timing.quietBeforePing, ping);
+        waitFor(WAITS.quietBeforePing, ping);
     }
 
     function dial() {
-        waitFor(timing.handshake, redialLater);
+        waitFor(WAITS.handshake, redialLater);
         socket = openSocket(url, token);
         socket.onopen = () => {
             isOpen = true;
@@ -81,7 +81,7 @@ export function createSocketChat({ serverUrl, openSocket, timing = LINK_TIMING }
         hangUp();
         if (!token) return;
         // The jitter spreads out the phones that one restart of the server cut off together.
-        const ceiling = Math.min(timing.longestBackoff, timing.firstBackoff * 2 ** failures++);
+        const ceiling = Math.min(WAITS.longestBackoff, WAITS.firstBackoff * 2 ** failures++);
         waitFor((ceiling * (1 + Math.random())) / 2, dial);
     }
 

@@ -28,7 +28,7 @@ function inBatches(markStale) {
 
 /** All that the app holds for one member. Each session gets its own, so nothing can pass between two. */
 export function createAccount(services, locker, memberId) {
-    const { api, chat, newId, deliveryTiming } = services;
+    const { api, chat, newId } = services;
     const reads = createReads(createSavedCopies(locker.shelf("copies")));
     const drafts = createDraftStore(locker.shelf("drafts"));
     const feed = createFeedStore({ api, reads });
@@ -38,7 +38,6 @@ export function createAccount(services, locker, memberId) {
         chat,
         outbox,
         prepare: async ({ body }) => body,
-        timing: deliveryTiming,
     });
     const markStaleSoon = inBatches(reads.markStale);
 

@@ -2,10 +2,12 @@ import { SECOND } from "@goodturn/rules/time";
 import { asApiError } from "../utils/apiError";
 import { unsubscribeAll } from "../utils/emitter";
 
-export const RETRIES_BEFORE_FAILING = 3;
-export const DELIVERY_TIMING = { ack: 10 * SECOND, retry: 2 * SECOND, rateLimitUnit: SECOND };
+const RETRIES_BEFORE_FAILING = 3;
+const ACK_WAIT = 10 * SECOND;
+const RETRY_STEP = 2 * SECOND;
 
-const PASSING_TROUBLE = ["unavailable", "internal", "unreachable", "unexpected", "no_ack"];
+// Any other code is a verdict, which trying again would not change.
+const PASSING_TROUBLE = ["no_ack", "server_error", "signed_out", "unavailable", "unexpected", "unreachable"];
 const NO_ACK = { type: "error", code: "no_ack" };
 
 /**
@@ -14,7 +16,7 @@ const NO_ACK = { type: "error", code: "no_ack" };
  *
  * `prepare(message)` resolves with the body to send; it is where a photo is uploaded.
  */
-export function createCourier({ chat, outbox, prepare, timing = DELIVERY_TIMING }) {
+export function createCourier({ chat, outbox, prepare }) {
     const trips = new Map();
     let isLinked = false;
 
@@ -38,7 +40,7 @@ export function createCourier({ chat, outbox, prepare, timing = DELIVERY_TIMING 
             return isCurrent(trip) && handleRefusal(trip, asApiError(error));
         }
         if (!isCurrent(trip)) return;
-        waitFor(trip, timing.ack, () => {
+        waitFor(trip, ACK_WAIT, () => {
             handleRefusal(trip, NO_ACK);
             chat.wake();
         });
@@ -47,10 +49,10 @@ export function createCourier({ chat, outbox, prepare, timing = DELIVERY_TIMING 
 
     function handleRefusal(trip, { code, message, retryAfter = 1 }) {
         const retryIn = (delay) => waitFor(trip, delay, () => attempt(trip));
-        if (code === "rate_limited") retryIn(retryAfter * timing.rateLimitUnit);
+        if (code === "rate_limited") retryIn(retryAfter * SECOND);
         else if (!PASSING_TROUBLE.includes(code)) outbox.fail(trip.message.id, message);
         else if (trip.retries === RETRIES_BEFORE_FAILING) outbox.fail(trip.message.id);
-        else retryIn(timing.retry * ++trip.retries);
+        else retryIn(RETRY_STEP * ++trip.retries);
     }
 
     function dispatch() {

@@ -35,12 +35,11 @@ export function createOutboxStore({ shelf, memberId, newId }) {
                 status: "sending",
                 position: ++lastPosition,
             };
-            const addition = lastAddition.then(async () => {
-                await shelf.put(message.id, message);
+            const addition = Promise.all([shelf.put(message.id, message), lastAddition]).then(() => {
                 store.setState({ messages: [...all(), message] });
                 return message;
             });
-            lastAddition = addition.catch(() => {});
+            lastAddition = Promise.allSettled([addition, lastAddition]).then(() => {});
             return addition;
         },
 

@@ -46,6 +46,7 @@ export function createSessionStore(services) {
             locker.close,
             account.reads.on("stale", (paths) => isUnder(OWN_RECORD, paths) && refreshMember()),
             chat.on("lapse", lapse),
+            chat.on("frame", ({ code }) => code === "signed_out" && lapse()),
             // A refused handshake looks like any other failure, so only a request can tell if the token is dead.
             chat.on("close", refreshMember),
             ...(member ? [account.goLive(token)] : []),

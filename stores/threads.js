@@ -4,7 +4,8 @@ import { asApiError } from "../utils/apiError";
 import { isUnder, withQuery } from "../utils/paths";
 
 // `syncedSeq` is the number up to which nothing is missing. It is null until a page has been read.
-const UNREAD_THREAD = { messages: [], syncedSeq: null, hasOlder: false };
+// A thread `isCurrent` once its latest page has been read since the chat was opened.
+const UNKNOWN_THREAD = { messages: [], syncedSeq: null, hasOlder: false };
 
 const pathOf = (conversationId) => `/conversations/${conversationId}/messages`;
 
@@ -27,9 +28,9 @@ const advance = (syncedSeq, messages) =>
 export function createThreadStore({ api, reads, onConfirmed }) {
     const store = createStore(() => ({}));
     const watched = [];
-    const syncs = new Map();
+    const lines = new Map();
 
-    const threadOf = (id) => store.getState()[id] ?? reads.known(pathOf(id)) ?? UNREAD_THREAD;
+    const threadOf = (id) => store.getState()[id] ?? reads.known(pathOf(id)) ?? UNKNOWN_THREAD;
     const update = (id, changes) => store.setState({ [id]: { ...threadOf(id), ...changes } });
     const readPage = (id, query) =>
         api.request("GET", withQuery(pathOf(id), { ...query, limit: PAGE_SIZE.max }));
@@ -60,6 +61,7 @@ export function createThreadStore({ api, reads, onConfirmed }) {
     }
 
     async function readMissed(id) {
+        if (!threadOf(id).isCurrent) return readLatest(id);
         let page;
         do {
             page = await readPage(id, { after: threadOf(id).syncedSeq });
@@ -68,49 +70,52 @@ export function createThreadStore({ api, reads, onConfirmed }) {
         } while (page.nextCursor);
     }
 
-    async function reporting(id, reading) {
-        try {
-            await reading;
-            update(id, { error: undefined });
-        } catch (error) {
-            if (error.isGone) reads.forget(`/conversations/${id}`);
-            update(id, { error: asApiError(error) });
-        }
+    async function readOlder(id) {
+        if (!threadOf(id).isCurrent) await readLatest(id);
+        const cursor = threadOf(id).olderCursor;
+        if (!cursor) return;
+        const { items, nextCursor } = await readPage(id, { cursor });
+        absorb(id, items, { olderCursor: nextCursor, hasOlder: Boolean(nextCursor) });
     }
 
-    /** One read at a time for each chat. A call that comes during one leads to one more. */
-    async function sync(id) {
-        const isRunning = syncs.has(id);
-        syncs.set(id, "wanted");
-        if (isRunning) return;
-        while (syncs.get(id) === "wanted") {
-            syncs.set(id, "running");
-            await reporting(id, threadOf(id).isCurrent ? readMissed(id) : readLatest(id));
-        }
-        syncs.delete(id);
+    /** A chat's reads take turns, and one that is already waiting for its turn is not added again. */
+    function inTurn(id, read) {
+        if (!lines.has(id)) lines.set(id, { waiting: new Set(), last: Promise.resolve() });
+        const line = lines.get(id);
+        if (line.waiting.has(read)) return line.last;
+        line.waiting.add(read);
+        line.last = line.last.then(async () => {
+            line.waiting.delete(read);
+            try {
+                await read(id);
+                update(id, { error: undefined });
+            } catch (error) {
+                if (error.isGone) reads.forget(`/conversations/${id}`);
+                update(id, { error: asApiError(error) });
+            }
+        });
+        return line.last;
     }
 
-    function reload(id) {
-        update(id, { isCurrent: false });
-        return sync(id);
-    }
+    const forWatched = (read) => () => new Set(watched).forEach((id) => inTurn(id, read));
 
     reads.on("gone", (path) => {
         const goneIds = Object.keys(store.getState()).filter((id) => isUnder(pathOf(id), [path]));
-        goneIds.forEach((id) => store.setState({ [id]: UNREAD_THREAD }));
+        goneIds.forEach((id) => store.setState({ [id]: UNKNOWN_THREAD }));
     });
 
     return {
         ...store,
         threadOf,
-        sync,
-        catchUp: () => new Set(watched).forEach((id) => sync(id)),
-        reloadWatched: () => new Set(watched).forEach((id) => reload(id)),
+        catchUp: forWatched(readMissed),
+        reloadWatched: forWatched(readLatest),
+        loadOlder: (id) => inTurn(id, readOlder),
 
         /** Keeps a chat complete until the returned function is called. */
         watch(id) {
             watched.push(id);
-            reload(id);
+            update(id, { isCurrent: false });
+            inTurn(id, readMissed);
             return () => void watched.splice(watched.indexOf(id), 1);
         },
 
@@ -118,19 +123,7 @@ export function createThreadStore({ api, reads, onConfirmed }) {
             absorb(id, [
                 { id: messageId, conversationId: id, senderId, kind, body, sentAt, seq, status: "sent" },
             ]);
-            if (watched.includes(id) && threadOf(id).syncedSeq < seq) sync(id);
-        },
-
-        async loadOlder(id) {
-            const { olderCursor: cursor, isLoadingOlder } = threadOf(id);
-            if (!cursor || isLoadingOlder) return;
-            update(id, { isLoadingOlder: true });
-            const reading = readPage(id, { cursor }).then(({ items, nextCursor }) => {
-                if (threadOf(id).olderCursor !== cursor) return;
-                absorb(id, items, { olderCursor: nextCursor, hasOlder: Boolean(nextCursor) });
-            });
-            await reporting(id, reading);
-            update(id, { isLoadingOlder: false });
+            if (watched.includes(id) && threadOf(id).syncedSeq < seq) inTurn(id, readMissed);
         },
     };
 }

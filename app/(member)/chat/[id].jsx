@@ -1,0 +1,34 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { Conversation } from "../../../components/chat/Conversation";
+import { Button, EmptyState, FailedState, InnerScreen, LoadingState } from "../../../components/kit";
+import { useServerData } from "../../../hooks/useServerData";
+import { useThread } from "../../../hooks/useThread";
+
+export default function Chat() {
+    const id = encodeURIComponent(useLocalSearchParams().id);
+    const router = useRouter();
+    const { data: conversation, error, refresh } = useServerData(`/conversations/${id}`);
+    const thread = useThread(id);
+
+    if (conversation?.id === id) return <Conversation key={id} conversation={conversation} thread={thread} />;
+
+    function renderState() {
+        if (!conversation && !error) return <LoadingState isCompact />;
+        if (error?.isTemporary) return <FailedState message={error.message} onRetry={refresh} />;
+        return (
+            <EmptyState icon="chatbubbles-outline" tone="grey" message="This chat isn't available.">
+                <Button
+                    variant="secondary"
+                    label="See your chats"
+                    onPress={() => router.dismissTo("/chats")}
+                />
+            </EmptyState>
+        );
+    }
+
+    return (
+        <InnerScreen label="Messages" title="Chat" fallback="/chats">
+            {renderState()}
+        </InnerScreen>
+    );
+}

@@ -1,0 +1,33 @@
+import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { useRouter } from "expo-router";
+import { Pressable, View } from "react-native";
+import { Avatar, BackButton, Text } from "../kit";
+
+/** Who the chat is with. `children` end the row. */
+export function ChatHeader({ otherMember, children }) {
+    const router = useRouter();
+    return (
+        <View className="flex-row items-center gap-3 px-5 py-3">
+            <BackButton fallback="/chats" />
+            <Pressable
+                role="link"
+                disabled={!otherMember}
+                onPress={() => router.push(`/business/${otherMember.id}`)}
+                className="flex-1 flex-row items-center gap-3 active:opacity-70"
+            >
+                <Avatar name={otherMember?.businessName} />
+                <View className="flex-1">
+                    <Text variant="strong" role="heading" numberOfLines={1}>
+                        {otherMember?.businessName ?? DELETED_MEMBER}
+                    </Text>
+                    {otherMember && (
+                        <Text variant="small" tone="muted" numberOfLines={1}>
+                            {otherMember.displayName}
+                        </Text>
+                    )}
+                </View>
+            </Pressable>
+            {children}
+        </View>
+    );
+}

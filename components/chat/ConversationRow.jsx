@@ -1,0 +1,76 @@
+import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { useRouter } from "expo-router";
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+import { useAccount } from "../../context/StoresContext";
+import { useDraft } from "../../hooks/useDraft";
+import { useNow } from "../../hooks/useNow";
+import { chatDraftName, latestLineOf } from "../../utils/chatWording";
+import { formatAge } from "../../utils/format";
+import { POST_KINDS } from "../../utils/postKinds";
+import { Avatar, CountBadge, Icon, Text } from "../kit";
+
+export const ConversationRow = memo(function ConversationRow({ conversation }) {
+    const { id, otherMember, response, unread, lastAt } = conversation;
+    const router = useRouter();
+    const age = formatAge(lastAt, useNow());
+    const { draft } = useDraft(chatDraftName(id));
+    const unsent = useStore(useAccount().outbox, ({ messages }) => {
+        const own = messages.filter(({ conversationId }) => conversationId === id);
+        return own.findLast(({ status }) => status === "failed") ?? own.at(-1);
+    });
+
+    const name = otherMember?.businessName ?? DELETED_MEMBER;
+    const post = response?.post;
+    const { flag, flagTone, text } = latestLineOf(conversation, { unsent, draft });
+    const label = [name, post?.title, unread && `${unread} unread`, flag, text, age]
+        .filter(Boolean)
+        .join(", ");
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={label}
+            onPress={() => router.push(`/chat/${id}`)}
+            className={`flex-row items-center gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${unread ? "border-purple-edge bg-card" : "border-line bg-panel"}`}
+        >
+            <Avatar name={otherMember?.businessName} size={52} />
+            <View className="flex-1 gap-0.5">
+                <View className="flex-row items-center gap-2">
+                    <Text variant="strong" numberOfLines={1} className="flex-1">
+                        {name}
+                    </Text>
+                    <Text variant="caption" tone={unread ? "purple" : "muted"}>
+                        {age}
+                    </Text>
+                </View>
+                {post && (
+                    <View className="flex-row items-center gap-1.5">
+                        <Icon name={POST_KINDS[post.type].icon} tone={POST_KINDS[post.type].tone} size={14} />
+                        <Text
+                            variant="small"
+                            tone={POST_KINDS[post.type].tone}
+                            numberOfLines={1}
+                            className="flex-1"
+                        >
+                            {post.title}
+                        </Text>
+                    </View>
+                )}
+                <View className="flex-row items-center gap-1.5">
+                    {flag && <Text variant="smallStrong" tone={flagTone}>{`${flag}:`}</Text>}
+                    <Text
+                        variant={unread ? "smallStrong" : "small"}
+                        tone={unread ? "ink" : "muted"}
+                        numberOfLines={1}
+                        className="flex-1"
+                    >
+                        {text}
+                    </Text>
+                    <CountBadge count={unread} tone="purple" />
+                </View>
+            </View>
+        </Pressable>
+    );
+});

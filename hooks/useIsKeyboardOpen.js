@@ -1,0 +1,11 @@
+import { useSyncExternalStore } from "react";
+import { Keyboard } from "react-native";
+
+function subscribe(onChange) {
+    const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((event) =>
+        Keyboard.addListener(event, onChange),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+export const useIsKeyboardOpen = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
