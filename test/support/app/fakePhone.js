@@ -1,0 +1,46 @@
+import { randomUUID } from "node:crypto";
+import { createStorageKeychain } from "../../../dev/app/storageKeychain";
+import { createEmitter } from "../../../utils/emitter";
+
+function createMemoryStorage() {
+    const entries = new Map();
+    return {
+        entries,
+        getAllKeys: async () => [...entries.keys()],
+        getItem: async (key) => entries.get(key) ?? null,
+        multiGet: async (keys) => keys.map((key) => [key, entries.get(key) ?? null]),
+        setItem: async (key, value) => void entries.set(key, value),
+        multiRemove: async (keys) => keys.forEach((key) => entries.delete(key)),
+    };
+}
+
+/** What outlasts a restart of the app: the phone's storage, keychain and connection. */
+export function createFakePhone() {
+    const events = createEmitter();
+    const storage = createMemoryStorage();
+    const line = { isUp: true };
+
+    return {
+        line,
+        setOnline(isOnline) {
+            line.isUp = isOnline;
+            events.emit("change", isOnline);
+        },
+        bringToFront: () => void events.emit("foreground"),
+        services: {
+            serverUrl: "https://goodturn.example",
+            storage,
+            keychain: createStorageKeychain(storage),
+            newId: randomUUID,
+            haptics: { tap: jest.fn(), success: jest.fn(), failure: jest.fn() },
+            connectivity: {
+                onChange(listener) {
+                    listener(line.isUp);
+                    return events.on("change", listener);
+                },
+                onForeground: (listener) => events.on("foreground", listener),
+                recheck: () => {},
+            },
+        },
+    };
+}

@@ -1,0 +1,85 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { ServicesProvider } from "../../../context/ServicesContext";
+import { createSessionStore } from "../../../stores/session";
+import { createMemoryClients } from "../memory/clients";
+import { createFakePhone } from "./fakePhone";
+import { createScreenServices } from "./screenServices";
+
+export { apiError } from "../memory/refusals";
+export { createMemoryServer } from "../memory/server";
+
+const PHONE_SCREEN = { x: 0, y: 0, width: 390, height: 844 };
+const FRAME = 50;
+
+/** Lets this much fake time go by, and all that it sets off. */
+export const passTime = (milliseconds = FRAME) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Jest lays nothing out, and a list draws no rows until it knows its size. */
+function keepLayingOutLists(rendered) {
+    const laidOut = new WeakSet();
+    const timer = setInterval(() => {
+        if (screen !== rendered || !rendered.isMounted) return clearInterval(timer);
+        const scrollViews = rendered.UNSAFE_root.findAll((node) => node.type === "RCTScrollView");
+        for (const scrollView of scrollViews.filter((node) => node.props.onLayout && !laidOut.has(node))) {
+            laidOut.add(scrollView);
+            fireEvent(scrollView, "layout", { nativeEvent: { layout: PHONE_SCREEN }, persist: () => {} });
+        }
+    }, FRAME);
+}
+
+async function signInBeforehand(server, phone, member) {
+    const clients = createMemoryClients(server);
+    const session = createSessionStore({ ...phone.services, ...clients });
+    await session.actions.signInWith(member.token);
+    session.stop();
+}
+
+/**
+ * Renders the app's real routes on the in-memory server, under fake timers.
+ *
+ *     const server = createMemoryServer();
+ *     const [ada, ben] = [server.addMember(), server.addMember({ businessName: "Ben's Bikes" })];
+ *     const response = ben.respond(ada.post({ type: "share" }));
+ *     const app = await openApp(server, { as: ada, url: `/chat/${response.id}` });
+ *
+ * `services` adds to or replaces the fake ones. It may be a function of `{api, chat}`.
+ */
+export async function openApp(server, options = {}) {
+    const { as: member, url = "/", phone = createFakePhone() } = options;
+    if (member) await signInBeforehand(server, phone, member);
+
+    const clients = createMemoryClients(server, phone.line);
+    const added = typeof options.services === "function" ? options.services(clients) : options.services;
+    const services = { ...phone.services, ...clients, ...createScreenServices(), ...added };
+    const rendered = renderRouter("./app", {
+        initialUrl: url,
+        wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
+    });
+    rendered.isMounted = true;
+    keepLayingOutLists(rendered);
+    // Once for the session to be restored, and once for the first screen's lists.
+    await passTime();
+    await passTime();
+
+    async function change(effect) {
+        const result = await act(async () => effect());
+        await passTime();
+        return result;
+    }
+
+    return {
+        services,
+        phone,
+        pathname: rendered.getPathname,
+        setOnline: (isOnline) => change(() => phone.setOnline(isOnline)),
+        /** Runs what another member or the server does, and lets the app hear of it. */
+        meanwhile: change,
+        /** Kills the app and starts it again on the same phone. */
+        restart({ url: nextUrl } = {}) {
+            rendered.isMounted = false;
+            rendered.unmount();
+            return openApp(server, { url: nextUrl, phone, services: options.services });
+        },
+    };
+}

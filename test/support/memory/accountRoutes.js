@@ -1,0 +1,52 @@
+import { geohashOf } from "@goodturn/rules/geohash";
+import { DEFAULT_NOTIFY_PREFS, DEFAULT_RADIUS_KM, profileSchema } from "@goodturn/rules/members";
+import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
+import { randomInt, randomUUID } from "node:crypto";
+import { apiError, found, parse } from "./refusals";
+import { cardOf } from "./views";
+
+const newMember = (email, now) => ({
+    id: randomUUID(),
+    authId: randomUUID(),
+    email,
+    servicesOffered: "",
+    photoUrl: null,
+    areaLabel: "Bedminster",
+    radiusKm: DEFAULT_RADIUS_KM,
+    role: "member",
+    status: "active",
+    blockedIds: [],
+    notifyPrefs: DEFAULT_NOTIFY_PREFS,
+    timeZone: "UTC",
+    createdAt: now.toISOString(),
+});
+
+export const accountRoutes = {
+    "POST /auth/email/start": ({ db, body }) => {
+        const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+        db.codes.set(parse(codeRequestSchema, body).email, code);
+    },
+
+    "POST /auth/email/verify": ({ db, body }) => {
+        const { email, code } = parse(codeCheckSchema, body);
+        if (db.codes.get(email) !== code) throw apiError("wrong_code", "That code is wrong or has expired.");
+        const token = randomUUID();
+        db.codes.delete(email);
+        db.sessions.set(token, email);
+        return { token };
+    },
+
+    "POST /auth/sign-out": ({ token, endSession }) => endSession(token),
+
+    "GET /members/me": ({ member }) => found(member),
+
+    "PUT /members/me": ({ db, member, email, body, now }) => {
+        const fields = parse(profileSchema, body);
+        const saved = member ?? newMember(email, now);
+        if (!member) db.members.push(saved);
+        const notifyPrefs = { ...saved.notifyPrefs, ...fields.notifyPrefs };
+        return Object.assign(saved, fields, { notifyPrefs, geohash: geohashOf(fields) });
+    },
+
+    "GET /members/:id": ({ db, params }) => found(cardOf(db, params.id)),
+};
