@@ -52,6 +52,10 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.node },
     },
     {
+        files: ["test/{app,client}/**", "test/support/{app,client}/**"],
+        languageOptions: { globals: globals.jest },
+    },
+    {
         files: ["server/db/migrations/**"],
         rules: {
             "no-restricted-imports": [
