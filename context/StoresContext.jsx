@@ -3,7 +3,7 @@ import { SWRConfig, useSWRConfig } from "swr";
 import { useStore } from "zustand";
 import { createAppStores } from "../stores/appStores";
 import { unsubscribeAll } from "../utils/emitter";
-import { isUnder } from "../utils/paths";
+import { EVERYTHING, isUnder } from "../utils/paths";
 
 const StoresContext = createContext(null);
 
@@ -25,17 +25,16 @@ function FollowAccount() {
     const { key, reads } = useAccount();
     const { mutate } = useSWRConfig();
 
-    useEffect(
-        () =>
-            unsubscribeAll([
-                reads.on("stale", (paths) =>
-                    mutate(([owner, path]) => owner === key && isUnder(path, paths)),
-                ),
-                reads.on("written", ({ path, record }) => mutate([key, path], { value: record }, false)),
-                () => mutate(([owner]) => owner === key, undefined, false),
-            ]),
-        [key, reads, mutate],
-    );
+    useEffect(() => {
+        const whose = (isWanted) => (swrKey) => swrKey?.[0] === key && isWanted(swrKey[1]);
+        const under = (paths) => whose((path) => isUnder(path, paths));
+        const exactly = (wanted) => whose((path) => path === wanted);
+        return unsubscribeAll([
+            reads.on("stale", (paths) => mutate(under(paths))),
+            reads.on("written", ({ path, record }) => mutate(exactly(path), { value: record }, false)),
+            () => mutate(under(EVERYTHING), undefined, false),
+        ]);
+    }, [key, reads, mutate]);
     return null;
 }
 
