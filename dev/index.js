@@ -1,8 +1,8 @@
 import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
 import { createElement } from "react";
 import { Platform } from "react-native";
 import { Goodturn } from "../Goodturn";
+import { findServerUrl } from "./app/serverAddress";
 
 // Required, not imported: some of the phone's modules fail as soon as a browser loads them.
 const createServices =
@@ -10,8 +10,6 @@ const createServices =
         ? require("./app/browserServices").createBrowserServices
         : require("../services/phoneServices").createPhoneServices;
 
-const services = createServices({
-    serverUrl: Constants.expoConfig.extra.serverUrl ?? window.location.origin,
-});
+const services = createServices({ serverUrl: findServerUrl() });
 
 registerRootComponent(() => createElement(Goodturn, { services }));

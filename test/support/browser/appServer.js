@@ -1,16 +1,7 @@
-import { once } from "node:events";
-import { createServer } from "node:net";
 import express from "express";
+import { tryPort } from "../../../dev/server/ports.js";
 import { startTestServer } from "../testServer.js";
 import { WEB_EXPORT } from "./webExport.js";
-
-async function findFreePort() {
-    const probe = createServer().listen(0, "127.0.0.1");
-    await once(probe, "listening");
-    const { port } = probe.address();
-    await once(probe.close(), "close");
-    return port;
-}
 
 // The policy is for the server's own pages. The app is no page of the server's on a phone.
 const withoutPolicy = (response) => response.removeHeader("Content-Security-Policy");
@@ -24,7 +15,7 @@ function openAppOnNavigation(request, response, next) {
 /** A test server that also serves the app. A browser finds the app at `appUrl`, and the server's own pages at `url`. */
 export async function startAppServer() {
     // Passkeys and links in mail need the address before the server starts.
-    const port = await findFreePort();
+    const port = await tryPort(0);
     const appUrl = `http://localhost:${port}`;
     const server = await startTestServer({
         settings: { PORT: port, PUBLIC_URL: appUrl },
