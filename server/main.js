@@ -1,8 +1,9 @@
+import { loadBundledPlaces } from "./actions/places/loadBundledPlaces.js";
 import { productionParts } from "./productionParts.js";
 import { startServer } from "./startServer.js";
 
 try {
-    const server = await startServer(productionParts(process.env));
+    const server = await startServer({ ...productionParts(process.env), loadPlaces: loadBundledPlaces });
     await server.startJobs();
     server.context.log.info({ port: server.port }, "Goodturn is listening");
 

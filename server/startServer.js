@@ -17,8 +17,9 @@ const createListener = ({ TLS_CERT_FILE, TLS_KEY_FILE }, api) =>
         : http.createServer(api);
 
 /** Migrates and listens. Each entry point hands in its own settings, log, mailer and clock. */
-export async function startServer({ transport = ENCRYPTED_ONLY, routes = ROUTES, ...parts }) {
+export async function startServer({ transport = ENCRYPTED_ONLY, routes = ROUTES, loadPlaces, ...parts }) {
     const context = await openContext(parts);
+    await loadPlaces?.(context);
     const api = createApi(context, { routes, transport });
     const listener = createListener(context.settings, api);
     const sockets = serveSockets(context, { listener, api, transport });

@@ -1,4 +1,5 @@
 import { setRole } from "../actions/members/roles.js";
+import { importPlaces } from "../actions/places/importPlaces.js";
 
 /** `run` returns what to print. A command needs only DATABASE_URL, unless it has `needsAllSettings`. */
 export const COMMANDS = [
@@ -13,5 +14,11 @@ export const COMMANDS = [
         operands: ["EMAIL"],
         summary: "Make a moderator an ordinary member",
         run: (context, email) => setRole(context, email, "member"),
+    },
+    {
+        name: "import-places",
+        operands: ["FILE"],
+        summary: "Add postcodes or street addresses to the gazetteer",
+        run: (context, file) => importPlaces(context, file, console.log),
     },
 ];

@@ -5,6 +5,7 @@ import { healthRoutes } from "./health.js";
 import { memberRoutes } from "./members.js";
 import { moderationRoutes } from "./moderation.js";
 import { noticeRoutes } from "./notices.js";
+import { placeRoutes } from "./places.js";
 import { postRoutes } from "./posts.js";
 import { responseRoutes } from "./responses.js";
 import { safetyRoutes } from "./safety.js";
@@ -16,6 +17,7 @@ export const ROUTES = [
     ...responseRoutes,
     ...memberRoutes,
     ...noticeRoutes,
+    ...placeRoutes,
     ...authRoutes,
     ...safetyRoutes,
     ...moderationRoutes,

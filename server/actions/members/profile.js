@@ -1,6 +1,7 @@
 import { publicPlace } from "@goodturn/rules/postPlace";
 import { notFound, signedOut } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
+import { withAreaLabel } from "../places/withAreaLabel.js";
 
 export async function readProfile({ db, settings }, member) {
     if (!member) throw notFound("profile");
@@ -15,14 +16,15 @@ export async function readProfile({ db, settings }, member) {
     });
 }
 
-async function blurEarlierPosts({ db }, authorId, transaction) {
-    const exactPosts = await db.Post.findAll({
+async function blurEarlierPosts(context, authorId, transaction) {
+    const exactPosts = await context.db.Post.findAll({
         where: { authorId, atHome: false },
         order: ["id"],
         transaction,
     });
     for (const post of exactPosts) {
-        await post.update(publicPlace({ lat: post.lat, lng: post.lng, atHome: true }), { transaction });
+        const standIn = publicPlace({ lat: post.lat, lng: post.lng, atHome: true });
+        await post.update(await withAreaLabel(context, standIn, transaction), { transaction });
     }
 }
 
@@ -38,7 +40,7 @@ export async function saveProfile(context, { accountId: id }, { lat, lng, atHome
 
         member.set({
             ...fields,
-            ...publicPlace({ lat, lng, atHome }),
+            ...(await withAreaLabel(context, publicPlace({ lat, lng, atHome }), transaction)),
             trueLat: lat,
             trueLng: lng,
             notifyPrefs: { ...member.notifyPrefs, ...notifyPrefs },

@@ -8,6 +8,7 @@ import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
+import { withAreaLabel } from "../places/withAreaLabel.js";
 import { broadcastPost } from "../notices/broadcasts.js";
 import { screenWords } from "../reports/wordFilter.js";
 import { announcePost, lockVisibleDeal } from "../responses/deal.js";
@@ -25,7 +26,7 @@ async function savePost(context, post, author, input, transaction) {
     };
     post.set({
         ...fields,
-        ...placeOfPost(truePlaceOf(author), fields),
+        ...(await withAreaLabel(context, placeOfPost(truePlaceOf(author), fields), transaction)),
         updatedAt: now,
         expiresAt: expiryOf(fields),
     });

@@ -1,0 +1,65 @@
+import { LOOKUPS_A_MINUTE } from "@goodturn/rules/places";
+import { ADDRESSES_READ_AS, POSTCODES_KEYED, TOWNS_NAMED } from "../../db/queries/places.js";
+import { cellsToSearch, rankAddresses, streetReadings } from "../../places/ranking/addresses.js";
+import { rankPostcodes } from "../../places/ranking/postcodes.js";
+import { credible, shortlist } from "../../places/ranking/shortlist.js";
+import { suspectPhrases } from "../../places/ranking/slips.js";
+import { rankTowns } from "../../places/ranking/towns.js";
+import { readAddress } from "../../places/readAddress.js";
+import { keysOneSlipFrom } from "../../places/words.js";
+import { presentCandidates } from "../../presenters/places.js";
+import { spendAllowance } from "../allowances.js";
+
+async function matchTowns(db, phrases, { isSlip }) {
+    if (phrases.length === 0) return [];
+    const spellings = phrases.map(({ key }) => (isSlip ? keysOneSlipFrom(key) : new Set([key])));
+    const towns = await db.run(TOWNS_NAMED, { keys: spellings.flatMap((keys) => [...keys]) });
+    return phrases.flatMap((phrase, index) =>
+        towns.filter(({ key }) => spellings[index].has(key)).map((town) => ({ town, phrase, isSlip })),
+    );
+}
+
+function findPostcodes(db, { codes, names, country }) {
+    if (codes.length === 0) return [];
+    const keys = codes.flatMap(({ key, widerKeys }) => [key, ...widerKeys]);
+    return db.run(POSTCODES_KEYED, { keys, townKeys: names.map(({ key }) => key), country });
+}
+
+/** The towns and postcodes that the address names, best first. */
+async function findAreas(db, query) {
+    const [spelledRight, postcodes] = await Promise.all([
+        matchTowns(db, query.names, { isSlip: false }),
+        findPostcodes(db, query),
+    ]);
+    function rank(townMatches) {
+        const towns = rankTowns(query, townMatches);
+        return credible(towns, rankPostcodes(query, postcodes, towns));
+    }
+
+    const areas = rank(spelledRight);
+    const misspelt = await matchTowns(db, suspectPhrases(query, areas[0]), { isSlip: true });
+    return misspelt.length > 0 ? rank([...spelledRight, ...misspelt]) : areas;
+}
+
+async function findAddresses(db, query, areas) {
+    const readings = streetReadings(query);
+    const addresses = await db.run(ADDRESSES_READ_AS, {
+        streetKeys: readings.map(({ street }) => street.key),
+        numberKeys: readings.map(({ number }) => number?.key ?? ""),
+        cells: cellsToSearch(areas),
+    });
+    return rankAddresses(query, readings, addresses, areas);
+}
+
+/** The places that a typed address may mean, best first. Every point is one of the gazetteer's own. */
+export async function findPlaces({ db }, { address, country }) {
+    const query = { ...readAddress(address), country };
+    const areas = await findAreas(db, query);
+    const addresses = await findAddresses(db, query, areas);
+    return presentCandidates(shortlist(credible(addresses, areas)));
+}
+
+export async function geocode(context, { accountId }, lookup) {
+    await spendAllowance(context, LOOKUPS_A_MINUTE, accountId);
+    return { items: await findPlaces(context, lookup), nextCursor: null };
+}

@@ -1,0 +1,102 @@
+import { distanceKm } from "@goodturn/rules/distance";
+import { subdivisionsOf } from "../countries.js";
+import { reachKm, sizeOf } from "../reach.js";
+import {
+    byScore,
+    isFree,
+    isUnexplained,
+    LEAST_SCORE,
+    POINTS,
+    pointsForHint,
+    pointsForLength,
+    withSurroundings,
+} from "./evidence.js";
+
+const MAX_LATER_WORDS = 3;
+const SMALLER_THAN_ANY_REGION = 10_000;
+
+/** Unread words right beside a name suggest that it is only a piece of some other name. */
+function countStrayWords(query, used) {
+    const { words, streets } = query;
+    const [{ first, last }] = used;
+    const { part } = words[first];
+    const followsStreet = streets.some(
+        (street) =>
+            street.part === part &&
+            street.last < first &&
+            !words.slice(street.last + 1, first).some(({ text }) => /^\d{4,}$/.test(text)),
+    );
+    const sides = followsStreet ? [last + 1] : [first - 1, last + 1];
+    return sides.filter((at) => words[at]?.part === part && isUnexplained(query, at, used)).length;
+}
+
+/** "Ohio" by itself means the state, and not the village in Illinois. */
+function isRegionName(query, { place, used: [{ key }] }) {
+    if (sizeOf(place) >= SMALLER_THAN_ANY_REGION || place.regionKeys.includes(key)) return false;
+    return subdivisionsOf(query.country ?? place.country).some((region) => region.key === key);
+}
+
+/** A French postcode starts with its department's number, which tells namesakes apart with no postal file. */
+const hasOwnPostcodePrefix = ({ codes }, place) =>
+    codes.some(({ text }) => /^\d{5}$/.test(text) && place.regionKeys.includes(text.slice(0, 2)));
+
+/** A town's name usually stands by itself, and near the end. */
+function pointsForContext(query, candidate) {
+    const { place, used, doubt } = candidate;
+    const strays = countStrayWords(query, used);
+    const isUnconfirmed = used.length === 1;
+    const isAbroad = query.country && query.country !== place.country;
+    const later = query.words.filter((_, at) => at > used[0].last && isUnexplained(query, at, used));
+    return (
+        strays * POINTS.strayWord +
+        // Some town somewhere is spelt nearly like any word, so doubts count twice outside the member's country.
+        (isUnconfirmed && isAbroad ? strays * POINTS.strayWord + doubt : 0) +
+        (hasOwnPostcodePrefix(query, place) ? POINTS.postcodePrefix : 0) +
+        Math.min(later.length, MAX_LATER_WORDS) * POINTS.laterWord +
+        (isUnconfirmed && isRegionName(query, candidate) ? POINTS.regionName : 0)
+    );
+}
+
+function weighName(query, { town, phrase, isSlip }) {
+    const score =
+        Math.log10(sizeOf(town)) * POINTS.tenfoldPopulation +
+        pointsForHint(query, town) +
+        pointsForLength(phrase);
+    const doubt =
+        (town.isAlias ? POINTS.alias : 0) +
+        (isSlip ? POINTS.slip : 0) +
+        (phrase.isInStreet ? POINTS.inStreetName : 0);
+    return withSurroundings(query, {
+        place: town,
+        precision: "town",
+        used: [phrase],
+        score: score + doubt,
+        doubt,
+    });
+}
+
+/** "Clifton, Bristol" means the Clifton that lies in Bristol, and means it more than Bristol. */
+function withParent(candidate, others) {
+    const { place, used, doubt } = candidate;
+    const parent = others.find(
+        (other) =>
+            sizeOf(other.place) > sizeOf(place) &&
+            isFree(used[0], other.used) &&
+            distanceKm(place, other.place) <= reachKm(other.place),
+    );
+    if (!parent) return candidate;
+    const score = parent.score + POINTS.namedParentTown + pointsForLength(used[0]) + doubt;
+    return { ...candidate, used: [...used, ...parent.used], score: Math.max(score, candidate.score) };
+}
+
+/** Weighs each `{town, phrase, isSlip}`, best first. Weak ones stay, since a postcode may yet confirm them. */
+export function rankTowns(query, matches) {
+    const named = matches.map((match) => weighName(query, match)).sort(byScore);
+    const likely = named.filter(({ score }) => score >= LEAST_SCORE);
+    return named
+        .map((candidate) =>
+            isFree(candidate.used[0], query.streets) ? withParent(candidate, likely) : candidate,
+        )
+        .map((candidate) => ({ ...candidate, score: candidate.score + pointsForContext(query, candidate) }))
+        .sort(byScore);
+}

@@ -1,0 +1,25 @@
+import { countryName, streetLine } from "../places/countries.js";
+
+const townOf = (place) => place.town || place.nearestTown;
+
+const LEADING_PARTS = {
+    address: (place) => [streetLine(place), `${townOf(place)} ${place.postcode}`.trim()],
+    street: (place) => [place.street, townOf(place)],
+    postcode: (place) => [`${place.postcode} ${townOf(place)}`.trim()],
+    town: (place, hasNamesake) => [place.name, hasNamesake && place.county],
+};
+
+function labelOf({ place, precision }, hasNamesake) {
+    const parts = [...LEADING_PARTS[precision](place, hasNamesake), place.region, countryName(place.country)];
+    return [...new Set(parts.filter(Boolean))].join(", ");
+}
+
+/** Towns that would read the same are told apart by their counties. */
+export const presentCandidates = (candidates) =>
+    candidates.map((candidate) => {
+        const hasNamesake = candidates.some(
+            (other) => other !== candidate && labelOf(other) === labelOf(candidate),
+        );
+        const { place, precision } = candidate;
+        return { lat: place.lat, lng: place.lng, label: labelOf(candidate, hasNamesake), precision };
+    });
