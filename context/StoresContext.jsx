@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { SWRConfig, useSWRConfig } from "swr";
+import { unstable_serialize as serialize, SWRConfig, useSWRConfig } from "swr";
 import { useStore } from "zustand";
 import { createAppStores } from "../stores/appStores";
 import { unsubscribeAll } from "../utils/emitter";
@@ -23,18 +23,21 @@ export const useAccount = () => useStore(useStores().session, ({ account }) => a
 /** Keeps SWR, whose keys are `[account.key, path]`, in step with the account. */
 function FollowAccount() {
     const { key, reads } = useAccount();
-    const { mutate } = useSWRConfig();
+    const { cache, mutate } = useSWRConfig();
 
     useEffect(() => {
         const whose = (isWanted) => (swrKey) => swrKey?.[0] === key && isWanted(swrKey[1]);
         const under = (paths) => whose((path) => isUnder(path, paths));
         const exactly = (wanted) => whose((path) => path === wanted);
+        const holding = (isUnwanted) =>
+            whose((path) => isUnwanted(path, cache.get(serialize([key, path])).data));
         return unsubscribeAll([
             reads.on("stale", (paths) => mutate(under(paths))),
             reads.on("written", ({ path, record }) => mutate(exactly(path), { value: record }, false)),
+            reads.on("unwanted", (isUnwanted) => mutate(holding(isUnwanted), undefined)),
             () => mutate(under(EVERYTHING), undefined, false),
         ]);
-    }, [key, reads, mutate]);
+    }, [key, reads, cache, mutate]);
     return null;
 }
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { choice, text } from "./fields.js";
-import { notAllowed, wrongState } from "./refusals.js";
+import { notAllowed, whyNotContribute, wrongState } from "./refusals.js";
 import { REPORT_TARGETS } from "./reports.js";
 
 export const DECISION_REASON_LENGTH = { max: 300 };
@@ -17,6 +17,9 @@ export const decisionSchema = z.object({
     action: choice(["hide", "dismiss", "suspend"], "Choose hide, dismiss or suspend."),
     reason: text(DECISION_REASON_LENGTH).nullish(),
 });
+
+export const whyNotModerate = (member) =>
+    member.role === "moderator" ? whyNotContribute(member) : notAllowed("Only moderators can do that.");
 
 export const whyNotJudge = (moderator, subjectId) =>
     moderator.id === subjectId

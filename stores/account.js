@@ -3,6 +3,7 @@ import { EVERYTHING } from "../utils/paths";
 import { createCourier } from "./courier";
 import { createDraftStore } from "./drafts";
 import { createFeedStore } from "./feed";
+import { forgetMember } from "./forgetMember";
 import { createOutboxStore } from "./outbox";
 import { createReads } from "./reads";
 import { createSavedCopies } from "./savedCopies";
@@ -66,5 +67,15 @@ export function createAccount(services, locker, memberId) {
         return stop;
     }
 
-    return { key: newId(), reads, drafts, feed, outbox, threads, catchUp, goLive };
+    return {
+        key: newId(),
+        reads,
+        drafts,
+        feed,
+        outbox,
+        threads,
+        catchUp,
+        goLive,
+        forgetMember: (id) => forgetMember({ reads, drafts, outbox }, id),
+    };
 }

@@ -34,6 +34,23 @@ export function createReads(copies) {
         copies.save(path, record);
     }
 
+    const recordEntries = () => [...glimpsed, ...copies.entries().filter(([, data]) => !isList(data))];
+
+    function dropRows(isUnwanted) {
+        for (const [key, list] of copies.entries().filter(([, data]) => isList(data))) {
+            const items = list.items.filter((row) => !isUnwanted(list.path, row));
+            if (items.length < list.items.length) copies.save(key, { ...list, items });
+        }
+    }
+
+    /** Drops a record that is no longer this member's to see, all beneath it, and its rows in lists. */
+    function forget(path) {
+        glimpsed.delete(path);
+        for (const [key] of copies.entries()) if (isUnder(key, [path]) || key === path) copies.drop(key);
+        dropRows((listPath, row) => recordsInRow(listPath, row)[0]?.[0] === path);
+        events.emit("gone", path);
+    }
+
     for (const [key, data] of copies.entries()) {
         if (isList(data)) glimpse(data);
         else glimpsed.delete(key);
@@ -41,6 +58,7 @@ export function createReads(copies) {
 
     return {
         known: (path) => glimpsed.get(path) ?? copies.read(path),
+        records: () => recordEntries().map(([, record]) => record),
         saveRecord,
 
         saveList(key, list) {
@@ -58,17 +76,13 @@ export function createReads(copies) {
             }
         },
 
-        /** Drops a record that is no longer this member's to see, all beneath it, and its rows in lists. */
-        forget(path) {
-            glimpsed.delete(path);
-            for (const [key, data] of copies.entries()) {
-                if (isUnder(key, [path]) || key === path) copies.drop(key);
-                else if (isList(data)) {
-                    const items = data.items.filter((row) => recordsInRow(data.path, row)[0]?.[0] !== path);
-                    if (items.length < data.items.length) copies.save(key, { ...data, items });
-                }
-            }
-            events.emit("gone", path);
+        forget,
+
+        /** Drops each record, and each row of a list, for which `isUnwanted(path, data)` holds. */
+        forgetWhere(isUnwanted) {
+            for (const [path, record] of recordEntries()) if (isUnwanted(path, record)) forget(path);
+            dropRows(isUnwanted);
+            events.emit("unwanted", isUnwanted);
         },
 
         forgetAll: () => copies.entries().forEach(([key]) => copies.drop(key)),

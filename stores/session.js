@@ -84,7 +84,9 @@ export function createSessionStore(services) {
     const rememberMember = (member) => storage.setItem(SAVED_MEMBER, JSON.stringify(member));
 
     async function adoptMember(member) {
-        const { status, token } = store.getState();
+        const { status, token, account, member: known } = store.getState();
+        // A block made on another phone clears this one too.
+        member.blockedIds.filter((id) => !known?.blockedIds.includes(id)).forEach(account.forgetMember);
         if (status === "signedIn") store.setState({ member });
         await Promise.all([rememberMember(member), status === "needsProfile" && enter(token, member)]);
         if (status === "needsProfile") await wipeLockers(storage, { except: member.id });

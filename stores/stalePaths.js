@@ -16,6 +16,6 @@ export const STALE_PATHS = {
     unread: () => ["/conversations"],
     response: ({ postId }) => dealsOf(postId),
     post: ({ id }) => dealsOf(id),
-    notice: () => ["/notices"],
+    notice: () => ["/notices", "/moderation"],
     member: () => EVERYTHING,
 };

@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { useChatReading } from "../../hooks/useChatReading";
 import { useMember } from "../../hooks/useMember";
 import { Notice, Screen } from "../kit";
+import { ChatSafetyButtons } from "../safety/ChatSafetyButtons";
 import { ChatHeader } from "./ChatHeader";
 import { Composer } from "./Composer";
 import { DealPanel } from "./DealPanel";
@@ -28,7 +29,9 @@ export function Conversation({ conversation, thread }) {
 
     return (
         <Screen footer={footer}>
-            <ChatHeader otherMember={otherMember} />
+            <ChatHeader otherMember={otherMember}>
+                {otherMember && <ChatSafetyButtons otherMember={otherMember} messages={thread.messages} />}
+            </ChatHeader>
             {response && <DealPanel response={response} />}
             <MessageList ref={list} conversation={conversation} thread={thread} />
         </Screen>

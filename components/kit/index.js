@@ -19,6 +19,7 @@ export { List } from "./List";
 export { Notice } from "./Notice";
 export { OfflineBanner } from "./OfflineBanner";
 export { Overlay } from "./Overlay";
+export { PagedList } from "./PagedList";
 export { Screen } from "./Screen";
 export { ScrollBody } from "./ScrollBody";
 export { Section } from "./Section";

@@ -1,4 +1,5 @@
-import { notAllowed, refusal, whyNotContribute } from "@goodturn/rules/refusals";
+import { whyNotModerate } from "@goodturn/rules/moderation";
+import { refusal, whyNotContribute } from "@goodturn/rules/refusals";
 import { authenticate } from "../actions/accounts/sessions.js";
 import { refuseIf } from "../errors.js";
 
@@ -6,9 +7,6 @@ export const bearerTokenOf = ({ headers }) => /^Bearer (\S+)$/i.exec(headers.aut
 
 export const whyNoProfile = (member) =>
     member ? null : refusal("profile_required", "Set up your profile first.");
-
-const whyNotModerate = (member) =>
-    member.role === "moderator" ? null : notAllowed("Only moderators can do that.");
 
 const signedIn = (whyNot) => async (context, request) => {
     const caller = await authenticate(context, bearerTokenOf(request));
@@ -22,7 +20,5 @@ export const GUARDS = {
     session: signedIn(() => null),
     member: signedIn(whyNoProfile),
     contributor: signedIn((member) => whyNoProfile(member) ?? whyNotContribute(member)),
-    moderator: signedIn(
-        (member) => whyNoProfile(member) ?? whyNotModerate(member) ?? whyNotContribute(member),
-    ),
+    moderator: signedIn((member) => whyNoProfile(member) ?? whyNotModerate(member)),
 };

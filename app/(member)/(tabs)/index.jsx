@@ -3,6 +3,7 @@ import { Heading, List } from "../../../components/kit";
 import { EmptyFeed } from "../../../components/posts/EmptyFeed";
 import { FeedCard } from "../../../components/posts/FeedCard";
 import { FeedFilter } from "../../../components/posts/FeedFilter";
+import { SuspensionNotice } from "../../../components/safety/SuspensionNotice";
 import { useFeed } from "../../../hooks/useFeed";
 import { useMember } from "../../../hooks/useMember";
 import { useTabList } from "../../../hooks/useTabList";
@@ -18,6 +19,7 @@ export default function Home() {
             renderItem={({ item }) => <FeedCard post={item} />}
             header={
                 <>
+                    <SuspensionNotice />
                     <Heading label={reach} title="Near you" />
                     <FeedFilter value={type} onChange={setType} />
                 </>

@@ -2,6 +2,8 @@ import { useRouter } from "expo-router";
 import { Heading, ScrollBody, Section, SettingsRow } from "../../../components/kit";
 import { OwnBusinessCard } from "../../../components/profile/OwnBusinessCard";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
+import { SafetySettings } from "../../../components/safety/SafetySettings";
+import { SuspensionNotice } from "../../../components/safety/SuspensionNotice";
 import { useMember } from "../../../hooks/useMember";
 import { useSignOut } from "../../../hooks/useSignOut";
 import { formatMonth } from "../../../utils/format";
@@ -15,6 +17,7 @@ export default function Profile() {
     return (
         <ScrollBody className="gap-6">
             <Heading label={`Member since ${formatMonth(member.createdAt)}`} title="My profile" />
+            <SuspensionNotice />
             <OwnBusinessCard member={member} />
             <InviteNeighbourRow />
             <Section title="Settings">
@@ -40,6 +43,7 @@ export default function Profile() {
                     onPress={open("notifications")}
                 />
             </Section>
+            <SafetySettings />
             <Section title="Account">
                 <SettingsRow
                     icon="log-out"

@@ -1,4 +1,5 @@
 import { isListed } from "@goodturn/rules/postLife";
+import { useRouter } from "expo-router";
 import { useMember } from "../../../hooks/useMember";
 import { useNow } from "../../../hooks/useNow";
 import { usePagedList } from "../../../hooks/usePagedList";
@@ -7,6 +8,7 @@ import { InnerScreen, Section } from "../../kit";
 import { BusinessCard } from "../../members/BusinessCard";
 import { PostResponses } from "../../responses/PostResponses";
 import { RespondButton } from "../../responses/RespondButton";
+import { ReportButton } from "../../safety/ReportButton";
 import { SharePostButton } from "../../sharing/SharePostButton";
 import { AuthorActions } from "./AuthorActions";
 import { PostNotices } from "./PostNotices";
@@ -14,6 +16,7 @@ import { PostStory } from "./PostStory";
 import { PostTerms } from "./PostTerms";
 
 export function PostPage({ post, suggestedOffer }) {
+    const router = useRouter();
     const member = useMember();
     const now = useNow([post.expiresAt]);
     const responses = usePagedList(`/posts/${post.id}/responses`);
@@ -42,8 +45,12 @@ export function PostPage({ post, suggestedOffer }) {
             <PostNotices post={post} isAuthor={isAuthor} />
             <PostResponses {...scene} responses={responses} />
             <Section title="Posted by">
-                <BusinessCard member={post.author} />
+                <BusinessCard
+                    member={post.author}
+                    onPress={() => router.push(`/business/${post.authorId}`)}
+                />
             </Section>
+            <ReportButton variant="quiet" isCompact report={{ targetType: "post", targetId: post.id }} />
         </InnerScreen>
     );
 }

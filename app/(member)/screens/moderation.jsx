@@ -1,0 +1,39 @@
+import { whyNotModerate } from "@goodturn/rules/moderation";
+import { useState } from "react";
+import { View } from "react-native";
+import { EmptyState, InnerHeader, Screen, SegmentedControl } from "../../../components/kit";
+import { DecisionLog } from "../../../components/moderation/DecisionLog";
+import { HiddenPosts } from "../../../components/moderation/HiddenPosts";
+import { ReportQueue } from "../../../components/moderation/ReportQueue";
+import { SuspendedMembers } from "../../../components/moderation/SuspendedMembers";
+import { useMember } from "../../../hooks/useMember";
+import { optionsOf } from "../../../utils/postKinds";
+
+const VIEWS = {
+    queue: { label: "Queue", Content: ReportQueue },
+    hidden: { label: "Hidden", Content: HiddenPosts },
+    suspended: { label: "Suspended", Content: SuspendedMembers },
+    log: { label: "Log", Content: DecisionLog },
+};
+
+export default function Moderation() {
+    const refusal = whyNotModerate(useMember());
+    const [view, setView] = useState("queue");
+    const { Content } = VIEWS[view];
+
+    return (
+        <Screen>
+            <InnerHeader label="Safety" title="Moderation" fallback="/profile" />
+            {refusal ? (
+                <EmptyState icon="lock-closed-outline" tone="grey" message={refusal.message} />
+            ) : (
+                <>
+                    <View className="px-5 pb-1">
+                        <SegmentedControl options={optionsOf(VIEWS)} value={view} onChange={setView} />
+                    </View>
+                    <Content />
+                </>
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,43 @@
+import { useBlock } from "../../hooks/useBlocking";
+import { useMember } from "../../hooks/useMember";
+import { describeDistance } from "../../utils/postWording";
+import { InnerScreen, Section, SettingsRow } from "../kit";
+import { ReportButton } from "../safety/ReportButton";
+import { BusinessCard } from "./BusinessCard";
+
+function SafetyRows({ business }) {
+    const block = useBlock();
+    return (
+        <Section title="Something wrong?">
+            <ReportButton
+                as={SettingsRow}
+                icon="flag"
+                tone="amber"
+                detail="Tell the moderators, in confidence"
+                report={{ targetType: "member", targetId: business.id, otherMember: business }}
+            />
+            <SettingsRow
+                icon="ban"
+                tone="red"
+                label="Block member"
+                detail="Stop seeing each other here"
+                isBusy={block.isBusy}
+                onPress={() => block.run(business)}
+            />
+        </Section>
+    );
+}
+
+export function BusinessPage({ business }) {
+    const member = useMember();
+    const isOwn = business.id === member.id;
+    return (
+        <InnerScreen
+            label={isOwn ? "As neighbours see it" : `${describeDistance(member, business)} away`}
+            title={isOwn ? "Your business" : "Your neighbour"}
+        >
+            <BusinessCard member={business} />
+            {!isOwn && <SafetyRows business={business} />}
+        </InnerScreen>
+    );
+}

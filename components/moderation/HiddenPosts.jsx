@@ -1,0 +1,60 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
+import { formatDay } from "../../utils/format";
+import { Button, Card, EmptyState, PagedList, Text } from "../kit";
+import { MemberLine } from "../members/MemberLine";
+
+const CAUSES = { reports: "Hidden by reports", moderator: "Hidden by a moderator" };
+
+const unhiding = ({ id }) => ({
+    question: {
+        title: "Unhide this post?",
+        message: "If it is still open, it goes back in the feed. Its author will be told.",
+        confirmLabel: "Unhide",
+        icon: "eye",
+    },
+    write: (send) => send("DELETE", `/moderation/hidden-posts/${id}`),
+    done: "Post restored",
+});
+
+export function HiddenPosts() {
+    const router = useRouter();
+    const unhide = useConfirmedAction(unhiding);
+
+    const renderPost = ({ item: post }) => (
+        <Card tone="red" role="article" className="gap-3">
+            <MemberLine member={post.author} details={[CAUSES[post.hiddenBy], formatDay(post.hiddenAt)]} />
+            <View className="gap-1">
+                <Text variant="title">{post.title}</Text>
+                <Text variant="small" tone="muted" numberOfLines={2}>
+                    {post.description}
+                </Text>
+            </View>
+            <View className="flex-row gap-2">
+                <Button
+                    isCompact
+                    className="flex-1"
+                    variant="secondary"
+                    label="Open post"
+                    onPress={() => router.push(`/post/${post.id}`)}
+                />
+                <Button
+                    isCompact
+                    className="flex-1"
+                    icon="eye"
+                    label="Unhide"
+                    onPress={() => unhide.run(post)}
+                />
+            </View>
+        </Card>
+    );
+
+    return (
+        <PagedList
+            path="/moderation/hidden-posts"
+            renderItem={renderPost}
+            empty={<EmptyState icon="eye-outline" tone="green" message="No posts are hidden." />}
+        />
+    );
+}

@@ -1,0 +1,53 @@
+import { DECISION_REASON_LENGTH, decisionSchema, STANDARD_REASONS } from "@goodturn/rules/moderation";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useDraftForm } from "../../hooks/useDraftForm";
+import { showToast } from "../../utils/toast";
+import { FormTextField, Sheet, Text } from "../kit";
+import { SubmitDraft } from "../posts/form/SubmitDraft";
+
+const WORDING = {
+    hide: ({ targetType }) => ({
+        title: `Hide this ${targetType}?`,
+        effect: "It stays hidden until a moderator unhides it.",
+        submitLabel: "Hide",
+        done: "Hidden",
+    }),
+    suspend: ({ subject }) => ({
+        title: `Suspend ${subject.businessName}?`,
+        effect: "Their posts leave the feed, and they can't post, respond or send messages until a moderator lifts it.",
+        submitLabel: "Suspend",
+        done: "Member suspended",
+    }),
+};
+
+/** Asks for the reason that the member will be given, then hides the queue item's target or suspends its member. */
+export function SanctionSheet({ action, item, isOpen, onClose }) {
+    const { title, effect, submitLabel, done } = WORDING[action](item);
+    const form = useDraftForm({
+        name: `${action}/${item.id}`,
+        startValues: { action, reason: STANDARD_REASONS[item.reason] },
+        resolver: zodResolver(decisionSchema),
+        write: (send, decision) => send("PATCH", `/moderation/reports/${item.id}`, decision),
+        onDone() {
+            onClose();
+            showToast({ title: done });
+        },
+    });
+
+    return (
+        <Sheet title={title} isOpen={isOpen} onClose={onClose}>
+            <Text variant="small" tone="muted">
+                {effect}
+            </Text>
+            <FormTextField
+                control={form.control}
+                name="reason"
+                label="Reason"
+                hint={`${item.subject.displayName} will see this, but not your name.`}
+                max={DECISION_REASON_LENGTH.max}
+                multiline
+            />
+            <SubmitDraft form={form} label={submitLabel} />
+        </Sheet>
+    );
+}

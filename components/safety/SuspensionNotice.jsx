@@ -1,0 +1,35 @@
+import { Linking } from "react-native";
+import { useMember } from "../../hooks/useMember";
+import { showToast } from "../../utils/toast";
+import { Notice } from "../kit";
+
+const WHAT_IT_MEANS =
+    "Your posts are out of the feed, and you can't post, respond or send messages. You can still read, and complete or withdraw from your exchanges.";
+
+/** Why the member is suspended and whom to ask. For anyone else it is nothing. */
+export function SuspensionNotice() {
+    const { suspension } = useMember();
+    if (!suspension) return null;
+
+    const { reason, contactEmail } = suspension;
+    const handleWrite = () =>
+        Linking.openURL(`mailto:${contactEmail}`).catch(() =>
+            showToast({
+                title: "No mail app opened",
+                message: `Write to ${contactEmail}`,
+                tone: "amber",
+                icon: "mail",
+            }),
+        );
+
+    return (
+        <Notice
+            tone="amber"
+            icon="pause-circle"
+            title="Your account is suspended"
+            message={[reason, WHAT_IT_MEANS, `If this is a mistake, write to ${contactEmail}.`].join("\n\n")}
+            actionLabel="Write to us"
+            onAction={handleWrite}
+        />
+    );
+}
