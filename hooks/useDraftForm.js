@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useServices } from "../context/ServicesContext";
@@ -11,6 +12,7 @@ import { useDraft } from "./useDraft";
  */
 export function useDraftForm({ name, startValues, incidental = [], resolver, write, onDone }) {
     const { newId } = useServices();
+    const navigation = useNavigation();
     const { draft, saveDraft, clearDraft } = useDraft(name);
     const [start] = useState({ values: startValues, incidental });
     const [isRestored, setIsRestored] = useState(Boolean(draft));
@@ -38,7 +40,8 @@ export function useDraftForm({ name, startValues, incidental = [], resolver, wri
         const renewKey = () => keepKey(newId());
         const result = await write(send, fields, { key: keepKey(key.current ?? newId()), renewKey });
         forget();
-        onDone(result);
+        // A slow reply must not move a member who has gone elsewhere.
+        if (navigation.isFocused()) onDone(result);
     });
 
     function forget() {

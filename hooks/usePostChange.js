@@ -1,4 +1,5 @@
 import { keepsAcceptedOnReopen, whyConfirmDeletion } from "@goodturn/rules/postLife";
+import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { useDialog } from "../context/DialogContext";
 import { postDraftName } from "../utils/postForm";
@@ -34,6 +35,7 @@ const QUESTIONS = {
 export function usePostChange(post) {
     const { confirm } = useDialog();
     const { clearDraft } = useDraft(postDraftName(post));
+    const navigation = useNavigation();
     const goBack = useGoBack();
     const [lastAction, setLastAction] = useState(null);
 
@@ -43,7 +45,7 @@ export function usePostChange(post) {
         await send("DELETE", `/posts/${post.id}${whyConfirmDeletion(post) ? "?confirm=true" : ""}`);
         clearDraft();
         showToast({ title: "Post deleted" });
-        goBack();
+        if (navigation.isFocused()) goBack();
     });
 
     async function change(action) {

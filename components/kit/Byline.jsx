@@ -1,23 +1,22 @@
 import { View } from "react-native";
 import { Text } from "./Text";
 
-/** Short facts with dots between them. It wraps between facts, so that "2.0 km" stays in one piece. */
+/** Short facts with dots between them. It wraps between facts, and clips the dot that would start a line. */
 export function Byline({ parts }) {
-    const facts = parts.filter(Boolean);
     return (
-        <View className="flex-row flex-wrap gap-x-1.5">
-            {facts.map((fact, index) => (
-                <View key={index} className="max-w-full flex-row gap-x-1.5">
-                    <Text variant="small" tone="muted" className="shrink">
-                        {fact}
-                    </Text>
-                    {index < facts.length - 1 && (
-                        <Text variant="small" tone="muted" aria-hidden>
+        <View className="overflow-hidden">
+            <View className="-ml-4 flex-row flex-wrap">
+                {parts.filter(Boolean).map((fact, index) => (
+                    <View key={index} className="max-w-full flex-row">
+                        <Text variant="small" tone="muted" aria-hidden className="w-4 shrink-0 text-center">
                             ·
                         </Text>
-                    )}
-                </View>
-            ))}
+                        <Text variant="small" tone="muted" className="shrink">
+                            {fact}
+                        </Text>
+                    </View>
+                ))}
+            </View>
         </View>
     );
 }

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import { Avatar, Byline, Text } from "../kit";
 
-/** A business's avatar and name over a few short `details`. `children` end the row. */
+/** A business's avatar and name over a few short `details`. `children` end the row, or wrap below it. */
 export function MemberLine({ member, details, avatarSize, numberOfLines, children }) {
     return (
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-3">
             <Avatar name={member.businessName} size={avatarSize} />
-            <View className="flex-1">
+            <View className="shrink grow basis-[120px]">
                 <Text variant="strong" numberOfLines={numberOfLines}>
                     {member.businessName}
                 </Text>

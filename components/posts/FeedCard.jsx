@@ -23,7 +23,7 @@ export function FeedCard({ post }) {
             <MemberLine
                 member={post.author}
                 details={[describeDistance(member, post), formatAge(post.createdAt, now)]}
-                numberOfLines={1}
+                numberOfLines={2}
             >
                 <PostTypeTag type={post.type} />
             </MemberLine>

@@ -4,15 +4,22 @@ import { POST_KINDS } from "../../utils/postKinds";
 import { termsOf } from "../../utils/postWording";
 import { Icon, Text } from "../kit";
 
-function SwapSide({ label, value }) {
+function SwapSides({ terms }) {
     return (
-        <View className="flex-1 gap-0.5">
-            <Text variant="label" tone="blue">
-                {label}
-            </Text>
-            <Text variant="small" numberOfLines={3}>
-                {value}
-            </Text>
+        <View className="rounded-2xl bg-blue-tint px-3">
+            {terms.map(({ label, value }, index) => (
+                <View
+                    key={label}
+                    className={`flex-row gap-2 py-2.5 ${index > 0 ? "border-t border-blue-edge" : ""}`}
+                >
+                    <Text variant="label" tone="blue" className="min-w-14 pt-0.5">
+                        {label}
+                    </Text>
+                    <Text variant="small" numberOfLines={2} className="flex-1">
+                        {value}
+                    </Text>
+                </View>
+            ))}
         </View>
     );
 }
@@ -20,20 +27,7 @@ function SwapSide({ label, value }) {
 /** Enough of a post to decide whether to open it: both sides of a swap, or the opening lines and key facts. */
 export function PostGist({ post }) {
     const terms = termsOf(post, useNow());
-
-    if (post.type === "swap") {
-        const [offer, want] = terms;
-        return (
-            <View className="flex-row gap-2.5 rounded-2xl bg-blue-tint p-3">
-                <SwapSide {...offer} />
-                <View className="items-center gap-1">
-                    <Icon name="swap-horizontal" size={16} tone="blue" />
-                    <View className="w-px flex-1 bg-blue-edge" />
-                </View>
-                <SwapSide {...want} />
-            </View>
-        );
-    }
+    if (post.type === "swap") return <SwapSides terms={terms} />;
 
     return (
         <>

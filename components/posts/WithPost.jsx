@@ -13,7 +13,7 @@ function Absence({ error, onRetry }) {
             message="This post is no longer available."
             detail="Its author may have taken it down."
         >
-            <Button variant="secondary" label="See posts near you" onPress={() => router.dismissTo("/")} />
+            <Button variant="secondary" label="See nearby posts" onPress={() => router.dismissTo("/")} />
         </EmptyState>
     );
 }

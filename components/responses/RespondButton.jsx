@@ -19,7 +19,7 @@ export function RespondButton({ member, post, now, ownResponses, suggestedOffer 
         UNBROKEN_STATES.includes(standingAt(response, post, now).state),
     );
 
-    function openChat(id) {
+    function openChat({ id }) {
         setIsWriting(false);
         router.push(`/chat/${id}`);
     }
@@ -27,7 +27,7 @@ export function RespondButton({ member, post, now, ownResponses, suggestedOffer 
     return (
         <>
             {current ? (
-                <Button label="Open chat" icon="chatbubble-ellipses" onPress={() => openChat(current.id)} />
+                <Button label="Open chat" icon="chatbubble-ellipses" onPress={() => openChat(current)} />
             ) : (
                 <Button
                     label={respondLabel}

@@ -1,10 +1,6 @@
 import { POST_LENGTHS } from "@goodturn/rules/postFields";
-import { responseSchemaFor } from "@goodturn/rules/responses";
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useServices } from "../../context/ServicesContext";
-import { useDraftForm } from "../../hooks/useDraftForm";
+import { useResponseForm } from "../../hooks/useResponseForm";
 import { POST_KINDS } from "../../utils/postKinds";
-import { showToast } from "../../utils/toast";
 import { FormTextField, Notice, Sheet } from "../kit";
 import { SubmitDraft } from "../posts/form/SubmitDraft";
 
@@ -14,31 +10,8 @@ const PROMPTS = {
     help: { label: "Note (optional)", placeholder: "When are you free, and what can you bring?" },
 };
 
-/** Makes a response to `post`, and gives `onSent` its id. */
-export function RespondSheet({ post, suggestedOffer = "", disabledReason, isOpen, onClose, onSent }) {
-    const { haptics } = useServices();
-
-    async function respond(send, fields, { key }) {
-        try {
-            return (await send("POST", `/posts/${post.id}/responses`, fields, { idempotencyKey: key })).id;
-        } catch (error) {
-            if (!error.recordId) throw error;
-            showToast({ title: "Your first version had already gone through" });
-            return error.recordId;
-        }
-    }
-
-    const form = useDraftForm({
-        name: `response/${post.id}`,
-        startValues: { offerText: suggestedOffer },
-        resolver: zodResolver(responseSchemaFor(post)),
-        write: respond,
-        onDone(responseId) {
-            haptics.tap();
-            onSent(responseId);
-        },
-    });
-
+export function RespondSheet({ post, suggestedOffer, disabledReason, isOpen, onClose, onSent }) {
+    const form = useResponseForm(post, { suggestedOffer, onSent });
     const { respondLabel } = POST_KINDS[post.type];
     const { displayName } = post.author;
     return (

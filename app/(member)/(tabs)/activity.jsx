@@ -27,7 +27,7 @@ const VIEWS = {
             message: "You haven't responded to a post yet.",
             detail: "Propose a swap, request an item or offer help, and follow it here.",
         },
-        nextStep: { label: "See posts near you", href: "/" },
+        nextStep: { label: "See nearby posts", href: "/" },
     },
 };
 

@@ -25,7 +25,7 @@ export function PostPage({ post, suggestedOffer }) {
 
     return (
         <InnerScreen
-            label={post.areaLabel}
+            label={post.areaLabel || "Nearby"}
             title={`${isAuthor ? "Your" : POST_KINDS[post.type].label} post`}
             actions={isListed(post, now) && <SharePostButton post={post} />}
             footer={

@@ -17,9 +17,13 @@ export function PostStory({ member, post, now }) {
                 <Text variant="headline" role="heading" aria-level={2} selectable>
                     {post.title}
                 </Text>
+                {!isAuthor && (
+                    <Text variant="smallStrong" className="mt-1">
+                        {post.author.businessName}
+                    </Text>
+                )}
                 <Byline
                     parts={[
-                        !isAuthor && post.author.businessName,
                         describeDistance(member, post),
                         formatAge(post.createdAt, now),
                         isAuthor && describeLifetime(post, now),
