@@ -206,6 +206,32 @@ describe.each([
         expectShape("conversation", items[0]);
     });
 
+    test("a block hides the pair from each other and ends their response, until it is removed", async () => {
+        const post = await publish();
+        const response = await respond(post);
+        const block = await ada.call("POST", "/blocks", { memberId: ben.id });
+        expect(block).toMatchObject({ memberId: ben.id, businessName: PROFILE.businessName });
+        expect((await ada.call("GET", "/blocks")).items).toEqual([block]);
+        await expectRefusal(respond(post), 404, "not_found");
+        await expectRefusal(ben.call("GET", `/members/${ada.id}`), 404, "not_found");
+        expect((await ada.call("GET", "/conversations")).items).toEqual([]);
+
+        await ada.call("DELETE", `/blocks/${ben.id}`);
+        expect(await ben.call("GET", `/responses/${response.id}`)).toMatchObject({ state: "declined" });
+    });
+
+    test("a repeated report returns the first, and three reporters hide a post", async () => {
+        const { id: targetId } = await publish();
+        const report = (member) =>
+            member.call("POST", "/reports", { targetType: "post", targetId, reason: "spam" });
+        expect(await report(ben)).toEqual(await report(ben));
+        for (const neighbour of [await join(), await join()]) {
+            await report(neighbour);
+            neighbour.chat.disconnect();
+        }
+        expect(await ada.call("GET", `/posts/${targetId}`)).toMatchObject({ state: "hidden" });
+    });
+
     test("a message for an unknown chat is refused by its id", async () => {
         const id = randomUUID();
         ben.chat.send({ type: "message", id, conversationId: randomUUID(), kind: "text", body: "Hello" });

@@ -38,3 +38,12 @@ test("the moderator signs in with an e-mailed code like anyone else", async () =
 
     assert.equal((await moderator.get("/members/me")).role, "moderator");
 });
+
+test("the moderator has something on every list", async () => {
+    const moderator = await sampleMember(server, MODERATOR);
+    const list = (name) => moderator.getAll(`/moderation/${name}`);
+
+    assert.deepEqual(kindsOf(await list("reports"), "targetType"), ["member", "post"]);
+    assert.deepEqual(kindsOf(await list("hidden-posts"), "hiddenBy"), ["moderator", "reports"]);
+    assert.deepEqual(kindsOf(await list("suspensions"), "displayName"), ["Rex"]);
+});

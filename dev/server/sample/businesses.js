@@ -38,6 +38,8 @@ const ROWS = [
     ["Idris", "Second Life Tech", "technology", along(340), "Phone, laptop and till repairs. Wi-Fi that reaches the back room."],
     ["Hattie", "Okafor Legal", "professional", along(-1050), "Commercial leases, contracts and employment advice in plain English."],
     ["Stan", "Stan's Van", "transport", home(51.4957, -2.5918), "Removals, deliveries and tip runs. Blankets and straps included."],
+    ["Vince", "Top Rank Marketing", "creative", along(1700), "Reviews, followers and search rankings."],
+    ["Rex", "Swift Pay Terminals", "technology", along(-1300), "Card machines at unbeatable prices."],
 ];
 
 /** Each business's profile, under its owner's name in lower case. */

@@ -3,7 +3,7 @@ import { DEFAULT_NOTIFY_PREFS, DEFAULT_RADIUS_KM, profileSchema } from "@goodtur
 import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
 import { randomInt, randomUUID } from "node:crypto";
 import { apiError, found, parse } from "./refusals";
-import { cardOf } from "./views";
+import { cardOf, isUnblocked } from "./views";
 
 const newMember = (email, now) => ({
     id: randomUUID(),
@@ -15,6 +15,7 @@ const newMember = (email, now) => ({
     radiusKm: DEFAULT_RADIUS_KM,
     role: "member",
     status: "active",
+    suspension: null,
     blockedIds: [],
     notifyPrefs: DEFAULT_NOTIFY_PREFS,
     timeZone: "UTC",
@@ -48,5 +49,5 @@ export const accountRoutes = {
         return Object.assign(saved, fields, { notifyPrefs, geohash: geohashOf(fields) });
     },
 
-    "GET /members/:id": ({ db, params }) => found(cardOf(db, params.id)),
+    "GET /members/:id": (call) => found(isUnblocked(call, call.params.id) && cardOf(call.db, call.params.id)),
 };

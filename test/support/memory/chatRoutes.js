@@ -1,9 +1,12 @@
 import { messageFrameSchema, messagesQuerySchema, readMarkSchema } from "@goodturn/rules/messages";
 import { whyNotContribute } from "@goodturn/rules/refusals";
 import { found, parse, refuseIf } from "./refusals";
-import { byId, conversationView, pageOf, unreadIn } from "./views";
+import { byId, conversationView, isUnblocked, pageOf, unreadIn } from "./views";
 
-const chatsOf = ({ db, member }) => db.conversations.filter(({ memberIds }) => memberIds.includes(member.id));
+const chatsOf = ({ db, member }) =>
+    db.conversations.filter(
+        ({ memberIds }) => memberIds.includes(member.id) && isUnblocked({ db, member }, ...memberIds),
+    );
 
 const findChat = (call, id = call.params.id) => found(byId(chatsOf(call), id));
 

@@ -20,7 +20,7 @@ import { whyNotContribute } from "@goodturn/rules/refusals";
 import { closing, deleting, reopening } from "@goodturn/rules/transitions";
 import { randomUUID } from "node:crypto";
 import { found, parse, refuseIf } from "./refusals";
-import { feedPostView, pageOf, postView, responsesTo } from "./views";
+import { feedPostView, isUnblocked, pageOf, postView, responsesTo } from "./views";
 
 const ACTIONS = {
     close: { whyNot: whyNotClose, transition: closing, change: "closed" },
@@ -29,9 +29,11 @@ const ACTIONS = {
 
 const BLANK_FIELDS = Object.fromEntries(KIND_SPECIFIC_FIELDS.map((field) => [field, null]));
 
-const existing = (db) => db.posts.filter(({ isDeleted }) => !isDeleted);
+const existing = (db, member) =>
+    db.posts.filter((post) => !post.isDeleted && isUnblocked({ db, member }, post.authorId));
 
-export const findPost = ({ db, params }) => found(existing(db).find(({ id }) => id === params.id));
+export const findPost = ({ db, member, params }) =>
+    found(existing(db, member).find(({ id }) => id === params.id));
 
 export function announceResponse({ push }, { id, postId, state, postAuthorId, responderId }) {
     push([postAuthorId, responderId], { type: "response", id, postId, state });
@@ -59,7 +61,7 @@ function fill(post, input, now) {
 export const postRoutes = {
     "GET /posts": ({ db, member, query, now }) => {
         const { geohash, type, withinRadius } = parse(feedQuerySchema, query);
-        const nearby = existing(db).filter(
+        const nearby = existing(db, member).filter(
             (post) =>
                 isListed(post, now) &&
                 geohash.some((prefix) => post.geohash.startsWith(prefix)) &&
@@ -70,7 +72,7 @@ export const postRoutes = {
     },
 
     "GET /members/me/posts": ({ db, member, query }) => {
-        const own = existing(db).filter(({ authorId }) => authorId === member.id);
+        const own = existing(db, member).filter(({ authorId }) => authorId === member.id);
         return pageOf(own, query, (post) => postView(db, post));
     },
 

@@ -3,15 +3,18 @@ import { acting } from "@goodturn/rules/transitions";
 import { randomUUID } from "node:crypto";
 import { announceResponse, findPost, settle } from "./postRoutes";
 import { found, parse, refuseIf } from "./refusals";
-import { byId, pageOf, postView, responsesTo, responseView } from "./views";
+import { byId, isUnblocked, pageOf, postView, responsesTo, responseView } from "./views";
 
 const involving = (member) => (response) => [response.postAuthorId, response.responderId].includes(member.id);
 const madeBy = (member) => (response) => response.responderId === member.id;
 
-const findResponse = ({ db, member, params }) =>
-    found(byId(db.responses.filter(involving(member)), params.id));
+const unblocked = (call) => (response) => isUnblocked(call, response.postAuthorId, response.responderId);
 
-const listOf = ({ db, query }, responses) => pageOf(responses, query, (each) => responseView(db, each));
+const findResponse = ({ db, member, params }) =>
+    found(byId(db.responses.filter(involving(member)).filter(unblocked({ db, member })), params.id));
+
+const listOf = ({ db, member, query }, responses) =>
+    pageOf(responses.filter(unblocked({ db, member })), query, (each) => responseView(db, each));
 
 export const responseRoutes = {
     "GET /members/me/responses": (call) => listOf(call, call.db.responses.filter(madeBy(call.member))),

@@ -4,12 +4,14 @@ import { addNeighbour } from "./neighbours";
 import { postRoutes } from "./postRoutes";
 import { apiError, found } from "./refusals";
 import { responseRoutes } from "./responseRoutes";
+import { safetyRoutes } from "./safetyRoutes";
 
 const ROUTES = {
     ...accountRoutes,
     ...postRoutes,
     ...responseRoutes,
     ...chatRoutes,
+    ...safetyRoutes,
 };
 
 const NEEDS_NO_SESSION = /^\/auth\/(?!sign-out)/;
@@ -33,6 +35,8 @@ export function createMemoryServer() {
         posts: [],
         responses: [],
         conversations: [],
+        blocks: [],
+        reports: [],
     };
     const routes = Object.entries(ROUTES);
     const links = new Set();

@@ -8,6 +8,12 @@ import { parse } from "./refusals";
 export const byId = (rows, id) => rows.find((row) => row.id === id);
 export const responsesTo = (db, post) => db.responses.filter(({ postId }) => postId === post.id);
 
+/** Whether no block, either way, stands between the caller and any of these members. */
+export const isUnblocked = ({ db, member }, ...otherIds) =>
+    otherIds.every(
+        (id) => !member.blockedIds.includes(id) && !byId(db.members, id)?.blockedIds.includes(member.id),
+    );
+
 /** One page of rows that are already in order. The cursor is the id of the last row given. */
 export function pageOf(rows, query, present = (row) => row) {
     const { cursor, limit } = parse(pageQuerySchema, query);
