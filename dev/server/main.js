@@ -1,4 +1,5 @@
 import { parseArgs } from "node:util";
+import { loadBundledPlaces } from "../../server/actions/places/loadBundledPlaces.js";
 import { startServer } from "../../server/startServer.js";
 import { printCode, printWelcome } from "./banner.js";
 import { ensureDatabase } from "./databases.js";
@@ -35,7 +36,9 @@ async function run() {
 
     // Every interface, so that a phone on the same network reaches it.
     const settings = { HOST: "0.0.0.0", PORT: ports.api, PUBLIC_URL: `http://localhost:${ports.api}` };
-    const server = keep(await startServer(localParts({ databaseUrl, smtpPort: catcher.port, settings })));
+    const parts = localParts({ databaseUrl, smtpPort: catcher.port, settings });
+    console.log("Starting Goodturn. The first start loads place names and the sample, and takes longer.");
+    const server = keep(await startServer({ ...parts, loadPlaces: loadBundledPlaces }));
     await seedOnce(server.context, values);
     await server.startJobs();
 
