@@ -1,9 +1,9 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
-import { text } from "node:stream/consumers";
 import { setTimeout as pause } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
 
 const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
 const DEV_PROJECT = fileURLToPath(new URL("..", import.meta.url));
@@ -16,23 +16,15 @@ const SELF_CONTAINED = {
     BROWSER: "none",
 };
 
-/** Runs Expo's command line, on the dev entry unless `cwd` names another project. */
-const spawnExpo = (args, { env, ...options }) =>
-    spawn(process.execPath, [EXPO_CLI, ...args], {
-        cwd: DEV_PROJECT,
-        env: { ...process.env, ...SELF_CONTAINED, ...env },
-        ...options,
-    });
+const optionsWith = ({ env, ...options }) => ({
+    cwd: DEV_PROJECT,
+    env: { ...process.env, ...SELF_CONTAINED, ...env },
+    ...options,
+});
 
-export async function exportApp(args, options) {
-    const expo = spawnExpo(["export", ...args], options);
-    const [[exitCode], ...output] = await Promise.all([
-        once(expo, "close"),
-        text(expo.stdout),
-        text(expo.stderr),
-    ]);
-    if (exitCode !== 0) throw new Error(`The export failed.\n${output.join("")}`);
-}
+/** Runs an Expo command to its end, on the dev entry unless `cwd` names another project. */
+export const runExpo = (args, options) =>
+    promisify(execFile)(process.execPath, [EXPO_CLI, ...args], optionsWith(options));
 
 async function untilAnswering(url) {
     while (!(await fetch(url).catch(() => null))?.ok) await pause(250);
@@ -41,10 +33,14 @@ async function untilAnswering(url) {
 /** Serves the dev entry to browsers and phones, with Fast Refresh. */
 export function startBundler({ port, serverUrl }) {
     // Without a terminal of its own, Expo prints no second set of addresses and leaves Ctrl-C to us.
-    const expo = spawnExpo(["start", "--go", "--port", port], {
-        env: { GOODTURN_SERVER_URL: serverUrl },
-        stdio: ["ignore", "pipe", "inherit"],
-    });
+    const expo = spawn(
+        process.execPath,
+        [EXPO_CLI, "start", "--go", "--port", port],
+        optionsWith({
+            env: { GOODTURN_SERVER_URL: serverUrl },
+            stdio: ["ignore", "pipe", "inherit"],
+        }),
+    );
     expo.stdout.pipe(process.stdout);
     const exited = once(expo, "exit");
 

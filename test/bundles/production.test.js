@@ -1,30 +1,18 @@
 import assert from "node:assert/strict";
-import { execFile } from "node:child_process";
 import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
-import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
-import { promisify } from "node:util";
+import { runExpo } from "../../dev/server/expo.js";
 
 const ROOT = path.join(import.meta.dirname, "../..");
-const EXPO = createRequire(import.meta.url).resolve("expo/bin/cli");
 const SERVER_URL = "https://goodturn.example";
 
 // Hermes ships no compiler for Linux on Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
 const expo = (args, serverUrl = SERVER_URL) =>
-    promisify(execFile)(process.execPath, [EXPO, ...args], {
-        cwd: ROOT,
-        env: {
-            ...process.env,
-            GOODTURN_SERVER_URL: serverUrl,
-            EXPO_OFFLINE: "1",
-            EXPO_NO_TELEMETRY: "1",
-            EXPO_UNSTABLE_HEADLESS: "1",
-        },
-    });
+    runExpo(args, { cwd: ROOT, env: { GOODTURN_SERVER_URL: serverUrl } });
 
 describe("the production bundles", () => {
     let folder;
