@@ -9,5 +9,9 @@ export function createMovableClock() {
         advance: (milliseconds) => void (offset += milliseconds),
         moveTo: (instant) => void (offset = new Date(instant) - base()),
         freeze: () => void (frozenAt = Date.now()),
+        reset() {
+            offset = 0;
+            frozenAt = null;
+        },
     };
 }

@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { startAppServer } from "./appServer.js";
 import { findChromium } from "./chromium.js";
+import { createSharedClock } from "./sharedClock.js";
 
 /** What a phone holds once this member has signed in on it. */
 async function storedSession(member) {
@@ -29,17 +30,8 @@ export const test = base.extend({
 
     /** Moves the server's time and every phone's together. The next test starts at the real time again. */
     async clock({ browser, server }, provide) {
-        const clock = {
-            hasMoved: false,
-            now: server.clock.now,
-            async advance(milliseconds) {
-                clock.hasMoved = true;
-                server.clock.advance(milliseconds);
-                await Promise.all(browser.contexts().map((phone) => phone.clock.setSystemTime(clock.now())));
-            },
-        };
-        await provide(clock);
-        server.clock.moveTo(Date.now());
+        await provide(createSharedClock(browser, server.clock));
+        server.clock.reset();
     },
 
     /**
@@ -63,7 +55,7 @@ export const test = base.extend({
             phone.on("weberror", (failure) =>
                 uncaught.push(failure.error().stack || failure.error().message),
             );
-            if (clock.hasMoved) await phone.clock.setSystemTime(clock.now());
+            await clock.setPhone(phone);
 
             const page = await phone.newPage();
             await page.goto(path);

@@ -1,0 +1,21 @@
+import { WEB_EXPORT } from "./webExport.js";
+
+function serveFromDisk(route) {
+    const request = route.request();
+    const path = request.isNavigationRequest() ? "/index.html" : new URL(request.url()).pathname;
+    const isPartOfApp = /^\/(index\.html|_expo|assets)\b/.test(path);
+    return isPartOfApp ? route.fulfill({ path: WEB_EXPORT + decodeURIComponent(path) }) : route.fallback();
+}
+
+/** Cuts a phone's network. The app can still be restarted with `page.reload()`, as an installed one can. */
+export async function goOffline(page) {
+    // Chromium takes a page that came from disk for a public one, which needs leave to reach localhost.
+    await page.context().grantPermissions(["local-network-access"]);
+    await page.route("**", serveFromDisk);
+    await page.context().setOffline(true);
+}
+
+export async function goOnline(page) {
+    await page.context().setOffline(false);
+    await page.unroute("**", serveFromDisk);
+}
