@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 import { Goodturn } from "../Goodturn";
+import { createLocalNotifier } from "./app/localNotifier";
 import { findServerUrl } from "./app/serverAddress";
 
 // Required, not imported: some of the phone's modules fail as soon as a browser loads them.
@@ -10,6 +11,7 @@ const createServices =
         ? require("./app/browserServices").createBrowserServices
         : require("../services/phoneServices").createPhoneServices;
 
-const services = createServices({ serverUrl: findServerUrl() });
+const platformServices = createServices({ serverUrl: findServerUrl() });
+const services = { ...platformServices, notifier: createLocalNotifier(platformServices) };
 
 registerRootComponent(() => createElement(Goodturn, { services }));

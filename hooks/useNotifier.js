@@ -1,3 +1,4 @@
+import { hasToggleOn } from "@goodturn/rules/notices";
 import { usePathname, useRouter } from "expo-router";
 import { useEffect } from "react";
 import { useServices } from "../context/ServicesContext";
@@ -7,7 +8,7 @@ import { useMember } from "./useMember";
 /** Shows what the Notifier receives, if the entry point handed one in. */
 export function useNotifier() {
     const { notifier } = useServices();
-    const { notifyPrefs } = useMember();
+    const member = useMember();
     const pathname = usePathname();
     const router = useRouter();
 
@@ -18,10 +19,10 @@ export function useNotifier() {
     useEffect(
         () =>
             notifier?.onReceive(({ topic, title, body, href }) => {
-                if (!notifyPrefs[topic] || href === pathname) return;
+                if (!hasToggleOn(member, topic) || href === pathname) return;
                 const onPress = () => router.push(href);
                 showToast({ title, message: body, tone: "purple", icon: "notifications", onPress });
             }),
-        [notifier, notifyPrefs, pathname, router],
+        [notifier, member, pathname, router],
     );
 }

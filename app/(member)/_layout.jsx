@@ -1,9 +1,11 @@
 import { Stack } from "expo-router";
+import { useNotifier } from "../../hooks/useNotifier";
 
 // A screen opened by a link has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
 /** Every route in this folder is for signed-in members with a profile. */
 export default function MemberStack() {
+    useNotifier();
     return <Stack screenOptions={{ headerShown: false }} />;
 }

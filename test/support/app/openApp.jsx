@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { ServicesProvider } from "../../../context/ServicesContext";
+import { useSession } from "../../../hooks/useSession";
 import { createSessionStore } from "../../../stores/session";
 import { createMemoryClients } from "../memory/clients";
 import { createFakePhone } from "./fakePhone";
@@ -35,6 +36,29 @@ async function signInBeforehand(server, phone, member) {
     session.stop();
 }
 
+async function preparePhone(server, { as: member, phone = createFakePhone(), services: own }) {
+    if (member) await signInBeforehand(server, phone, member);
+    const clients = createMemoryClients(server, phone.line);
+    const added = typeof own === "function" ? own(clients) : own;
+    const services = { ...phone.services, ...clients, ...createScreenServices(), ...added };
+    const wrapper = ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>;
+    return { phone, services, wrapper };
+}
+
+const OnceSignedIn = ({ children }) => useSession().status === "signedIn" && children;
+
+/** Runs a hook as a signed-in screen would, and returns `{current}`. It takes the options of `openApp`. */
+export async function openHook(server, useSubject, options) {
+    jest.useFakeTimers();
+    const { wrapper } = await preparePhone(server, options);
+    const { result } = renderHook(useSubject, {
+        wrapper: ({ children }) => wrapper({ children: <OnceSignedIn>{children}</OnceSignedIn> }),
+    });
+    await passTime();
+    await passTime();
+    return result;
+}
+
 /**
  * Renders the app's real routes on the in-memory server, under fake timers.
  *
@@ -46,16 +70,8 @@ async function signInBeforehand(server, phone, member) {
  * `services` adds to or replaces the fake ones. It may be a function of `{api, chat}`.
  */
 export async function openApp(server, options = {}) {
-    const { as: member, url = "/", phone = createFakePhone() } = options;
-    if (member) await signInBeforehand(server, phone, member);
-
-    const clients = createMemoryClients(server, phone.line);
-    const added = typeof options.services === "function" ? options.services(clients) : options.services;
-    const services = { ...phone.services, ...clients, ...createScreenServices(), ...added };
-    const rendered = renderRouter("./app", {
-        initialUrl: url,
-        wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
-    });
+    const { phone, services, wrapper } = await preparePhone(server, options);
+    const rendered = renderRouter("./app", { initialUrl: options.url, wrapper });
     rendered.isMounted = true;
     keepLayingOutLists(rendered);
     // Once for the session to be restored, and once for the first screen's lists.
