@@ -8,6 +8,8 @@ export const ADDRESS_LENGTH = { min: 1, max: 200 };
 
 export const ADDRESS_NOT_FOUND = "We couldn't find that address.";
 
+export const TOWNS_CREDIT = "Place names from GeoNames (geonames.org), CC BY 4.0.";
+
 // A script that checks a members' list fits, and a lookup costs about as much as a page of the feed.
 export const LOOKUPS_A_MINUTE = rateLimit("lookups", 600, MINUTE, "That is too many addresses at once.");
 

@@ -24,6 +24,7 @@ const serverSchema = databaseSchema
         SMTP_URL: z.url({ protocol: /^smtps?$/, ...required("an smtp:// or smtps:// address") }),
         MAIL_FROM: z.string(required("the address that mail is sent from")).includes("@"),
         CONTACT_EMAIL: z.email(required("an e-mail address that members can write to")),
+        PLACES_CREDIT: z.string().optional(),
         APP_STORE_URL: storeListing.optional(),
         PLAY_STORE_URL: storeListing.optional(),
         SECRET_KEY: z.string(required("at least 32 random characters")).min(32),

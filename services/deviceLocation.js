@@ -1,4 +1,5 @@
 import { SECOND } from "@goodturn/rules/time";
+import { getLocales } from "expo-localization";
 import * as Location from "expo-location";
 import { Linking } from "react-native";
 
@@ -33,6 +34,9 @@ export const deviceLocation = {
             return { failure: "unavailable" };
         }
     },
+
+    // A region may also be a part of the world, such as "419" for Latin America.
+    country: () => getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0],
 
     openSettings: () => Linking.openSettings(),
 };

@@ -49,7 +49,21 @@
  * @typedef {object} Location Where the phone is.
  * @property {() => Promise<{lat: number, lng: number, isApproximate: boolean} | {failure: string}>} locate
  *   Asks for permission first. `failure` is "refused", "refusedForGood" or "unavailable".
+ * @property {() => string | undefined} country The two-letter code of the phone's region setting.
  * @property {() => Promise<void>} openSettings
+ *
+ * @typedef {object} MapSurfaceProps The props of `MapSurface`, a map that fills its parent. A build may have none.
+ * @property {{current: {moveTo: (view: MapViewpoint) => void}}} ref
+ * @property {MapViewpoint} initialView
+ * @property {object} palette
+ * @property {{lat: number, lng: number, radiusKm: number}} [circle]
+ * @property {{key: string, lat: number, lng: number, mark: object, label?: string}[]} markers
+ *   Each `mark` is an element, drawn again when its `key` changes. Only one with a `label` can be pressed.
+ * @property {(view: MapViewpoint) => void} onViewChange Called when the map comes to rest.
+ * @property {(marker: object) => void} [onMarkerPress]
+ * @property {() => void} [onPress]
+ *
+ * @typedef {{lat: number, lng: number, zoom: number}} MapViewpoint
  *
  * @typedef {Function} DateTimeInput The component inside the kit's DateTimeField, which lists its props.
  *

@@ -1,6 +1,7 @@
 import { createCommonServices } from "./commonServices";
 import { createKeychain } from "./keychain";
 import { PhoneDateTimeInput } from "./PhoneDateTimeInput";
+import { findMapSurface } from "./phoneMap";
 import { share } from "./share";
 
 const openSocket = (url, token) =>
@@ -12,6 +13,7 @@ export function createPhoneServices({ serverUrl }) {
         ...common,
         keychain: createKeychain(common.storage),
         DateTimeInput: PhoneDateTimeInput,
+        MapSurface: findMapSurface(),
         share,
     };
 }

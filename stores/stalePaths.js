@@ -7,6 +7,7 @@ const dealsOf = (postId) => [
     "/conversations",
     "/members/me/posts",
     "/members/me/responses",
+    "/map",
     FEED,
 ];
 

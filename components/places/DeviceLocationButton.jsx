@@ -3,9 +3,10 @@ import { useServices } from "../../context/ServicesContext";
 import { Button, Notice } from "../kit";
 
 const FAILURES = {
-    refused: "Goodturn wasn't allowed to use your location.",
-    refusedForGood: "Location is turned off for Goodturn. You can allow it in your phone's settings.",
-    unavailable: "Your phone couldn't tell where it is. Check that location is on, and try again.",
+    refused: "Goodturn wasn't allowed to use your location. Type an address instead.",
+    refusedForGood:
+        "Location is turned off for Goodturn. Type an address, or allow it in your phone's settings.",
+    unavailable: "Your phone couldn't tell where it is. Check that location is on, or type an address.",
 };
 
 /** Asks the phone where it is, and gives `onFound` a `{lat, lng, label, isApproximate}`. */

@@ -1,16 +1,18 @@
 import { View } from "react-native";
+import { useServices } from "../../context/ServicesContext";
+import { describeRoughness } from "../../utils/placeWording";
 import { Field, Notice, SettingsRow } from "../kit";
+import { AddressSearch } from "./AddressSearch";
 import { DeviceLocationButton } from "./DeviceLocationButton";
 import { HomeQuestion } from "./HomeQuestion";
-
-const ROUGH_FIX =
-    "Your phone gave only a rough position, so distances may be off. Allow precise location and try again.";
+import { PinMover } from "./PinMover";
 
 /**
  * Chooses a place. `value` is `{lat, lng, atHome, label?}`, and has no `lat` until one is chosen.
  * A new point clears `atHome`, so that a home is never shown exactly on the strength of an old answer.
  */
 export function LocationField({ label = "Location", hint, value, onChange, error }) {
+    const hasMap = Boolean(useServices().MapSurface);
     const hasPoint = Number.isFinite(value?.lat);
     const handlePlace = (place) => onChange({ ...place, atHome: null });
 
@@ -25,8 +27,10 @@ export function LocationField({ label = "Location", hint, value, onChange, error
                         detail={`${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`}
                     />
                 )}
-                <Notice tone="amber" message={value?.isApproximate && ROUGH_FIX} />
+                <Notice tone="amber" message={hasPoint && describeRoughness(value, { hasMap })} />
+                {hasPoint && hasMap && <PinMover place={value} onMoved={handlePlace} />}
                 <DeviceLocationButton onFound={handlePlace} />
+                <AddressSearch onFound={handlePlace} />
             </Field>
             {hasPoint && (
                 <HomeQuestion

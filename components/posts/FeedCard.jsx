@@ -10,7 +10,8 @@ import { MemberLine } from "../members/MemberLine";
 import { PostGist } from "./PostGist";
 import { PostTypeTag } from "./PostTypeTag";
 
-export function FeedCard({ post }) {
+/** A brief card stops at the title, to leave room for the map. */
+export function FeedCard({ post, isBrief = false }) {
     const router = useRouter();
     const member = useMember();
     const now = useNow();
@@ -33,7 +34,7 @@ export function FeedCard({ post }) {
                 </Text>
                 {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
             </View>
-            <PostGist post={post} />
+            {!isBrief && <PostGist post={post} />}
         </Card>
     );
 }

@@ -1,5 +1,6 @@
 import { createCommonServices } from "../../services/commonServices";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
+import { BrowserMapSurface } from "./map/BrowserMapSurface";
 import { shareByClipboard } from "./shareByClipboard";
 import { createStorageKeychain } from "./storageKeychain";
 
@@ -12,6 +13,7 @@ export function createBrowserServices({ serverUrl }) {
         ...common,
         keychain: createStorageKeychain(common.storage),
         DateTimeInput: BrowserDateTimeInput,
+        MapSurface: BrowserMapSurface,
         share: shareByClipboard,
     };
 }

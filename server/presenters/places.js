@@ -1,3 +1,4 @@
+import { TOWNS_CREDIT } from "@goodturn/rules/places";
 import { countryName, streetLine } from "../places/countries.js";
 
 const townOf = (place) => place.town || place.nearestTown;
@@ -23,3 +24,11 @@ export const presentCandidates = (candidates) =>
         const { place, precision } = candidate;
         return { lat: place.lat, lng: place.lng, label: labelOf(candidate, hasNamesake), precision };
     });
+
+const USUAL_STREETS_CREDIT = "Streets from OpenAddresses or © OpenStreetMap contributors.";
+
+/** Open data asks for a credit wherever it is shown. Only the operator knows the origin of what they imported. */
+export function creditFor(items, { PLACES_CREDIT }) {
+    const hasStreets = items.some(({ precision }) => precision === "address" || precision === "street");
+    return [TOWNS_CREDIT, PLACES_CREDIT ?? (hasStreets && USUAL_STREETS_CREDIT)].filter(Boolean).join(" ");
+}

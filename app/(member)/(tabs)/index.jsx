@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { Heading, List } from "../../../components/kit";
+import { MapToggle } from "../../../components/map/MapToggle";
+import { NearbyMap } from "../../../components/map/NearbyMap";
 import { EmptyFeed } from "../../../components/posts/EmptyFeed";
 import { FeedCard } from "../../../components/posts/FeedCard";
 import { FeedFilter } from "../../../components/posts/FeedFilter";
@@ -8,9 +10,8 @@ import { useFeed } from "../../../hooks/useFeed";
 import { useMember } from "../../../hooks/useMember";
 import { useTabList } from "../../../hooks/useTabList";
 
-export default function Home() {
+function NearbyList({ type, filter }) {
     const { areaLabel, radiusKm } = useMember();
-    const [type, setType] = useState("all");
     const reach = [areaLabel, `Within ${radiusKm} km`].filter(Boolean).join(" · ");
 
     return (
@@ -21,10 +22,27 @@ export default function Home() {
                 <>
                     <SuspensionNotice />
                     <Heading label={reach} title="Near you" />
-                    <FeedFilter value={type} onChange={setType} />
+                    {filter}
                 </>
             }
             empty={<EmptyFeed type={type} />}
+        />
+    );
+}
+
+export default function Home() {
+    const [type, setType] = useState("all");
+    const [isMapShown, setIsMapShown] = useState(false);
+    const Nearby = isMapShown ? NearbyMap : NearbyList;
+
+    return (
+        <Nearby
+            type={type}
+            filter={
+                <FeedFilter value={type} onChange={setType}>
+                    <MapToggle isMapShown={isMapShown} onChange={setIsMapShown} />
+                </FeedFilter>
+            }
         />
     );
 }

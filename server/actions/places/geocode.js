@@ -7,7 +7,7 @@ import { suspectPhrases } from "../../places/ranking/slips.js";
 import { rankTowns } from "../../places/ranking/towns.js";
 import { readAddress } from "../../places/readAddress.js";
 import { keysOneSlipFrom } from "../../places/words.js";
-import { presentCandidates } from "../../presenters/places.js";
+import { creditFor, presentCandidates } from "../../presenters/places.js";
 import { spendAllowance } from "../allowances.js";
 
 async function matchTowns(db, phrases, { isSlip }) {
@@ -61,5 +61,6 @@ export async function findPlaces({ db }, { address, country }) {
 
 export async function geocode(context, { accountId }, lookup) {
     await spendAllowance(context, LOOKUPS_A_MINUTE, accountId);
-    return { items: await findPlaces(context, lookup), nextCursor: null };
+    const items = await findPlaces(context, lookup);
+    return { items, nextCursor: null, credit: creditFor(items, context.settings) };
 }

@@ -12,6 +12,7 @@ export const createScreenServices = () => ({
     share: jest.fn(async () => {}),
     location: {
         locate: jest.fn(async () => ({ lat: PROFILE.lat, lng: PROFILE.lng, isApproximate: false })),
+        country: () => "GB",
         openSettings: jest.fn(),
     },
 });
