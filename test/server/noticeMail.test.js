@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE } from "@goodturn/rules/time";
 import { joinStreet, startChat } from "../support/members.js";
+import { joinAsModerator, reportPost } from "../support/moderation.js";
 import { headerOf, inboxOf, kindsOf, subjectsOf, tick } from "../support/notices.js";
 import { swapPost } from "../support/posts.js";
 import { serverForFile } from "../support/serverForFile.js";
@@ -96,6 +97,16 @@ test("with the messages toggle off, an unread chat is not mailed", async () => {
     await reader.update({ notifyPrefs: { messages: false } });
     await say("Hello");
     assert.equal(await mailCountAfter(10), 0);
+});
+
+test("a new report is mailed only to the moderators who have its toggle on", async () => {
+    const onDuty = await joinAsModerator(server);
+    const away = await joinAsModerator(server, { notifyPrefs: { reports: false } });
+    const [author, reporter] = await joinStreet(server, 2);
+    await reportPost(reporter, await author.publish());
+    await server.runQueuedJobs();
+    assert.deepEqual(subjectsOf(server, onDuty), ["A post has been reported"]);
+    assert.deepEqual([inboxOf(server, away), await kindsOf(away)], [[], ["report_received"]]);
 });
 
 async function startSubscribed() {
