@@ -29,7 +29,7 @@ function inBatches(markStale) {
 
 /** All that the app holds for one member. Each session gets its own, so nothing can pass between two. */
 export function createAccount(services, locker, memberId) {
-    const { api, chat, newId } = services;
+    const { api, chat, connectivity, newId } = services;
     const reads = createReads(createSavedCopies(locker.shelf("copies")));
     const drafts = createDraftStore(locker.shelf("drafts"));
     const feed = createFeedStore({ api, reads });
@@ -37,6 +37,7 @@ export function createAccount(services, locker, memberId) {
     const threads = createThreadStore({ api, reads, onConfirmed: ({ id }) => outbox.remove(id) });
     const courier = createCourier({
         chat,
+        connectivity,
         outbox,
         prepare: async ({ body }) => body,
     });

@@ -10,15 +10,21 @@ const RETRY_STEP = 2 * SECOND;
 const PASSING_TROUBLE = ["no_ack", "server_error", "signed_out", "unavailable", "unexpected", "unreachable"];
 const NO_ACK = { type: "error", code: "no_ack" };
 
+/** Counts one more failure of a message, and returns how many it has had. */
+const countFailure = (counts, id) => counts.set(id, (counts.get(id) ?? 0) + 1).get(id);
+
 /**
  * Carries the outbox's messages to the server. Each chat has one message under way at a time,
- * which keeps its order whatever is lost. Nothing is tried, and no retry used, while the link is down.
+ * which keeps its order whatever is lost. Time offline uses no retries.
  *
  * `prepare(message)` resolves with the body to send; it is where a photo is uploaded.
  */
-export function createCourier({ chat, outbox, prepare }) {
+export function createCourier({ chat, connectivity, outbox, prepare }) {
     const trips = new Map();
+    const failedAttempts = new Map();
+    const failedDials = new Map();
     let isLinked = false;
+    let isOnline = true;
 
     const isCurrent = (trip) => trips.get(trip.message.conversationId) === trip;
 
@@ -47,12 +53,22 @@ export function createCourier({ chat, outbox, prepare }) {
         chat.send({ type: "message", id, conversationId, kind, body: trip.body });
     }
 
-    function handleRefusal(trip, { code, message, retryAfter = 1 }) {
+    function giveUp(id, reason) {
+        failedAttempts.delete(id);
+        failedDials.delete(id);
+        outbox.fail(id, reason);
+    }
+
+    function spendRetry(counts, { id }) {
+        if (isOnline && countFailure(counts, id) > RETRIES_BEFORE_FAILING) giveUp(id);
+    }
+
+    function handleRefusal(trip, { code, message: reason, retryAfter = 1 }) {
         const retryIn = (delay) => waitFor(trip, delay, () => attempt(trip));
-        if (code === "rate_limited") retryIn(retryAfter * SECOND);
-        else if (!PASSING_TROUBLE.includes(code)) outbox.fail(trip.message.id, message);
-        else if (trip.retries === RETRIES_BEFORE_FAILING) outbox.fail(trip.message.id);
-        else retryIn(RETRY_STEP * ++trip.retries);
+        if (code === "rate_limited") return retryIn(retryAfter * SECOND);
+        if (!PASSING_TROUBLE.includes(code)) return giveUp(trip.message.id, reason);
+        retryIn(RETRY_STEP * (1 + (failedAttempts.get(trip.message.id) ?? 0)));
+        spendRetry(failedAttempts, trip.message);
     }
 
     function dispatch() {
@@ -62,7 +78,7 @@ export function createCourier({ chat, outbox, prepare }) {
         }
         for (const message of waiting) {
             if (trips.has(message.conversationId)) continue;
-            const trip = { message, retries: 0 };
+            const trip = { message };
             trips.set(message.conversationId, trip);
             attempt(trip);
         }
@@ -71,6 +87,26 @@ export function createCourier({ chat, outbox, prepare }) {
     function setLinked(value) {
         isLinked = value;
         dispatch();
+    }
+
+    function handleOpen() {
+        failedDials.clear();
+        setLinked(true);
+    }
+
+    // A link that drops fails the messages on it. One that will not open, as behind some proxies, fails them all.
+    function handleClose() {
+        const [counts, affected] = isLinked
+            ? [failedAttempts, [...trips.values()].map(({ message }) => message)]
+            : [failedDials, outbox.waiting()];
+        setLinked(false);
+        affected.forEach((message) => spendRetry(counts, message));
+    }
+
+    // The phone learns late that it is offline, so the failures that led up to it are forgiven too.
+    function handleConnectivity(value) {
+        isOnline = value;
+        if (!isOnline) [failedAttempts, failedDials].forEach((counts) => counts.clear());
     }
 
     function handleFrame(frame) {
@@ -82,8 +118,9 @@ export function createCourier({ chat, outbox, prepare }) {
     return {
         start: () =>
             unsubscribeAll([
-                chat.on("open", () => setLinked(true)),
-                chat.on("close", () => setLinked(false)),
+                connectivity.onChange(handleConnectivity),
+                chat.on("open", handleOpen),
+                chat.on("close", handleClose),
                 chat.on("frame", handleFrame),
                 outbox.subscribe(dispatch),
                 () => setLinked(false),

@@ -1,10 +1,19 @@
 // Everything that the phone stores for a member is in that member's locker, as `member/ID/SHELF/NAME`.
 const ALL_LOCKERS = "member/";
 
+// Android stores an entry over 2 MB, but then cannot read it or the rest of the locker back.
+const MOST_CHARACTERS = 600_000;
+
 const prefixOf = (ownerId) => `${ALL_LOCKERS}${ownerId}/`;
 
 async function keysUnder(storage, prefix) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+function serialise(value) {
+    const json = JSON.stringify(value);
+    if (json.length > MOST_CHARACTERS) throw new Error("Too large to store.");
+    return json;
 }
 
 function parseEntry([key, json]) {
@@ -27,7 +36,7 @@ function createLocker(storage, prefix, entries) {
     return {
         shelf(shelfName) {
             const start = `${prefix}${shelfName}/`;
-            const put = async (name, value) => isOpen && storage.setItem(start + name, JSON.stringify(value));
+            const put = async (name, value) => isOpen && storage.setItem(start + name, serialise(value));
             const remove = async (name) => isOpen && storage.multiRemove([start + name]);
             return {
                 /** The shelf's `[name, value]` pairs, as they were when the locker was opened. */

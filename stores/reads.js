@@ -64,6 +64,7 @@ export function createReads(copies) {
         saveList(key, list) {
             glimpse(list);
             copies.save(key, headOf(list));
+            events.emit("listed", list);
         },
 
         /** Takes in the reply to a write, so that the next screen has it before it asks. */

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from "@goodturn/rules/fields";
+import { DELETED_MEMBER } from "@goodturn/rules/messages";
 import { createStore } from "zustand";
 import { asApiError } from "../utils/apiError";
 import { isUnder, withQuery } from "../utils/paths";
@@ -8,6 +9,8 @@ import { isUnder, withQuery } from "../utils/paths";
 const UNKNOWN_THREAD = { messages: [], syncedSeq: null, hasOlder: false };
 
 const pathOf = (conversationId) => `/conversations/${conversationId}/messages`;
+
+const erased = (message) => ({ ...message, senderId: null, kind: "text", body: DELETED_MEMBER });
 
 /** Both sets in the server's order, once each. A message that has not changed keeps its identity. */
 function merge(known, arrived) {
@@ -102,6 +105,17 @@ export function createThreadStore({ api, reads, onConfirmed }) {
     reads.on("gone", (path) => {
         const goneIds = Object.keys(store.getState()).filter((id) => isUnder(pathOf(id), [path]));
         goneIds.forEach((id) => store.setState({ [id]: UNKNOWN_THREAD }));
+    });
+
+    // A deleted member's words leave the phone even if their chat is never opened again.
+    reads.on("listed", ({ path, items }) => {
+        if (path !== "/conversations") return;
+        for (const { id, memberIds } of items.filter(({ otherMember }) => otherMember === null)) {
+            const theirs = threadOf(id).messages.filter(
+                ({ senderId }) => senderId && !memberIds.includes(senderId),
+            );
+            if (theirs.length > 0) absorb(id, theirs.map(erased));
+        }
     });
 
     return {

@@ -23,20 +23,18 @@ export function DealPanel({ response }) {
                     role="link"
                     disabled={post.isDeleted}
                     onPress={() => router.push(`/post/${post.id}`)}
-                    className="min-h-11 flex-row items-center gap-3 active:opacity-70"
+                    className="min-h-11 gap-0.5 active:opacity-70"
                 >
-                    <View className="flex-1 gap-0.5">
-                        <View className="flex-row items-center gap-1.5">
-                            <Icon name={icon} tone={tone} size={14} />
-                            <Text variant="label" tone={tone}>
-                                {label}
-                            </Text>
-                        </View>
-                        <Text variant="strong" numberOfLines={2}>
-                            {post.title}
+                    <View className="flex-row items-center gap-1.5">
+                        <Icon name={icon} tone={tone} size={14} />
+                        <Text variant="label" tone={tone} className="flex-1">
+                            {label}
                         </Text>
+                        <ResponseStateTag response={response} />
                     </View>
-                    <ResponseStateTag response={response} />
+                    <Text variant="strong" numberOfLines={2}>
+                        {post.title}
+                    </Text>
                 </Pressable>
                 <ResponseActions response={response} />
             </ScrollView>

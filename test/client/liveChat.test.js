@@ -64,3 +64,32 @@ test.each([
     await network.runUntil(() => ben.state().status === "signedOut");
     expect(ben.state()).toMatchObject({ hasLapsed: true, member: null, token: null });
 });
+
+test.each([
+    ["drops whenever it is sent", { fateOf: ({ type }) => type === "message" && "cut" }],
+    ["will not open though the phone is online", { refusesSockets: true }],
+])("a message fails when the link %s, and can be resent", async (_, fault) => {
+    const healthy = { ...network };
+    Object.assign(network, fault);
+    await ada.restart();
+    const { id } = await ada.say(chat, "Hello");
+    await network.runUntil(() => ada.outbox()[0].status === "failed");
+
+    Object.assign(network, healthy);
+    ada.state().account.outbox.resend(id);
+    await network.runUntil(() => ben.thread(chat).syncedSeq === 1);
+    expect(ben.thread(chat).messages).toMatchObject([{ id }]);
+});
+
+test("any number of failed reconnects while offline leaves a message sending", async () => {
+    let failedDials = 0;
+    ada.chat.on("close", () => (failedDials += 1));
+    await ada.say(chat, "Just before");
+    ada.phone.setOnline(false);
+    await ada.say(chat, "In the cellar");
+    await network.runUntil(() => failedDials === 8);
+
+    ada.phone.setOnline(true);
+    await network.runUntil(() => ada.outbox().every(({ status }) => status === "failed"));
+    expect(ada.bodies(chat)).toEqual(["Just before", "In the cellar"]);
+});

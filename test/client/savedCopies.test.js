@@ -1,6 +1,7 @@
 import { openLocker } from "../../stores/locker";
 import { createReads } from "../../stores/reads";
 import { COPY_LIMITS, COPY_VERSION, createSavedCopies } from "../../stores/savedCopies";
+import { createThreadStore } from "../../stores/threads";
 import { createFakePhone } from "../support/app/fakePhone";
 
 let storage;
@@ -57,4 +58,21 @@ test("forgetting a record drops all that lies beneath it, and its rows", async (
         undefined,
         undefined,
     ]);
+});
+
+test("an entry that Android could not read back is refused", async () => {
+    await expect((await openShelf()).put("huge", "茶".repeat(700_000))).rejects.toThrow("Too large");
+    expect(storage.entries.size).toBe(0);
+});
+
+test("a deleted member's saved messages are erased as soon as the list of chats tells of it", async () => {
+    const reads = await openReads();
+    const threads = createThreadStore({ reads, onConfirmed: () => {} });
+    threads.receive({ id: "a", conversationId: 1, seq: 1, senderId: "ada", body: "Mine" });
+    threads.receive({ id: "b", conversationId: 1, seq: 2, senderId: "ben", body: "Theirs" });
+    const items = [{ id: 1, memberIds: ["ada", null], otherMember: null }];
+    reads.saveList("/conversations", { path: "/conversations", items });
+
+    const { messages } = (await openReads()).known("/conversations/1/messages");
+    expect(messages).toMatchObject([{ body: "Mine" }, { body: "Deleted member", senderId: null }]);
 });

@@ -57,6 +57,7 @@ export function createNetwork(server) {
         const { api, chat } = server.createClients((url, token) => {
             const socket = openSocket(url, token);
             phone.services.connectivity.onChange((isOnline) => isOnline || socket.close());
+            if (network.refusesSockets) socket.close();
             return socket;
         });
         function request(...call) {
@@ -77,6 +78,6 @@ export function createNetwork(server) {
         }
     }
 
-    const network = { fateOf: () => null, createClients, runUntil };
+    const network = { fateOf: () => null, refusesSockets: false, createClients, runUntil };
     return network;
 }
