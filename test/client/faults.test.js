@@ -37,10 +37,19 @@ test(`${MESSAGES} messages arrive once each and in order, through every kind of 
     const count = (fault) => (faults[fault] = (faults[fault] ?? 0) + 1);
     const journeys = new Map();
 
+    // A new mishap waits until the last one's victims are through, or some would rightly run out of retries.
+    const shaken = new Set();
+    const underWay = () =>
+        apps.flatMap((app) =>
+            chats.flatMap(({ id }) => app.outbox().find((each) => each.conversationId === id)?.id ?? []),
+        );
+
     network.fateOf = ({ type, id, body }, direction) => {
+        if (type === "ping") underWay().forEach((each) => shaken.add(each));
         if (direction === "up" && type === "message") {
-            const mishap = Object.keys(MISHAPS)[Math.floor(chance(`mishap ${body}`) * 60)];
-            journeys.set(id, journeys.has(id) ? undefined : mishap);
+            const isSpared = journeys.has(id) || underWay().some((each) => shaken.has(each));
+            journeys.set(id, !isSpared && Object.keys(MISHAPS)[Math.floor(chance(`mishap ${body}`) * 40)]);
+            if (journeys.get(id)) shaken.add(id);
         }
         const fate = MISHAPS[journeys.get(id)]?.[`${direction} ${type}`];
         if (fate) count(journeys.get(id));
