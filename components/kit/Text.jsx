@@ -22,7 +22,7 @@ const MAX_GROWTH = { display: 1.1, heading: 1.2, headline: 1.4 };
 export function Text({ variant = "body", tone = "ink", className = "", ...props }) {
     return (
         <NativeText
-            className={`${VARIANTS[variant]} text-${tone} ${className}`}
+            className={`min-w-0 ${VARIANTS[variant]} text-${tone} ${className}`}
             maxFontSizeMultiplier={MAX_GROWTH[variant] ?? 2}
             {...props}
         />

@@ -28,8 +28,8 @@ export function FeedCard({ post, isBrief = false }) {
             >
                 <PostTypeTag type={post.type} />
             </MemberLine>
-            <View className="flex-row items-start gap-3">
-                <Text variant="title" className="flex-1">
+            <View className="flex-row flex-wrap-reverse items-end gap-3">
+                <Text variant="title" className="shrink grow basis-[200px]">
                     {post.title}
                 </Text>
                 {post.authorId === member.id && <Tag label="Yours" tone="purple" />}

@@ -1,7 +1,8 @@
 import { POST_LENGTHS } from "@goodturn/rules/postFields";
+import { View } from "react-native";
 import { useResponseForm } from "../../hooks/useResponseForm";
 import { POST_KINDS } from "../../utils/postKinds";
-import { FormTextField, Notice, Sheet } from "../kit";
+import { FormTextField, Sheet, Text } from "../kit";
 import { SubmitDraft } from "../posts/form/SubmitDraft";
 
 const PROMPTS = {
@@ -16,7 +17,14 @@ export function RespondSheet({ post, suggestedOffer, disabledReason, isOpen, onC
     const { displayName } = post.author;
     return (
         <Sheet title={respondLabel} isOpen={isOpen} onClose={onClose}>
-            <Notice icon="swap-horizontal" title={`${displayName} wants`} message={post.wantText} />
+            {post.wantText && (
+                <View className="gap-0.5 rounded-2xl bg-blue-tint px-4 py-3">
+                    <Text variant="smallStrong" tone="blue">{`${displayName} wants`}</Text>
+                    <Text variant="small" numberOfLines={3}>
+                        {post.wantText}
+                    </Text>
+                </View>
+            )}
             <FormTextField
                 control={form.control}
                 name="offerText"

@@ -16,6 +16,7 @@ export function ResponseCard({ member, response, now }) {
             {response.responderId !== member.id && (
                 <MemberLine
                     member={responder}
+                    numberOfLines={2}
                     details={[responder.displayName, describeDistance(member, responder)]}
                 >
                     <IconButton

@@ -1,25 +1,17 @@
 import { useRouter } from "expo-router";
-import { useRef } from "react";
 import { ConversationRow } from "../../../components/chat/ConversationRow";
 import { Button, EmptyState, Heading, List, LoadingState } from "../../../components/kit";
 import { usePagedList } from "../../../hooks/usePagedList";
-import { useTabReselect } from "../../../hooks/useTabReselect";
+import { useTabList } from "../../../hooks/useTabList";
 
 export default function Chats() {
     const router = useRouter();
     const chats = usePagedList("/conversations");
-    const list = useRef(null);
-
-    useTabReselect(() => {
-        list.current?.scrollToOffset({ offset: 0 });
-        chats.refresh();
-    });
 
     return (
         <List
-            ref={list}
+            {...useTabList(chats)}
             header={<Heading label="Messages" title="Your chats" />}
-            items={chats.items}
             renderItem={({ item }) => <ConversationRow conversation={item} />}
             estimatedItemSize={114}
             skeleton={<LoadingState count={4} isCompact />}
@@ -37,11 +29,6 @@ export default function Chats() {
                     />
                 </EmptyState>
             }
-            isLoading={chats.isLoading}
-            error={chats.error}
-            onRefresh={chats.refresh}
-            hasMore={chats.hasMore}
-            onLoadMore={chats.loadMore}
         />
     );
 }

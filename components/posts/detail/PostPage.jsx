@@ -26,7 +26,7 @@ export function PostPage({ post, suggestedOffer }) {
     return (
         <InnerScreen
             label={post.areaLabel || "Nearby"}
-            title={`${isAuthor ? "Your" : POST_KINDS[post.type].label} post`}
+            title={isAuthor ? "Your post" : `To ${POST_KINDS[post.type].label}`}
             actions={isListed(post, now) && <SharePostButton post={post} />}
             footer={
                 isAuthor ? (

@@ -53,6 +53,7 @@ export function DeadlineField({ deadline, value, onChange, error }) {
                         label={choice.label}
                         isSelected={isChosen(choice)}
                         onPress={() => handleChoice(choice)}
+                        className="grow"
                     />
                 ))}
             </View>
