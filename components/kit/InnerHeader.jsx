@@ -11,7 +11,7 @@ export function BackButton({ fallback }) {
 /** The head of a page outside the tabs. `children` end the row. */
 export function InnerHeader({ label, title, fallback, children }) {
     return (
-        <View className="flex-row items-center gap-4 px-5 py-3">
+        <View className="flex-row items-center gap-4 border-b border-line px-5 py-3">
             <BackButton fallback={fallback} />
             <Heading label={label} title={title} hasRule={false} className="flex-1" />
             {children}

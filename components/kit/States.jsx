@@ -8,7 +8,7 @@ import { Text } from "./Text";
 /** `children` say what to do next: usually one Button. */
 export function EmptyState({ icon, tone = "accent", message, detail, children }) {
     return (
-        <View className="items-center gap-2 px-4 py-10">
+        <View className="items-center gap-2 px-4 py-4 roomy:py-10">
             <View className={`mb-3 h-28 w-28 items-center justify-center rounded-full bg-${tone}-tint`}>
                 <Icon name={icon} size={60} tone={tone} />
             </View>

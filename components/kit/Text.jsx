@@ -3,7 +3,8 @@ import { Text as NativeText } from "react-native";
 const VARIANTS = {
     display:
         "font-heavy text-[34px] uppercase leading-[37px] tracking-[-1.2px] roomy:text-[40px] roomy:leading-[43px]",
-    heading: "font-heavy text-[30px] uppercase leading-[34px] tracking-[-0.8px]",
+    heading:
+        "font-heavy text-[24px] uppercase leading-[28px] tracking-[-0.8px] roomy:text-[30px] roomy:leading-[34px]",
     headline: "font-heavy text-[26px] leading-[32px] tracking-[-0.5px]",
     title: "font-heavy text-[20px] leading-[26px] tracking-[-0.3px]",
     strong: "font-heavy text-[16px] leading-[22px]",
