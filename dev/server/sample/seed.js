@@ -1,5 +1,6 @@
 import { profileSchema } from "@goodturn/rules/members";
 import { DAY, earlier } from "@goodturn/rules/time";
+import { Op } from "sequelize";
 import { authenticate, openSession, signOut } from "../../../server/actions/accounts/sessions.js";
 import { saveProfile } from "../../../server/actions/members/profile.js";
 import { setRole } from "../../../server/actions/members/roles.js";
@@ -47,5 +48,10 @@ export async function seedNeighbourhood(context) {
         await (DEEDS[deed] ?? deed)(backThen(age), cast[who], story, detail);
     }
 
+    // Everyone last looked at their updates yesterday.
+    await context.db.Notice.update(
+        { isRead: true },
+        { where: { createdAt: { [Op.lt]: earlier(today, DAY) } } },
+    );
     await Promise.all(Object.values(cast).map(({ session }) => signOut(context, session)));
 }
