@@ -1,7 +1,7 @@
 import { distanceKm } from "@goodturn/rules/distance";
 import { useMemo, useRef, useState } from "react";
 import { formatDistance } from "../../utils/format";
-import { viewOfCircle } from "../../utils/mapView";
+import { offsetOf, placeAt, viewOfCircle } from "../../utils/mapView";
 import { groupPins } from "../../utils/pinGroups";
 import { POST_KINDS } from "../../utils/postKinds";
 import { MapFrame } from "./MapFrame";
@@ -27,7 +27,11 @@ export function ClusteredPins({ pins, area, size }) {
 
     function handlePress({ lat, lng, pins: here, splitsAt }) {
         setChosenIds(splitsAt ? [] : here.map(({ id }) => id));
-        if (splitsAt) map.current.moveTo({ lat, lng, zoom: splitsAt });
+        if (splitsAt) return map.current.moveTo({ lat, lng, zoom: splitsAt });
+
+        // The card covers the lower part of the map.
+        const tooLowBy = offsetOf(view, { lat, lng }).y + size.height / 8;
+        if (tooLowBy > 0) map.current.moveTo({ ...view, ...placeAt(view, { x: 0, y: tooLowBy }) });
     }
 
     const markers = groupsIn(view, size).map((group) => {

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useBottomRoom } from "../../context/BottomRoomContext";
 import { useMapPins } from "../../hooks/useMapPins";
 import { useMember } from "../../hooks/useMember";
@@ -7,6 +7,8 @@ import { useTabReselect } from "../../hooks/useTabReselect";
 import { formatCount } from "../../utils/format";
 import { Notice, Text } from "../kit";
 import { ClusteredPins } from "./ClusteredPins";
+
+const styles = StyleSheet.create({ overMap: { pointerEvents: "box-none" } });
 
 function describePins({ pins, hasMore, isLoading }, radiusKm) {
     if (isLoading) return "Looking for posts…";
@@ -37,7 +39,7 @@ export function NearbyMap({ type, filter }) {
                         size={size}
                     />
                 )}
-                <View className="absolute left-3 right-16 top-3" pointerEvents="box-none">
+                <View className="absolute left-3 right-16 top-3" style={styles.overMap}>
                     {read.error && read.pins.length === 0 ? (
                         <Notice tone="grey" message={read.error.message} onAction={read.refresh} />
                     ) : (

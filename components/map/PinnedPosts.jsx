@@ -1,9 +1,11 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServerData } from "../../hooks/useServerData";
 import { IconButton, LoadingState, Notice, Text } from "../kit";
 import { FeedCard } from "../posts/FeedCard";
+
+const styles = StyleSheet.create({ overMap: { pointerEvents: "box-none" } });
 
 function PinnedPost({ id }) {
     const { data: post, error, refresh } = useServerData(`/posts/${id}`);
@@ -22,8 +24,8 @@ export function PinnedPosts({ ids, onClose }) {
 
     return (
         // Google's mark at the foot of the map has to stay in view.
-        <View className="absolute inset-x-2 bottom-9 gap-1.5" pointerEvents="box-none">
-            <View className="flex-row items-center gap-1.5 px-1" pointerEvents="box-none">
+        <View className="absolute inset-x-2 bottom-9 gap-1.5" style={styles.overMap}>
+            <View className="flex-row items-center gap-1.5 px-1" style={styles.overMap}>
                 <IconButton icon="close" label="Close card" onPress={onClose} />
                 {ids.length > 1 && (
                     <View className="h-11 flex-row items-center rounded-2xl border-2 border-line bg-panel">

@@ -11,6 +11,7 @@ const EVERYDAY_NAMES = {
 };
 
 const NUMBER_FIRST = new Set("AU CA FR GB IE IN LU MC MY NZ PH SG US ZA".split(" "));
+const POSTCODE_LAST = new Set("AU CA GB IE IN NZ SG US ZA".split(" "));
 
 const namesIn = (language) => new Intl.DisplayNames([language, "en"], { type: "region" });
 const english = namesIn("en");
@@ -37,5 +38,11 @@ export const subdivisionsOf = oncePerCountry((country) =>
     })),
 );
 
-export const streetLine = ({ number, street, country }) =>
-    (NUMBER_FIRST.has(country) ? `${number} ${street}` : `${street} ${number}`).trim();
+/** The street's line and the town's line of an address, each in its country's order. */
+export function addressLines({ number, street, postcode, town, country }) {
+    const line = (parts, isInOrder) => (isInOrder ? parts : parts.toReversed()).filter(Boolean).join(" ");
+    return [
+        line([number, street], NUMBER_FIRST.has(country)),
+        line([town, postcode], POSTCODE_LAST.has(country)),
+    ];
+}

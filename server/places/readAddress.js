@@ -14,15 +14,21 @@ export const covers = (outer, inner) => outer.first <= inner.first && inner.last
 
 export const lengthOf = ({ first, last }) => last - first + 1;
 
-/** What else a postcode may be filed under: the wider code that holds it, or itself as spreadsheets save it. */
-function widerCodes(code) {
-    if (/^\d{9}$/.test(code)) return [code.slice(0, 5)];
-    if (/^\d{8}$/.test(code)) return [`${code.slice(0, 5)}000`];
-    if (/^\d{4}[a-z]{2}$/.test(code)) return [code.slice(0, 4)];
-    if (/^[a-z]{1,2}\d[a-z\d]?\d[a-z][a-z\d]$/.test(code)) return [code.slice(0, -3)];
-    if (/^[a-z]\d[\dw][a-z][a-z\d]{3}$/.test(code)) return [code.slice(0, 3)];
-    if (/^0\d{3,5}$/.test(code)) return [code.replace(/^0+/, "")];
-    return [];
+/** Full postcodes that postal files list only by their first part, with the countries that write them so. */
+const WIDER_CODES = [
+    [/^(\d{5})\d{4}$/, "$1", ["US"]],
+    [/^(\d{5})\d{3}$/, "$1000", ["BR"]],
+    [/^(\d{4})[a-z]{2}$/, "$1", ["NL"]],
+    [/^([a-z]{1,2}\d[a-z\d]?)\d[a-z]{2}$/, "$1", ["GB", "GG", "IM", "JE"]],
+    [/^([a-z]\d[a-z])\d[a-z]\d$/, "$1", ["CA"]],
+    [/^([a-z]\d[\dw])[a-z][a-z\d]{3}$/, "$1", ["IE"]],
+    // A spreadsheet drops leading zeros, in any country.
+    [/^0+(\d{3,})$/, "$1"],
+];
+
+function widerCodeOf(code) {
+    const [form, part, countries] = WIDER_CODES.find(([pattern]) => pattern.test(code)) ?? [];
+    return { key: form ? code.replace(form, part) : code, countries };
 }
 
 function isInStreet(phrase, words, streets) {
@@ -78,7 +84,7 @@ export function readAddress(address) {
         names: names.sort((one, other) => lengthOf(other) - lengthOf(one)),
         codes: phrases.filter(isCode).map((phrase) => {
             const key = phrase.text.replaceAll(" ", "");
-            return { ...phrase, key, widerKeys: widerCodes(key) };
+            return { ...phrase, key, wider: widerCodeOf(key) };
         }),
         numbers: phrases
             .filter(isHouseNumber)

@@ -3,7 +3,7 @@
 const setOf = (words) => new Set(words.split(/\s+/));
 
 const ENDS_A_STREET = setOf(`street st road rd lane ln drive dr way close court ct crescent cres terrace tce
-    highway hwy parkway pkwy trail trl turnpike tpke circle cir square sq row mews parade walk alley
+    highway hwy parkway pkwy trail trl turnpike tpke circle cir square sq row mews parade pde walk alley
     strasse str weg gasse platz ufer straat utca`);
 
 const STARTS_A_STREET = setOf(`rue chemin impasse quai cours route via viale corso piazza calle carrer

@@ -29,6 +29,7 @@ const LONG_FORMS = {
     hts: "heights",
     hwy: "highway",
     ln: "lane",
+    pde: "parade",
     pkwy: "parkway",
     pl: "place",
     rd: "road",
@@ -73,7 +74,7 @@ export function wordsOf(text) {
 
 /** One spelling for a word's many: "Mühlenstraße", "Muehlenstr." and "Muhlenstrasse" agree, as do "5th" and "5". */
 export const wordKey = (word) =>
-    SHORT_FORMS.get(word) ?? word.replace(/(?<=st)r(asse)?$|(?<=\d)(st|nd|rd|th)$|(?<=[aou])e/g, "");
+    SHORT_FORMS.get(word) ?? word.replace(/(?<=st)r(ass?e)?$|(?<=\d)(st|nd|rd|th)$|(?<=[aou])e/g, "");
 
 /** A name as it is looked up. It has no spaces, since people disagree on "De Land" and "DeLand". */
 export const nameKey = (name) => wordsOf(name).map(wordKey).join("");

@@ -1,18 +1,12 @@
 import { TOWNS_CREDIT } from "@goodturn/rules/places";
-import { countryName, streetLine } from "../places/countries.js";
+import { addressLines, countryName } from "../places/countries.js";
 
-const townOf = (place) => place.town || place.nearestTown;
-
-const LEADING_PARTS = {
-    address: (place) => [streetLine(place), `${townOf(place)} ${place.postcode}`.trim()],
-    street: (place) => [place.street, townOf(place)],
-    postcode: (place) => [`${place.postcode} ${townOf(place)}`.trim()],
-    town: (place, hasNamesake) => [place.name, hasNamesake && place.county],
-};
-
-function labelOf({ place, precision }, hasNamesake) {
-    const parts = [...LEADING_PARTS[precision](place, hasNamesake), place.region, countryName(place.country)];
-    return [...new Set(parts.filter(Boolean))].join(", ");
+function labelOf({ place }, hasNamesake) {
+    const town = place.name ?? (place.town || place.nearestTown);
+    const around = [hasNamesake && place.county, place.region, countryName(place.country)];
+    return [...addressLines({ ...place, town }), ...around.filter((name) => name !== town)]
+        .filter(Boolean)
+        .join(", ");
 }
 
 /** Towns that would read the same are told apart by their counties. */

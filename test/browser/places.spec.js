@@ -1,10 +1,11 @@
 import { distanceKm } from "@goodturn/rules/distance";
 import { expect, test } from "../support/browser/fixtures.js";
+import { row } from "../support/browser/steps.js";
 import { BRISTOL_CENTRE, loadSmallGazetteer } from "../support/gazetteer.js";
 import { join, newStreet, northOf, signIn } from "../support/members.js";
 import { itemPost, swapPost } from "../support/posts.js";
 
-const press = (page, name) => page.getByRole("button", { name }).click();
+const press = (page, name) => row(page, name).click();
 
 async function dragMap(page, x, y) {
     const box = await page.getByRole("group", { name: "Map" }).boundingBox();

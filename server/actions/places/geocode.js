@@ -3,7 +3,7 @@ import { ADDRESSES_READ_AS, POSTCODES_KEYED, TOWNS_NAMED } from "../../db/querie
 import { cellsToSearch, rankAddresses, streetReadings } from "../../places/ranking/addresses.js";
 import { rankPostcodes } from "../../places/ranking/postcodes.js";
 import { credible, shortlist } from "../../places/ranking/shortlist.js";
-import { suspectPhrases } from "../../places/ranking/slips.js";
+import { respeltStreets, suspectTowns } from "../../places/ranking/slips.js";
 import { rankTowns } from "../../places/ranking/towns.js";
 import { readAddress } from "../../places/readAddress.js";
 import { keysOneSlipFrom } from "../../places/words.js";
@@ -21,7 +21,7 @@ async function matchTowns(db, phrases, { isSlip }) {
 
 function findPostcodes(db, { codes, names, country }) {
     if (codes.length === 0) return [];
-    const keys = codes.flatMap(({ key, widerKeys }) => [key, ...widerKeys]);
+    const keys = codes.flatMap(({ key, wider }) => [key, wider.key]);
     return db.run(POSTCODES_KEYED, { keys, townKeys: names.map(({ key }) => key), country });
 }
 
@@ -37,18 +37,24 @@ async function findAreas(db, query) {
     }
 
     const areas = rank(spelledRight);
-    const misspelt = await matchTowns(db, suspectPhrases(query, areas[0]), { isSlip: true });
+    const misspelt = await matchTowns(db, suspectTowns(query, areas[0]), { isSlip: true });
     return misspelt.length > 0 ? rank([...spelledRight, ...misspelt]) : areas;
 }
 
 async function findAddresses(db, query, areas) {
-    const readings = streetReadings(query);
-    const addresses = await db.run(ADDRESSES_READ_AS, {
-        streetKeys: readings.map(({ street }) => street.key),
-        numberKeys: readings.map(({ number }) => number?.key ?? ""),
-        cells: cellsToSearch(areas),
-    });
-    return rankAddresses(query, readings, addresses, areas);
+    async function match(readings) {
+        if (readings.length === 0) return [];
+        const addresses = await db.run(ADDRESSES_READ_AS, {
+            streetKeys: readings.map(({ street }) => street.key),
+            numberKeys: readings.map(({ number }) => number?.key ?? ""),
+            cells: cellsToSearch(areas),
+        });
+        return rankAddresses(query, readings, addresses, areas);
+    }
+
+    const asTyped = streetReadings(query);
+    const found = await match(asTyped);
+    return found.length > 0 ? found : match(respeltStreets(query, asTyped, areas[0]));
 }
 
 /** The places that a typed address may mean, best first. Every point is one of the gazetteer's own. */

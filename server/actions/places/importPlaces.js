@@ -54,7 +54,7 @@ export async function importPlaces({ db }, file, report) {
         if (tally.addresses + tally.postcodes === 0) {
             throw new Error("No row has both a point and a postcode or street.");
         }
-        report("Saving");
+        report(`Saving ${counted(tally.addresses + tally.postcodes, "row", "rows")}`);
     }
 
     try {

@@ -73,7 +73,8 @@ export function recordOf(cells, columns, line) {
                 lat: coordinate(lat, "latitude", 90),
                 lng: coordinate(lng, "longitude", 180),
             }),
-            ...(street && ("number" in columns ? { number, street } : splitAddress(street))),
+            ...(street &&
+                ("number" in columns && "street" in columns ? { number, street } : splitAddress(street))),
             postcode: field("postcode").toUpperCase(),
             town: field("town"),
             region: field("region"),

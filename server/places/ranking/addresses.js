@@ -3,7 +3,7 @@ import { cellsAround } from "@goodturn/rules/geohash";
 import { reachKm, sizeOf } from "../reach.js";
 import { lengthOf } from "../readAddress.js";
 import { nameKey, postcodeKey } from "../words.js";
-import { byScore, isFree, isUnexplained, POINTS, pointsForHint, pointsForLength } from "./evidence.js";
+import { isFree, isUnexplained, POINTS, pointsForHint, pointsForLength } from "./evidence.js";
 
 const POSTCODE_REACH_KM = 8;
 const SEARCH_CELL_LENGTH = 4;
@@ -37,7 +37,7 @@ function liesElsewhere(place, { place: area, precision }) {
     return place.town !== "" && sizeOf(area) < CITY && place.nearestTown !== area.name;
 }
 
-function weighAddress(query, areas, place, { street, number }) {
+function weighAddress(query, areas, place, { street, number, isSlip }) {
     const used = number ? [street, number] : [street];
     const typed = (phrases, key) => phrases.find((phrase) => phrase.key === key && isFree(phrase, used));
     const ownTown = typed(query.names, nameKey(place.town || place.nearestTown));
@@ -60,12 +60,14 @@ function weighAddress(query, areas, place, { street, number }) {
     const score =
         base +
         POINTS.street +
+        (isSlip ? POINTS.slip : 0) +
         pointsForLength(street) +
         (number ? POINTS.houseNumber * lengthOf(number) : 0) +
         (ownTown ? POINTS.ownTown * (place.town ? 1 : 0.5) : 0) +
         (ownPostcode ? POINTS.ownPostcode : 0);
     return {
-        place,
+        // The nearest centre to a house on a city's edge is often the next town's.
+        place: { ...place, nearestTown: area?.place.name || area?.place.town || place.nearestTown },
         precision: number ? "address" : "street",
         used: [...used, ...own, ...(area?.used ?? [])],
         score,
@@ -74,7 +76,4 @@ function weighAddress(query, areas, place, { street, number }) {
 
 /** Weighs the gazetteer's houses and streets against `areas`, the towns and postcodes that the address names. */
 export const rankAddresses = (query, readings, addresses, areas) =>
-    addresses
-        .map((place) => weighAddress(query, areas, place, readings[place.reading]))
-        .filter(Boolean)
-        .sort(byScore);
+    addresses.map((place) => weighAddress(query, areas, place, readings[place.reading])).filter(Boolean);

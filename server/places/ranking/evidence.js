@@ -12,6 +12,7 @@ export const POINTS = {
     namedRegion: 4,
     namedCountry: 4,
     namedParentTown: 1,
+    besidePostcode: 2,
     postcodePrefix: 2,
     postcode: 3,
     street: 3,

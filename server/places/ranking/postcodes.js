@@ -1,7 +1,7 @@
 import { distanceKm } from "@goodturn/rules/distance";
 import { reachKm, sizeOf } from "../reach.js";
-import { lengthOf } from "../readAddress.js";
-import { byScore, isFree, LEAST_SCORE, POINTS, pointsForHint, withSurroundings } from "./evidence.js";
+import { covers, lengthOf } from "../readAddress.js";
+import { isFree, LEAST_SCORE, POINTS, pointsForHint, withSurroundings } from "./evidence.js";
 
 // A postcode's point may lie this far outside the town that it serves.
 const POSTAL_REACH_KM = 6;
@@ -50,18 +50,36 @@ function weighPostcode(query, towns, { postcode: place, phrase, isShared }) {
     return { ...alone, used: [...alone.used, ...town.used], score: Math.max(score, alone.score) };
 }
 
+/** Of the places that share a postcode, the one that was typed is the one meant. */
+function withoutUntypedSiblings({ names }, rows) {
+    const typed = rows.filter((row) =>
+        names.some(({ key, isInStreet }) => key === row.townKey && !isInStreet),
+    );
+    return rows.filter((row) => typed.includes(row) || !typed.some(({ country }) => country === row.country));
+}
+
+function rowsFor({ key, wider }, postcodes) {
+    const exact = postcodes.filter((row) => row.key === key);
+    if (exact.length > 0) return exact;
+    return postcodes.filter(
+        (row) => row.key === wider.key && (wider.countries?.includes(row.country) ?? true),
+    );
+}
+
+/** Whether one candidate is a whole postcode, such as "BS7 8AE", and the other only its first part. */
+const narrows = (one, other) =>
+    one.place.key.length > other.place.key.length &&
+    one.place.country === other.place.country &&
+    covers(one.used[0], other.used[0]);
+
 /** Weighs the gazetteer's rows for the address's possible postcodes against the towns that it names. */
 export function rankPostcodes(query, postcodes, towns) {
-    const matches = query.codes.flatMap((phrase) => {
-        const exact = postcodes.filter(({ key }) => key === phrase.key);
-        const found =
-            exact.length > 0 ? exact : postcodes.filter(({ key }) => phrase.widerKeys.includes(key));
-        const isShared = (postcode) =>
-            found.some((other) => other !== postcode && other.country === postcode.country);
-        return found.map((postcode) => ({ postcode, phrase, isShared: isShared(postcode) }));
+    const candidates = query.codes.flatMap((phrase) => {
+        const rows = withoutUntypedSiblings(query, rowsFor(phrase, postcodes));
+        return rows.flatMap((postcode) => {
+            const isShared = rows.some((other) => other !== postcode && other.country === postcode.country);
+            return weighPostcode(query, towns, { postcode, phrase, isShared }) ?? [];
+        });
     });
-    return matches
-        .map((match) => weighPostcode(query, towns, match))
-        .filter(Boolean)
-        .sort(byScore);
+    return candidates.filter((candidate) => !candidates.some((other) => narrows(other, candidate)));
 }

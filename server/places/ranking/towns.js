@@ -26,6 +26,7 @@ function countStrayWords(query, used) {
             street.last < first &&
             !words.slice(street.last + 1, first).some(({ text }) => /^\d{4,}$/.test(text)),
     );
+    if (streets.some((street) => street.part === part && street.first > last)) return 1;
     const sides = followsStreet ? [last + 1] : [first - 1, last + 1];
     return sides.filter((at) => words[at]?.part === part && isUnexplained(query, at, used)).length;
 }
@@ -40,17 +41,24 @@ function isRegionName(query, { place, used: [{ key }] }) {
 const hasOwnPostcodePrefix = ({ codes }, place) =>
     codes.some(({ text }) => /^\d{5}$/.test(text) && place.regionKeys.includes(text.slice(0, 2)));
 
+/** Most of Europe writes the town straight after the postcode. A number that starts the address is a house's. */
+const followsPostcode = ({ codes }, { first }) =>
+    codes.some(
+        (code) => code.first > 0 && code.last + 1 === first && /^\d{4,6}$|^\d\d \d{3}$/.test(code.text),
+    );
+
 /** A town's name usually stands by itself, and near the end. */
 function pointsForContext(query, candidate) {
     const { place, used, doubt } = candidate;
     const strays = countStrayWords(query, used);
     const isUnconfirmed = used.length === 1;
-    const isAbroad = query.country && query.country !== place.country;
+    // Some town somewhere is spelt like almost any word, so doubts count twice abroad and for short names.
+    const isLongShot = query.country !== place.country || used[0].key.length <= 3;
     const later = query.words.filter((_, at) => at > used[0].last && isUnexplained(query, at, used));
     return (
         strays * POINTS.strayWord +
-        // Some town somewhere is spelt nearly like any word, so doubts count twice outside the member's country.
-        (isUnconfirmed && isAbroad ? strays * POINTS.strayWord + doubt : 0) +
+        (isUnconfirmed && isLongShot ? strays * POINTS.strayWord + (query.country ? doubt : 0) : 0) +
+        (followsPostcode(query, used[0]) ? POINTS.besidePostcode : 0) +
         (hasOwnPostcodePrefix(query, place) ? POINTS.postcodePrefix : 0) +
         Math.min(later.length, MAX_LATER_WORDS) * POINTS.laterWord +
         (isUnconfirmed && isRegionName(query, candidate) ? POINTS.regionName : 0)
