@@ -7,6 +7,10 @@ const proxyTrust = z.union([z.string().regex(/^\d+$/).transform(Number), z.strin
 
 const storeListing = z.url({ protocol: /^https$/, ...required("the https address of the app's listing") });
 
+const NEEDED_FOR_S3 = ["S3_ENDPOINT", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"];
+
+export const usesS3 = ({ PHOTO_STORE }) => PHOTO_STORE.startsWith("s3://");
+
 const databaseSchema = z.object({
     DATABASE_URL: z.string(required("a postgres:// address")).regex(/^postgres(ql)?:\/\//),
 });
@@ -28,6 +32,17 @@ const serverSchema = databaseSchema
         APP_STORE_URL: storeListing.optional(),
         PLAY_STORE_URL: storeListing.optional(),
         SECRET_KEY: z.string(required("at least 32 random characters")).min(32),
+        PHOTO_STORE: z
+            .string(required("a folder, or s3://BUCKET"))
+            .regex(/^(s3:\/\/[a-z0-9.-]+|(?!.*:\/\/).+)$/),
+        S3_ENDPOINT: z.url({ protocol: /^https?$/, ...required("the address of your S3 server") }).optional(),
+        S3_REGION: z.string().default("us-east-1"),
+        S3_ACCESS_KEY_ID: z.string().optional(),
+        S3_SECRET_ACCESS_KEY: z.string().optional(),
+    })
+    .refine((settings) => !usesS3(settings) || NEEDED_FOR_S3.every((name) => settings[name]), {
+        path: ["PHOTO_STORE"],
+        error: `on S3 needs ${NEEDED_FOR_S3.join(", ")}`,
     })
     .refine((settings) => Boolean(settings.TLS_CERT_FILE) === Boolean(settings.TLS_KEY_FILE), {
         path: ["TLS_CERT_FILE"],

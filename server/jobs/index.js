@@ -1,4 +1,5 @@
 import { forgetExpired } from "../actions/forgetExpired.js";
+import { sweepPhotos } from "../actions/photos/sweep.js";
 import { retireExpiredPosts } from "../actions/posts/retire.js";
 import { noticeJobs } from "./notices.js";
 
@@ -6,5 +7,6 @@ export const JOBS = [
     // A schedule is a cron pattern in UTC. Each tick runs in one process only.
     { name: "forget-expired", schedule: "20 * * * *", run: forgetExpired },
     { name: "retire-expired-posts", schedule: "25 * * * *", run: retireExpiredPosts },
+    { name: "sweep-photos", schedule: "50 * * * *", run: sweepPhotos },
     ...noticeJobs,
 ];

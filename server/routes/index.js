@@ -5,6 +5,7 @@ import { healthRoutes } from "./health.js";
 import { memberRoutes } from "./members.js";
 import { moderationRoutes } from "./moderation.js";
 import { noticeRoutes } from "./notices.js";
+import { photoRoutes } from "./photos.js";
 import { placeRoutes } from "./places.js";
 import { postRoutes } from "./posts.js";
 import { responseRoutes } from "./responses.js";
@@ -13,6 +14,7 @@ import { safetyRoutes } from "./safety.js";
 export const ROUTES = [
     // Express tries routes in order, so the busiest come first.
     ...postRoutes,
+    ...photoRoutes,
     ...conversationRoutes,
     ...responseRoutes,
     ...memberRoutes,

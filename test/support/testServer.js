@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { rm } from "node:fs/promises";
 import { dropDatabase, ensureDatabase } from "../../dev/server/databases.js";
 import { localParts } from "../../dev/server/localParts.js";
 import { startMailCatcher } from "../../dev/server/mailCatcher.js";
@@ -48,6 +49,7 @@ export async function startTestServer({ settings, ...parts } = {}) {
             await running.stop();
             await catcher.stop();
             await dropDatabase(databaseName);
+            await rm(running.context.settings.PHOTO_STORE, { recursive: true, force: true });
         },
     };
 }

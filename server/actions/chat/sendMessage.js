@@ -6,6 +6,7 @@ import { STORE_MESSAGE } from "../../db/queries/chat.js";
 import { invalid, notFound, Refusal, signedOut } from "../../errors.js";
 import { presentMessage } from "../../presenters/chat.js";
 import { limitReached } from "../allowances.js";
+import { claimPhotos } from "../photos/attach.js";
 
 const REFUSALS = {
     signed_out: signedOut,
@@ -30,6 +31,7 @@ export async function sendMessage(context, session, { id, conversationId, kind, 
     const { db, clock, events } = context;
     const memberId = session.accountId;
     const message = { id, conversationId, kind, body, senderId: memberId, sentAt: clock.now() };
+    if (kind === "photo") await claimPhotos(context, memberId, { field: "body", urls: [body] });
 
     const [{ verdict, seq, otherId, otherUnread }] = await store(db, {
         ...message,

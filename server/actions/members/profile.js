@@ -1,6 +1,7 @@
 import { publicPlace } from "@goodturn/rules/postPlace";
 import { notFound, signedOut } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
+import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 
 export async function readProfile({ db, settings }, member) {
@@ -45,6 +46,9 @@ export async function saveProfile(context, { accountId: id }, { lat, lng, atHome
             trueLng: lng,
             notifyPrefs: { ...member.notifyPrefs, ...notifyPrefs },
         });
+        if (member.photoUrl && member.changed("photoUrl")) {
+            await claimPhotos(context, id, { field: "photoUrl", urls: [member.photoUrl] }, transaction);
+        }
         const isNewHome = atHome && ["atHome", "trueLat", "trueLng"].some((field) => member.changed(field));
         if (isNewHome) await blurEarlierPosts(context, id, transaction);
 

@@ -8,6 +8,7 @@ import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
+import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 import { broadcastPost } from "../notices/broadcasts.js";
 import { screenWords } from "../reports/wordFilter.js";
@@ -24,6 +25,7 @@ async function savePost(context, post, author, input, transaction) {
         ...parseInput(postSchemaAt(now), input),
         createdAt: post.createdAt ?? now,
     };
+    await claimPhotos(context, author.id, { field: "photoUrls", urls: fields.photoUrls }, transaction);
     post.set({
         ...fields,
         ...(await withAreaLabel(context, placeOfPost(truePlaceOf(author), fields), transaction)),

@@ -2,6 +2,7 @@ import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
 import { defineMembers } from "./members.js";
 import { defineNotices } from "./notices.js";
+import { definePhotos } from "./photos.js";
 import { definePosts } from "./posts.js";
 import { defineReports } from "./reports.js";
 import { defineRequests } from "./requests.js";
@@ -13,6 +14,7 @@ export function defineModels(sequelize) {
     defineAccounts(sequelize);
     defineRequests(sequelize);
     defineMembers(sequelize);
+    definePhotos(sequelize);
     definePosts(sequelize);
     defineResponses(sequelize);
     defineChat(sequelize);
