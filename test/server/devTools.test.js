@@ -50,12 +50,13 @@ test("a seeding that was cut short starts again, and a finished one is left alon
 
     await seedOnce(context);
     assert.ok((await db.Response.count()) > 0);
+    const sampleSize = await db.Member.count();
     await join(server);
     await seedOnce(context);
-    assert.equal(await db.Member.count(), 26);
+    assert.equal(await db.Member.count(), sampleSize + 1);
 
     await seedOnce(context, { reset: true });
-    assert.equal(await db.Member.count(), 25);
+    assert.equal(await db.Member.count(), sampleSize);
 });
 
 test("the address for phones is on a real network, or there is none", () => {
