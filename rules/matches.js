@@ -1,8 +1,20 @@
 import * as z from "zod";
 import { choice, id } from "./fields.js";
+import { isListed } from "./postLife.js";
+import { rateLimit } from "./rateLimits.js";
+import { whyNotContribute } from "./refusals.js";
+import { DAY } from "./time.js";
 
 /** Best first. */
 export const MATCH_KINDS = ["two-way", "ring", "one-way"];
+
+export const MATCHES_PREVIEWED = 3;
+
+// For each recipient. In a city, a common trade gains matches all day.
+export const MATCH_NOTICES_A_DAY = rateLimit("match-notices", 5, DAY);
+
+export const canHaveMatches = (member, post, now) =>
+    post.type === "swap" && post.authorId === member.id && isListed(post, now) && !whyNotContribute(member);
 
 const POST_IDS_MESSAGE = "Give the ids of the match's posts, in its order.";
 
@@ -16,5 +28,3 @@ export const matchSchema = z
         path: ["postIds"],
         error: POST_IDS_MESSAGE,
     });
-
-export const ringProposalSchema = z.object({ postIds: z.tuple([id, id], POST_IDS_MESSAGE) });

@@ -11,6 +11,7 @@ export const NOTIFY_TOGGLES = {
     responses: on("Responses", "Someone responds to your post, or accepts your offer", "response"),
     messages: on("Messages", "A chat has been unread for ten minutes", "message"),
     nearbyHelp: on("Nearby help", "A neighbour needs a hand. Only urgent posts are e-mailed", "help"),
+    matches: on("Matches", "Your swap has a new two-way match or ring"),
     nearbyFood: optIn("Surplus food", "Food is given away within your radius", "food"),
     digest: optIn("Weekly digest", "The week's new posts near you, on Monday morning", "digest"),
     reports: { ...on("New reports", "A report is waiting for a moderator", "moderation"), role: "moderator" },

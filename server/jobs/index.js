@@ -1,6 +1,7 @@
 import { forgetExpired } from "../actions/forgetExpired.js";
 import { sweepPhotos } from "../actions/photos/sweep.js";
 import { retireExpiredPosts } from "../actions/posts/retire.js";
+import { matchJobs } from "./matches.js";
 import { noticeJobs } from "./notices.js";
 
 export const JOBS = [
@@ -9,4 +10,5 @@ export const JOBS = [
     { name: "retire-expired-posts", schedule: "25 * * * *", run: retireExpiredPosts },
     { name: "sweep-photos", schedule: "50 * * * *", run: sweepPhotos },
     ...noticeJobs,
+    ...matchJobs,
 ];

@@ -1,4 +1,5 @@
 import { standingAt } from "@goodturn/rules/responses";
+import { ringLegOf } from "@goodturn/rules/rings";
 import { presentCard } from "./members.js";
 import { pick } from "./pick.js";
 import { presentPost } from "./posts.js";
@@ -17,6 +18,7 @@ const RESPONSE_FIELDS = [
 export const presentResponse = (response, { post, author, responder }, now) => ({
     ...pick(response, RESPONSE_FIELDS),
     ...standingAt(response, post, now),
+    ringLeg: ringLegOf(response),
     responder: presentCard(responder),
     post: presentPost(post, author, now),
 });

@@ -2,6 +2,7 @@ import { authRoutes } from "./auth.js";
 import { conversationRoutes } from "./conversations.js";
 import { fontRoutes } from "./fonts.js";
 import { healthRoutes } from "./health.js";
+import { matchRoutes } from "./matches.js";
 import { memberRoutes } from "./members.js";
 import { moderationRoutes } from "./moderation.js";
 import { noticeRoutes } from "./notices.js";
@@ -17,6 +18,7 @@ export const ROUTES = [
     ...photoRoutes,
     ...conversationRoutes,
     ...responseRoutes,
+    ...matchRoutes,
     ...memberRoutes,
     ...noticeRoutes,
     ...placeRoutes,

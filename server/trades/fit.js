@@ -29,8 +29,8 @@ export function keysOf({ trades, words, work }, side) {
 
 /** What is stored with a swap so that it can be matched. */
 export function readSwap({ offerText, wantText }) {
-    const offer = classify(offerText, "offer");
-    const want = classify(wantText, "want");
+    const offer = classify(offerText ?? "", "offer");
+    const want = classify(wantText ?? "", "want");
     return {
         offerKeys: keysOf(offer, "offer"),
         wantKeys: keysOf(want, "want"),

@@ -5,7 +5,7 @@ import { readSwap } from "../../server/trades/fit.js";
 
 const ONE_STREET = { lat: 0, lng: 0, radiusKm: 1 };
 
-const swapOf = (id, texts) => ({ id, authorId: id, ...ONE_STREET, ...readSwap({ offerText: "", wantText: "", ...texts }) });
+const swapOf = (id, texts) => ({ id, authorId: id, ...ONE_STREET, ...readSwap(texts) });
 
 /**
  * Scores a JSON or YAML list of `{want, offer}` with all of its offers posted in one street.
@@ -27,8 +27,14 @@ export function scorePhrasings(file) {
 
     return {
         offerCount: offers.length,
-        rightFirst: { count: answerable.filter(({ offer, suggested }) => suggested === offer).length, of: answerable.length },
-        wronglySuggested: { count: unanswerable.filter(({ suggested }) => suggested).length, of: unanswerable.length },
+        rightFirst: {
+            count: answerable.filter(({ offer, suggested }) => suggested === offer).length,
+            of: answerable.length,
+        },
+        wronglySuggested: {
+            count: unanswerable.filter(({ suggested }) => suggested).length,
+            of: unanswerable.length,
+        },
         mistakes: results.filter(({ offer, suggested }) => suggested !== offer),
     };
 }

@@ -5,6 +5,7 @@ import { presentBlock } from "../../presenters/blocks.js";
 import { hasLeft } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { endLiveResponses } from "../responses/endLiveResponses.js";
+import { lapseRingsBetween } from "../rings/follow.js";
 
 /** Holds both rows, so that neither can respond to the other meanwhile. Returns the other's. */
 async function lockPair({ db }, member, otherId, transaction) {
@@ -32,6 +33,7 @@ export const blockMember = (context, member, otherId) =>
         await spendAllowance(context, BLOCKS_A_DAY, member.id, transaction);
         // First, because a deal leaves out the responses across a block.
         await endLiveResponses(context, member, { otherId }, transaction);
+        await lapseRingsBetween(context, member.id, otherId, transaction);
         const block = await db.Block.create({ ...pair, createdAt: clock.now() }, { transaction });
         events.send([member.id, otherId], { type: "member" }, transaction);
         return presentBlock(block, other);

@@ -28,6 +28,8 @@ function noticesOf({ response, changes: { state, endReason, authorConfirmed, res
         const toOtherParty = authorConfirmed ? toResponder : toAuthor;
         return toOtherParty(state === "completed" ? "exchange_completed" : "completion_asked", response);
     }
+    // A ring tells its three members itself.
+    if (response.ringId) return [];
     if (state === "accepted") return toResponder("response_accepted", response);
     if (endReason === "declined") return toResponder("response_declined", response);
     if (endReason === "withdrawn") return toAuthor("response_withdrawn", response);

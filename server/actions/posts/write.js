@@ -7,6 +7,8 @@ import { invalid, parseInput, refuseIf } from "../../errors.js";
 import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
+import { queueMatchNotices } from "../matches/announce.js";
+import { POST_READING, readingOf } from "../matches/readings.js";
 import { lockMember } from "../members/lockMember.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
@@ -29,9 +31,11 @@ async function savePost(context, post, author, input, transaction) {
     post.set({
         ...fields,
         ...(await withAreaLabel(context, placeOfPost(truePlaceOf(author), fields), transaction)),
+        ...readingOf(POST_READING, fields),
         updatedAt: now,
         expiresAt: expiryOf(fields),
     });
+    await queueMatchNotices(context, post, transaction);
     await post.save({ transaction });
     await screenWords(context, post, transaction);
 }

@@ -2,6 +2,7 @@ import { whereNotBlocked } from "../../db/conditions.js";
 import { notFound } from "../../errors.js";
 import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
+import { followOutcome } from "../rings/follow.js";
 
 // A deal is a post with its responses, held under the post's row lock. Every change of state passes
 // through this file, so that no order of concurrent requests can break a limit.
@@ -44,6 +45,7 @@ export async function settleDeal(context, deal, { stage, updates }, transaction)
         announceResponse(context, response, transaction);
     }
     await noticeResponseUpdates(context, updates, transaction);
+    await followOutcome(context, deal.post, { stage, updates }, transaction);
     if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);
     await deal.post.update({ stage, ...countsOf(deal) }, { transaction });
 }

@@ -1,5 +1,6 @@
 import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
+import { defineMatches } from "./matches.js";
 import { defineMembers } from "./members.js";
 import { defineNotices } from "./notices.js";
 import { definePhotos } from "./photos.js";
@@ -20,5 +21,6 @@ export function defineModels(sequelize) {
     defineChat(sequelize);
     defineReports(sequelize);
     defineNotices(sequelize);
+    defineMatches(sequelize);
     return sequelize.models;
 }

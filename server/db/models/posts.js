@@ -36,7 +36,19 @@ export const POST_ATTRIBUTES = {
     expiresAt: DATE,
 };
 
+// What the vocabulary made of the post's text. Only tuned queries read these.
+const READING_ATTRIBUTES = {
+    offerKeys: ARRAY(TEXT),
+    wantKeys: ARRAY(TEXT),
+    offerStems: ARRAY(TEXT),
+    vocabularyVersion: TEXT,
+};
+
 export function definePosts(sequelize) {
-    const Post = sequelize.define("Post", POST_ATTRIBUTES);
+    const Post = sequelize.define(
+        "Post",
+        { ...POST_ATTRIBUTES, ...READING_ATTRIBUTES },
+        { defaultScope: { attributes: { exclude: Object.keys(READING_ATTRIBUTES) } } },
+    );
     Post.belongsTo(sequelize.models.Member, { as: "author", foreignKey: "authorId" });
 }

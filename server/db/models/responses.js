@@ -11,6 +11,7 @@ export function defineResponses(sequelize) {
         postAuthorId: UUID,
         responderId: UUID,
         offerText: TEXT,
+        ringId: UUID,
         state: TEXT,
         endReason: TEXT,
         authorConfirmed: BOOLEAN,

@@ -1,4 +1,5 @@
 import { digestKinds } from "./digest.js";
+import { matchKinds } from "./matches.js";
 import { neighbourhoodKinds } from "./neighbourhood.js";
 import { reminderKinds } from "./reminders.js";
 import { moderationKinds } from "./moderation.js";
@@ -28,4 +29,5 @@ export const NOTICE_KINDS = {
     ...neighbourhoodKinds,
     ...reminderKinds,
     ...digestKinds,
+    ...matchKinds,
 };

@@ -99,7 +99,7 @@ carpentry:
         fitted
     covers: kitchen-fitting
 handyman:
-    label: odd jobs
+    label: help with odd jobs
     names: handyman, handywoman, handyperson, handy man, handy person, odd job, diy, small repairs, minor
         repairs, general repairs, home repairs, household repairs, property maintenance, general maintenance,
         building maintenance, honey do, someone handy, snagging, little repairs
@@ -224,7 +224,7 @@ glazing:
         - $fix, $fit, crack, smash, shatter, misted, draughty, drafty, board up + window, glass, pane
     hints: pane
 locksmith:
-    label: locks and keys
+    label: locksmith work
     names:
         locksmith, locked out, lockout, rekey, deadbolt, deadlock, locked myself out, wont lock, doesnt lock,
         wont unlock

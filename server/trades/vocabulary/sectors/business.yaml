@@ -38,7 +38,7 @@ payroll:
         - pay, paid + staff, employee, team, workers
     hints: wages, paying my staff, pay my staff
 credit-control:
-    label: chasing payments
+    label: credit control
     names: credit control, debt collection, debt collector, debt recovery, collection agency, late payers,
         debtors, late payment, owes me, owe me, late paying
     jobs:

@@ -31,7 +31,7 @@ murals:
     jobs:
         - paint, painter, design + mural
 signs:
-    label: signs
+    label: sign making
     names: signage, signwriter, signwriting, signwritten, sign writer, sign writing, sign written, signmaker,
         shop sign, fascia sign, neon sign, chalkboard, blackboard, sandwich board, vinyl lettering, window
         lettering, window graphics, window vinyl, decals, van livery, vehicle livery, pavement sign
@@ -153,7 +153,7 @@ proofreading:
           spelling, punctuation, grammar
     hints: editor, editing, grammar, spelling, manuscript
 social-media:
-    label: social media
+    label: social media help
     names: social media, socials, instagram, insta, tiktok, tik tok, facebook, pinterest, linkedin, twitter,
         reels, hashtag, followers, influencer, content calendar, content creator, content creation, community
         management, social posts, social content, social media marketing, post for us, post for me, on the
@@ -169,7 +169,7 @@ social-media:
     covers: online-ads
     taught: true
 seo:
-    label: search rankings
+    label: SEO
     names: seo, search engine, search ranking, search results, keyword, google business, google my business,
         google maps, google listing, google profile, backlinks, link building, local search, found online,
         find us online, find me online
@@ -258,6 +258,6 @@ bookbinding:
     jobs:
         - bind, bound, restore, repair + book, thesis
 bookselling:
-    label: books to read
+    label: books
     names: bookshop, bookstore, bookseller, second hand books, secondhand books, used books, paperbacks, rare
         books, comic books, old books

@@ -1,5 +1,5 @@
 web-design:
-    label: websites
+    label: web design
     names: website, web site, web design, web developer, web development, web dev, webpage, web page, landing
         page, homepage, wordpress, squarespace, wix, webflow, webmaster, web presence, online presence, web
         hosting, domain name, front end, html, web person, portfolio site, page site, online portfolio,
@@ -17,7 +17,7 @@ web-design:
         blog, visitors
     covers: online-shops
 online-shops:
-    label: online shops
+    label: online shop set-up
     names:
         ecommerce, e commerce, shopify, woocommerce, online shop, online store, webshop, web shop, web store,
         etsy, online ordering, amazon listings, ebay listings, shopping cart, checkout page, online checkout,

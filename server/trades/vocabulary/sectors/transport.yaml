@@ -71,7 +71,7 @@ tours:
     label: guided tours
     names: tour guide, guided tour, walking tour, guided walk, sightseeing, food tour
 accommodation:
-    label: a place to stay
+    label: accommodation
     names: bed and breakfast, b and b, guest house, guesthouse, accommodation, overnight stay, place to stay,
         somewhere to stay, hotel room, weekend stay, night stay, lodging
     hints: holiday cottage, holiday let, vacation rental, glamping

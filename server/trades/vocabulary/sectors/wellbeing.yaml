@@ -22,7 +22,7 @@ barbering:
     hints: shave, fades, a fade
     covers: hairdressing
 nails:
-    label: nails
+    label: nail care
     names:
         manicure, manicurist, pedicure, mani, pedi, nails, nail art, nail tech, nail technician, nail salon,
         nail bar, nail extensions, shellac, gel polish, acrylics, biab, gels, infills
@@ -42,7 +42,7 @@ hair-removal:
         - wax + leg, bikini, back, chest, underarm, brazilian, lip
     hints: wax
 brows-and-lashes:
-    label: brows and lashes
+    label: brow and lash treatments
     names: brow, eyebrow, lash, eyelash, microblading, lash extensions, lash lift, threading
 make-up:
     label: make-up
