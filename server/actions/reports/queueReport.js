@@ -4,13 +4,17 @@ import { recordNotices } from "../notices/record.js";
 import { TARGETS } from "./targets.js";
 
 /** Moderators hear once of each target that joins the queue, however many go on to report it. */
-async function alertModerators(context, { targetType, targetId, subjectId, reason }, transaction) {
+async function alertModerators(
+    context,
+    { id: reportId, targetType, targetId, subjectId, reason },
+    transaction,
+) {
     const { Member, Report } = context.db;
     if ((await Report.count({ where: { targetId, state: "open" }, transaction })) > 1) return;
 
     const where = { role: "moderator", status: "active", id: { [Op.ne]: subjectId } };
     const moderators = await Member.findAll({ where, attributes: ["id"], transaction });
-    const notice = { kind: "report_received", details: { targetType, targetId, reason } };
+    const notice = { kind: "report_received", details: { reportId, targetType, reason } };
     await recordNotices(
         context,
         moderators.map(({ id }) => ({ ...notice, memberId: id })),

@@ -34,9 +34,9 @@ export const moderationKinds = {
         }),
         mail: {
             action: "Review it",
-            stillMatters: async ({ member, details: { targetId } }, { db }) =>
+            stillMatters: async ({ member, details: { reportId } }, { db }) =>
                 member.role === "moderator" &&
-                (await db.Report.count({ where: { targetId, state: "open" } })) > 0,
+                (await db.Report.count({ where: { id: reportId, state: "open" } })) > 0,
         },
     },
 };
