@@ -15,7 +15,11 @@ const ACTIONS = {
 function renderEntry({ item: { action, moderator, subject, post, reason, createdAt } }) {
     const { actor = moderator?.displayName ?? DELETED_MEMBER, words, icon, tone } = ACTIONS[action];
     return (
-        <View accessible className="flex-row gap-3 rounded-[20px] border-2 border-line bg-panel p-3">
+        <View
+            accessible
+            tabIndex={0}
+            className="flex-row gap-3 rounded-[20px] border-2 border-line bg-panel p-3"
+        >
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1 gap-0.5">
                 <Text variant="smallStrong">{`${actor} ${words} ${subject?.businessName ?? DELETED_MEMBER}`}</Text>

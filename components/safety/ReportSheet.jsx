@@ -43,13 +43,6 @@ export function ReportSheet({ targetType, targetId, otherMember, messages = [], 
                 Only moderators see who sent a report. If anyone is in danger, call the emergency services
                 first.
             </Text>
-            <FormField
-                as={ChoicePills}
-                control={form.control}
-                name="reason"
-                label="What's wrong?"
-                options={REASONS}
-            />
             {messages.length > 0 && (
                 <FormField
                     as={MessagePicker}
@@ -61,6 +54,13 @@ export function ReportSheet({ targetType, targetId, otherMember, messages = [], 
                     otherMember={otherMember}
                 />
             )}
+            <FormField
+                as={ChoicePills}
+                control={form.control}
+                name="reason"
+                label="What's wrong?"
+                options={REASONS}
+            />
             <FormTextField
                 control={form.control}
                 name="note"

@@ -1,7 +1,7 @@
 import { whyNotModerate } from "@goodturn/rules/moderation";
 import { useState } from "react";
 import { View } from "react-native";
-import { EmptyState, InnerHeader, Screen, SegmentedControl } from "../../../components/kit";
+import { ChoicePills, EmptyState, InnerHeader, Screen } from "../../../components/kit";
 import { DecisionLog } from "../../../components/moderation/DecisionLog";
 import { HiddenPosts } from "../../../components/moderation/HiddenPosts";
 import { ReportQueue } from "../../../components/moderation/ReportQueue";
@@ -29,7 +29,7 @@ export default function Moderation() {
             ) : (
                 <>
                     <View className="px-5 pb-1">
-                        <SegmentedControl options={optionsOf(VIEWS)} value={view} onChange={setView} />
+                        <ChoicePills options={optionsOf(VIEWS)} value={view} onChange={setView} />
                     </View>
                     <Content />
                 </>
