@@ -11,8 +11,8 @@ const SERVER_URL = "https://goodturn.example";
 // Hermes ships no compiler for Linux on Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
 
-const expo = (args, serverUrl = SERVER_URL) =>
-    runExpo(args, { cwd: ROOT, env: { GOODTURN_SERVER_URL: serverUrl } });
+const expo = (args, serverUrl = SERVER_URL, settings = {}) =>
+    runExpo(args, { cwd: ROOT, env: { GOODTURN_SERVER_URL: serverUrl, ...settings } });
 
 describe("the production bundles", () => {
     let folder;
@@ -48,6 +48,15 @@ describe("the production settings", () => {
         for (const address of ["", "http://goodturn.example"]) {
             await assert.rejects(expo(["config"], address), /Set GOODTURN_SERVER_URL/);
         }
+    });
+
+    test("turn the map on for each platform that has a key", async () => {
+        const keys = { GOODTURN_MAPS_KEY_IOS: "a-key", GOODTURN_MAPS_KEY_ANDROID: "" };
+        const { stdout } = await expo(["config", "--type", "introspect", "--json"], SERVER_URL, keys);
+        const { extra, ios } = JSON.parse(stdout);
+
+        assert.deepEqual(extra.hasMapsKey, { ios: true, android: false });
+        assert.equal(ios.infoPlist.GMSApiKey, "a-key");
     });
 
     test("carry the address, ask only for what the app uses, and keep its data out of backups", async () => {

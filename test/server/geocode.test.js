@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { LOOKUPS_A_MINUTE } from "@goodturn/rules/places";
 import { MINUTE } from "@goodturn/rules/time";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { findPlaces } from "../../server/actions/places/geocode.js";
 import { assertRefused } from "../support/caller.js";
 import { importFile, loadSmallGazetteer } from "../support/gazetteer.js";

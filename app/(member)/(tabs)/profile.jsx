@@ -1,5 +1,6 @@
+import { TOWNS_CREDIT } from "@goodturn/rules/places";
 import { useRouter } from "expo-router";
-import { Heading, ScrollBody, Section, SettingsRow } from "../../../components/kit";
+import { Heading, ScrollBody, Section, SettingsRow, Text } from "../../../components/kit";
 import { OwnBusinessCard } from "../../../components/profile/OwnBusinessCard";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
 import { SafetySettings } from "../../../components/safety/SafetySettings";
@@ -53,6 +54,9 @@ export default function Profile() {
                     onPress={signOut}
                 />
             </Section>
+            <Text variant="caption" tone="muted" className="text-center">
+                {TOWNS_CREDIT}
+            </Text>
         </ScrollBody>
     );
 }

@@ -64,7 +64,9 @@ export const countryCode = (text) => (/^[a-z]{2}$/i.test(text) ? text.toUpperCas
 
 /** One row as a record for the gazetteer. Its point is left out where the row gives none. */
 export function recordOf(cells, columns, line) {
-    const field = (name) => (name in columns ? tidy(cells[columns[name]]) : "");
+    // A column of numbers with a gap in it is often saved as "10969.0".
+    const field = (name) =>
+        name in columns ? tidy(cells[columns[name]]).replace(/^(\d+)[.,]00?$/, "$1") : "";
     try {
         const [lat, lng, number] = [field("lat"), field("lng"), field("number")];
         const street = field("street") || field("address");

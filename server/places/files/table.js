@@ -8,7 +8,7 @@ const DELIMITERS = ["\t", ";", ",", "|"];
 const LINES_SEARCHED = 30;
 
 // GeoNames' postal files have twelve columns, no header and no quoting.
-const GEONAMES_ROW = /^[A-Z]{2}(\t[^\t]*){8}(\t-?[\d.,]*){2}(\t\d?)?$/;
+const GEONAMES_ROW = /^[A-Z]{2}(\t[^\t]*){8}(\t[-+\d.,eE]+){2}(\t|$)/;
 const GEONAMES_LAYOUT = {
     columns: { country: 0, postcode: 1, town: 2, region: 3, lat: 9, lng: 10 },
     width: 12,
@@ -17,7 +17,7 @@ const GEONAMES_LAYOUT = {
 
 const NO_HEADER =
     `None of its first ${LINES_SEARCHED} lines is a header with "latitude" and "longitude" columns, ` +
-    "divided by commas, semicolons or tabs.";
+    "divided by commas, semicolons or tabs. Only a GeoNames postal file, as downloaded, needs none.";
 
 const isHeader = (columns) => "lat" in columns && "lng" in columns;
 

@@ -1,6 +1,12 @@
 import { configure } from "@testing-library/react-native";
+import { UIManager } from "react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+
+// As in an iOS build that has a Maps key.
+const { hasViewManagerConfig } = UIManager;
+UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap" || hasViewManagerConfig(name);
 
 // Timers are fake in screen tests, so this much waiting takes no real time, however busy the machine.
 configure({ asyncUtilTimeout: 3000 });
