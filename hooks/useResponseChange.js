@@ -2,7 +2,7 @@ import { ACCEPT_LIMITS, keepsAcceptedOnReopen, whyNotReopen } from "@goodturn/ru
 import { useState } from "react";
 import { useDialog } from "../context/DialogContext";
 import { useServices } from "../context/ServicesContext";
-import { LEAVING_QUESTIONS } from "../utils/responseWording";
+import { LEAVING_QUESTIONS, LEAVING_RING_QUESTION } from "../utils/responseWording";
 import { showToast } from "../utils/toast";
 import { useAction } from "./useAction";
 
@@ -26,7 +26,8 @@ export function useResponseChange(scene) {
     }
 
     async function change(action) {
-        const question = LEAVING_QUESTIONS[action]?.(scene);
+        const usual = LEAVING_QUESTIONS[action]?.(scene);
+        const question = usual && scene.response.ringLeg ? LEAVING_RING_QUESTION : usual;
         if (question && !(await confirm({ ...question, isDanger: true }))) return;
 
         setLastAction(action);

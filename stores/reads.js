@@ -5,12 +5,16 @@ import { isUnder } from "../utils/paths";
 const post = (record) => (record && !record.isDeleted ? [[`/posts/${record.id}`, record]] : []);
 const response = (record) => (record ? [[`/responses/${record.id}`, record], ...post(record.post)] : []);
 const conversation = (record) => [[`/conversations/${record.id}`, record], ...response(record.response)];
+const match = ({ posts }) => posts.flatMap(post);
 
 /** For each kind of list, the `[path, record]` pairs in one of its rows. These open with no wait. */
 const RECORDS_IN_ROWS = [
     [/\/posts(\?|$)/, post],
     [/\/responses(\?|$)/, response],
     [/^\/conversations(\?|$)/, conversation],
+    [/^\/members\/me\/matches/, (row) => [...post(row.post), ...row.matches.flatMap(match)]],
+    [/\/matches(\?|$)/, match],
+    [/\/rings(\?|$)/, (ring) => [[`/rings/${ring.id}`, ring]]],
 ];
 
 const recordsInRow = (listPath, row) => RECORDS_IN_ROWS.find(([kind]) => kind.test(listPath))?.[1](row) ?? [];

@@ -7,6 +7,7 @@ const dealsOf = (postId) => [
     "/conversations",
     "/members/me/posts",
     "/members/me/responses",
+    "/members/me/matches",
     "/map",
     FEED,
 ];
@@ -17,6 +18,8 @@ export const STALE_PATHS = {
     unread: () => ["/conversations"],
     response: ({ postId }) => dealsOf(postId),
     post: ({ id }) => dealsOf(id),
+    match: ({ postId }) => [`/posts/${postId}/matches`, "/members/me/matches"],
+    ring: () => ["/rings", "/posts", "/members/me/matches"],
     notice: () => ["/notices", "/moderation"],
     member: () => EVERYTHING,
 };

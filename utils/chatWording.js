@@ -5,8 +5,10 @@ const OPENINGS = { swap: "proposed a swap", share: "asked for this", help: "offe
 export const chatDraftName = (conversationId) => `chat/${conversationId}`;
 
 /** "Ben proposed a swap": how a chat began. */
-export const describeOpening = ({ responderId, responder, post }, member) =>
-    `${responderId === member.id ? "You" : responder.displayName} ${OPENINGS[post.type]}`;
+export const describeOpening = ({ responderId, responder, post, ringLeg }, member) =>
+    ringLeg
+        ? "All three agreed to the ring"
+        : `${responderId === member.id ? "You" : responder.displayName} ${OPENINGS[post.type]}`;
 
 /** A chat's line in the list: whatever most needs the member, with a `flag` when it is their own unsent text. */
 export function latestLineOf({ lastMessage, unread }, { unsent, draft }) {

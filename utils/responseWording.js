@@ -30,3 +30,10 @@ export const LEAVING_QUESTIONS = {
         confirmLabel: "Withdraw response",
     }),
 };
+
+/** Either party to a ring's leg is asked this instead, since a third member depends on it. */
+export const LEAVING_RING_QUESTION = {
+    title: "Call off this part of the ring?",
+    message: "Both other members will be told. The other two parts stay as they are, and you can still chat.",
+    confirmLabel: "Call it off",
+};

@@ -1,17 +1,22 @@
 import { useRouter } from "expo-router";
 import { Pressable, ScrollView, View } from "react-native";
 import { useIsKeyboardOpen } from "../../hooks/useIsKeyboardOpen";
+import { useMember } from "../../hooks/useMember";
+import { MATCH_LOOKS } from "../../utils/matchWording";
 import { POST_KINDS } from "../../utils/postKinds";
+import { describeLeg } from "../../utils/ringWording";
 import { Icon, Text } from "../kit";
 import { ResponseActions } from "../responses/ResponseActions";
 import { ResponseStateTag } from "../responses/ResponseStateTag";
+import { BrokenRingNote } from "../rings/BrokenRingNote";
 
-/** The post that a chat is about, where its response stands, and what can be done about it. */
+/** The post or ring that a chat is about, where its response stands, and what can be done about it. */
 export function DealPanel({ response }) {
     const router = useRouter();
     const isKeyboardOpen = useIsKeyboardOpen();
-    const { post } = response;
-    const { label, icon, tone } = POST_KINDS[post.type];
+    const member = useMember();
+    const { post, ringLeg } = response;
+    const { label, icon, tone } = ringLeg ? MATCH_LOOKS.ring : POST_KINDS[post.type];
 
     return (
         // With the keyboard open, a small phone has room for this or for the messages.
@@ -21,8 +26,8 @@ export function DealPanel({ response }) {
             <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
                 <Pressable
                     role="link"
-                    disabled={post.isDeleted}
-                    onPress={() => router.push(`/post/${post.id}`)}
+                    disabled={post.isDeleted && !ringLeg}
+                    onPress={() => router.push(ringLeg ? `/ring/${ringLeg.ringId}` : `/post/${post.id}`)}
                     className="min-h-11 gap-0.5 active:opacity-70"
                 >
                     <View className="flex-row items-center gap-1.5">
@@ -32,10 +37,11 @@ export function DealPanel({ response }) {
                         </Text>
                         <ResponseStateTag response={response} />
                     </View>
-                    <Text variant="strong" numberOfLines={2}>
-                        {post.title}
+                    <Text variant="strong" numberOfLines={ringLeg ? 3 : 2}>
+                        {ringLeg ? describeLeg(response, member) : post.title}
                     </Text>
                 </Pressable>
+                <BrokenRingNote response={response} />
                 <ResponseActions response={response} />
             </ScrollView>
         </View>

@@ -7,6 +7,7 @@ import { setRole } from "../../../server/actions/members/roles.js";
 import { addressOf, BUSINESSES, MODERATOR } from "./businesses.js";
 import { CAFE_STORIES } from "./cafeStories.js";
 import { DEEDS } from "./deeds.js";
+import { MATCH_STORIES } from "./matchStories.js";
 import { MODERATION_STORIES } from "./moderationStories.js";
 import { OPEN_POSTS } from "./openPosts.js";
 import { spanOf } from "./script.js";
@@ -16,7 +17,7 @@ import { STREET_STORIES } from "./streetStories.js";
  * A story is the life of one post, as lines of `[how long ago, who, deed, detail]`. A deed is a name in
  * DEEDS, or a function of the same shape.
  */
-const STORIES = [...CAFE_STORIES, ...STREET_STORIES, ...OPEN_POSTS, ...MODERATION_STORIES];
+const STORIES = [...CAFE_STORIES, ...STREET_STORIES, ...OPEN_POSTS, ...MATCH_STORIES, ...MODERATION_STORIES];
 
 async function enrol(context, name) {
     const account = await context.db.Account.create({

@@ -49,8 +49,9 @@ export async function noticeMatches(context, { postId }) {
         const notices = [];
         // Allowances are locked in one order, so that two of these jobs cannot wait for each other.
         for (const memberId of [...bestByMember.keys()].sort()) {
-            const hasRoom = await tryToSpend(context, MATCH_NOTICES_A_DAY, memberId, transaction);
-            if (hasRoom) notices.push(bestByMember.get(memberId));
+            const notice = bestByMember.get(memberId);
+            context.events.send([memberId], { type: "match", postId: notice.details.ownPostId }, transaction);
+            if (await tryToSpend(context, MATCH_NOTICES_A_DAY, memberId, transaction)) notices.push(notice);
         }
         await recordNotices(context, notices, transaction);
     });
