@@ -1,0 +1,40 @@
+import { parsePhotoUrl } from "@goodturn/rules/photos";
+import { View } from "react-native";
+import { usePhotoSource } from "../../hooks/usePhotoSource";
+import { Icon } from "./Icon";
+import { Image } from "./Image";
+
+const UNAVAILABLE = (
+    <View className="absolute inset-0 items-center justify-center">
+        <View role="img" accessible aria-label="Photo not loaded" className="rounded-full bg-scrim p-2">
+            <Icon name="cloud-offline-outline" tone="white" />
+        </View>
+    </View>
+);
+
+/**
+ * A member's photo, filling its parent, with its blurred placeholder until it has loaded. If the full size
+ * cannot be had, the small one may be on the phone already. `whenFailed` is drawn if neither can.
+ */
+export function Photo({ photo, size = "small", alt = "", contentFit = "cover", whenFailed = UNAVAILABLE }) {
+    const { source, hasFailed, onError } = usePhotoSource(photo, size);
+    const thumbhash = parsePhotoUrl(photo)?.thumbhash;
+    if (hasFailed && size === "full") return <Photo photo={photo} alt={alt} contentFit={contentFit} />;
+    return (
+        <>
+            <Image
+                source={source}
+                placeholder={thumbhash && { thumbhash }}
+                contentFit={contentFit}
+                placeholderContentFit={contentFit}
+                cachePolicy={thumbhash ? "memory-disk" : "memory"}
+                recyclingKey={photo}
+                accessibilityLabel={alt}
+                accessible={Boolean(alt)}
+                onError={onError}
+                className="absolute h-full w-full"
+            />
+            {hasFailed && whenFailed}
+        </>
+    );
+}

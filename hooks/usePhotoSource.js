@@ -1,0 +1,21 @@
+import { useState } from "react";
+import useSWRImmutable from "swr/immutable";
+import { useAccount } from "../context/StoresContext";
+import { useIsOffline } from "./useIsOffline";
+
+/** An Image's `source` for a photo. Pass it `onError` too: what failed is tried again when the network returns. */
+export function usePhotoSource(photo, size) {
+    const { key, photos } = useAccount();
+    const circumstances = [photo, size, useIsOffline()].join();
+    const [failedIn, setFailedIn] = useState(null);
+    if (failedIn && failedIn !== circumstances) setFailedIn(null);
+
+    const { data, error } = useSWRImmutable(["photo", key, photo, size], () => photos.sourceOf(photo, size), {
+        shouldRetryOnError: true,
+    });
+    return {
+        source: failedIn ? undefined : data,
+        hasFailed: Boolean(failedIn || error),
+        onError: () => setFailedIn(circumstances),
+    };
+}
