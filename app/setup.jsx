@@ -13,6 +13,7 @@ const BLANK = {
     businessName: "",
     category: null,
     servicesOffered: "",
+    photoUrl: null,
     location: {},
     radiusKm: DEFAULT_RADIUS_KM,
 };

@@ -12,10 +12,15 @@ export function usePhotoPicker({ limit = 1, onPicked }) {
         const wanted = shots.slice(0, limit);
         const kept = [];
         // One at a time, since a decoded shot can take 200 MB.
-        for (const shot of wanted) await photos.keep(shot).then((photo) => kept.push(photo), () => {});
+        for (const shot of wanted)
+            await photos.keep(shot).then(
+                (photo) => kept.push(photo),
+                () => {},
+            );
         if (kept.length > 0) onPicked(kept);
 
-        const problem = refusal || (kept.length < wanted.length && "unreadable") || (shots.length > limit && "tooMany");
+        const problem =
+            refusal || (kept.length < wanted.length && "unreadable") || (shots.length > limit && "tooMany");
         setState({ isOpen: Boolean(problem), failure: problem });
     }
 

@@ -1,6 +1,7 @@
 import { profileSchema } from "@goodturn/rules/members";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useFormState } from "react-hook-form";
+import { useAccount } from "../context/StoresContext";
 import { useAction } from "./useAction";
 import { useSession } from "./useSession";
 
@@ -17,13 +18,21 @@ const toChanges = ({ location, ...details }) => ({
 /** A form that checks and saves those fields of the member's profile which `defaultValues` names. */
 export function useProfileForm(defaultValues) {
     const { saveProfile } = useSession();
+    const { photos } = useAccount();
     const names = Object.fromEntries(Object.keys(defaultValues).map((name) => [name, true]));
     const { control, handleSubmit, subscribe } = useForm({
         defaultValues,
         resolver: zodResolver(formSchema.pick(names)),
     });
     const { isDirty } = useFormState({ control });
-    const { run, isBusy, error } = useAction((_send, values) => saveProfile(toChanges(values)));
+    const { run, isBusy, error } = useAction(async (_send, values) => {
+        const changes = toChanges(values);
+        if (!values.photoUrl) return saveProfile(changes);
+        await photos.uploads.withUrls([values.photoUrl], ([photoUrl]) =>
+            saveProfile({ ...changes, photoUrl }),
+        );
+        photos.release(values.photoUrl);
+    });
 
     const submit = (onSaved) =>
         handleSubmit(async (values) => {

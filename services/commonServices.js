@@ -3,17 +3,19 @@ import { randomUUID } from "expo-crypto";
 import { createConnectivity } from "./connectivity";
 import { deviceLocation } from "./deviceLocation";
 import { haptics } from "./haptics";
+import { photoPicker } from "./photoPicker";
 import { createRestApi } from "./restApi";
 import { createSocketChat } from "./socketChat";
 
 /** The services that need nothing which only a phone has. Their shapes are in interfaces.js. */
-export const createCommonServices = ({ serverUrl, openSocket }) => ({
+export const createCommonServices = ({ serverUrl, openSocket, sendPhoto }) => ({
     serverUrl,
-    api: createRestApi({ serverUrl }),
+    api: createRestApi({ serverUrl, sendPhoto }),
     chat: createSocketChat({ serverUrl, openSocket }),
     connectivity: createConnectivity({ serverUrl }),
     storage: AsyncStorage,
     haptics,
     location: deviceLocation,
+    photoPicker,
     newId: randomUUID,
 });

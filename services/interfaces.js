@@ -9,6 +9,7 @@
  *
  * @typedef {object} RequestOptions
  * @property {object} [body]
+ * @property {{uri: string, onProgress: (share: number) => void}} [photo] A file to send in place of a body.
  * @property {string} [idempotencyKey] Makes a repeated create return the first result.
  * @property {number} [timeout] In milliseconds.
  *
@@ -51,6 +52,25 @@
  *   Asks for permission first. `failure` is "refused", "refusedForGood" or "unavailable".
  * @property {() => string | undefined} country The two-letter code of the phone's region setting.
  * @property {() => Promise<void>} openSettings
+ *
+ * @typedef {object} PhotoPicker
+ * @property {(source: "camera" | "library", limit: number) => Promise<{shots: Shot[]} | {failure: string}>} pick
+ *   Cancelling gives no shots. The failures are those of `Location`.
+ * @property {() => Promise<{shots: Shot[]}>} recover What was picked while Android had stopped the app.
+ * @property {() => Promise<void>} openSettings
+ *
+ * @typedef {{uri: string, mimeType?: string}} Shot
+ *
+ * @typedef {object} PhotoFiles Each member's unsent photos, kept where they outlive a restart.
+ * @property {(ownerId: string, id: string, shot: Shot) => Promise<void>} keep Shrinks it first.
+ * @property {(ownerId: string, id: string) => Promise<string | null>} locate A uri, good until the app stops.
+ * @property {(ownerId: string) => Promise<string[]>} list
+ * @property {(ownerId: string, id: string) => Promise<void>} remove
+ * @property {(spared: {except?: string}) => Promise<void>} wipe
+ *
+ * @typedef {object} PhotoCache The server's photos. One that has been shown can be shown again offline.
+ * @property {(url: string, headers: object) => Promise<object>} sourceOf An Image's `source`.
+ * @property {() => Promise<unknown>} clear
  *
  * @typedef {object} MapSurfaceProps The props of `MapSurface`, a map that fills its parent. A build may have none.
  * @property {{current: {moveTo: (view: MapViewpoint) => void}}} ref

@@ -17,7 +17,8 @@ const choosePhotos = (limit) =>
         selectionLimit: limit,
         orderedSelection: true,
         // Has iOS convert HEIC, since the manipulator redraws at a file's own depth, and 10 bits has no canvas.
-        preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        preferredAssetRepresentationMode:
+            ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
     }).then(shotsOf);
 
 export const photoPicker = {

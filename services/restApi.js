@@ -3,16 +3,24 @@ import { ApiError, unreachable } from "../utils/apiError";
 
 const USUAL_TIMEOUT = 15 * SECOND;
 
-async function exchange(url, init, timeout) {
+async function sendJson(url, init) {
+    const reply = await fetch(url, init);
+    return { status: reply.status, body: await reply.text() };
+}
+
+/** Runs `send(signal, restartClock)`, and gives up on it when the clock reaches `timeout`. */
+async function exchange(send, timeout) {
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), timeout);
+    let timer;
+    function restartClock() {
+        clearTimeout(timer);
+        timer = setTimeout(() => deadline.abort(), timeout);
+    }
+
     try {
-        const reply = await fetch(url, { ...init, signal: deadline.signal });
-        return {
-            ok: reply.ok,
-            status: reply.status,
-            content: reply.status === 204 ? null : await reply.json(),
-        };
+        restartClock();
+        const { status, body } = await send(deadline.signal, restartClock);
+        return { ok: status < 300, status, content: status === 204 ? null : JSON.parse(body) };
     } catch {
         // A reply that is not JSON came from a proxy or a Wi-Fi login page, so it too counts as none.
         throw unreachable();
@@ -22,15 +30,27 @@ async function exchange(url, init, timeout) {
 }
 
 /** The `Api` interface over HTTP. */
-export function createRestApi({ serverUrl }) {
+export function createRestApi({ serverUrl, sendPhoto }) {
     let currentSession = null;
+
+    const sending =
+        (url, { method, headers, body, photo }) =>
+        (signal, restartClock) => {
+            if (!photo) return sendJson(url, { method, headers, signal, body: body && JSON.stringify(body) });
+            // A slow upload may take as long as it needs, so long as it moves.
+            function onProgress(share) {
+                restartClock();
+                photo.onProgress(share);
+            }
+            return sendPhoto(url, { uri: photo.uri, headers, signal, onProgress });
+        };
 
     return {
         setSession(session) {
             currentSession = session;
         },
 
-        async request(method, path, { body, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
+        async request(method, path, { body, photo, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
             const session = currentSession;
             const headers = {
                 Accept: "application/json",
@@ -38,8 +58,8 @@ export function createRestApi({ serverUrl }) {
                 ...(body && { "Content-Type": "application/json" }),
                 ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
             };
-            const init = { method, headers, body: body && JSON.stringify(body) };
-            const { ok, status, content } = await exchange(serverUrl + path, init, timeout);
+            const send = sending(serverUrl + path, { method, headers, body, photo });
+            const { ok, status, content } = await exchange(send, timeout);
             if (ok) return content;
             if (!content?.error?.code) throw unreachable();
 

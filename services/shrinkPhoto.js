@@ -47,7 +47,10 @@ export async function shrinkPhoto(scratch, { uri: original, mimeType = "" }) {
 
     try {
         // The picker's own width and height may be those from before the image was turned.
-        const shape = await rendering(ImageManipulator.manipulate(original), ({ width, height }) => ({ width, height }));
+        const shape = await rendering(ImageManipulator.manipulate(original), ({ width, height }) => ({
+            width,
+            height,
+        }));
         const opaque = await opaqueVersion(shape);
         for (const { edge, quality } of SHRINKING_PASSES) {
             const options = { format: SaveFormat.JPEG, compress: quality / 100 };

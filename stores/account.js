@@ -5,6 +5,7 @@ import { createDraftStore } from "./drafts";
 import { createFeedStore } from "./feed";
 import { forgetMember } from "./forgetMember";
 import { createOutboxStore } from "./outbox";
+import { createPhotos } from "./photos";
 import { createReads } from "./reads";
 import { createSavedCopies } from "./savedCopies";
 import { STALE_PATHS } from "./stalePaths";
@@ -35,17 +36,23 @@ export function createAccount(services, locker, memberId) {
     const feed = createFeedStore({ api, reads });
     const outbox = createOutboxStore({ shelf: locker.shelf("outbox"), memberId, newId });
     const threads = createThreadStore({ api, reads, onConfirmed: ({ id }) => outbox.remove(id) });
+    const photos = createPhotos(services, { locker, holders: [drafts, outbox] });
+    const { uploads } = photos;
     const courier = createCourier({
         chat,
         connectivity,
         outbox,
-        prepare: async ({ body }) => body,
+        prepare: async ({ kind, body }) => (kind === "photo" ? uploads.upload(body) : body),
     });
     const markStaleSoon = inBatches(reads.markStale);
 
+    const bodyAsSent = ({ kind, body }) => (kind === "photo" ? uploads.urlOf(body) : body);
+
     function handleFrame(frame) {
         const acknowledged = frame.type === "ack" && outbox.find(frame.id);
-        if (acknowledged) threads.receive({ ...acknowledged, seq: frame.seq });
+        if (acknowledged)
+            threads.receive({ ...acknowledged, body: bodyAsSent(acknowledged), seq: frame.seq });
+        if (frame.type === "error") uploads.forgetMissing(frame);
         if (frame.type === "message") threads.receive(frame);
         if (frame.type === "member") threads.reloadWatched();
         markStaleSoon(STALE_PATHS[frame.type]?.(frame) ?? []);
@@ -74,6 +81,7 @@ export function createAccount(services, locker, memberId) {
         drafts,
         feed,
         outbox,
+        photos,
         threads,
         catchUp,
         goLive,

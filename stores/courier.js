@@ -1,10 +1,12 @@
-import { SECOND } from "@goodturn/rules/time";
+import { MINUTE, SECOND } from "@goodturn/rules/time";
 import { asApiError } from "../utils/apiError";
 import { unsubscribeAll } from "../utils/emitter";
 
 const RETRIES_BEFORE_FAILING = 3;
 const ACK_WAIT = 10 * SECOND;
 const RETRY_STEP = 2 * SECOND;
+// A photo past the daily limit must not keep the rest of its chat waiting for hours.
+const LONGEST_HOLD_UP = 2 * MINUTE;
 
 // Any other code is a verdict, which trying again would not change.
 const PASSING_TROUBLE = ["no_ack", "server_error", "signed_out", "unavailable", "unexpected", "unreachable"];
@@ -63,10 +65,12 @@ export function createCourier({ chat, connectivity, outbox, prepare }) {
         if (isOnline && countFailure(counts, id) > RETRIES_BEFORE_FAILING) giveUp(id);
     }
 
-    function handleRefusal(trip, { code, message: reason, retryAfter = 1 }) {
+    function handleRefusal(trip, { code, message: reason, retryAfter = 1, missingPhotos }) {
         const retryIn = (delay) => waitFor(trip, delay, () => attempt(trip));
-        if (code === "rate_limited") return retryIn(retryAfter * SECOND);
-        if (!PASSING_TROUBLE.includes(code)) return giveUp(trip.message.id, reason);
+        if (code === "rate_limited" && retryAfter * SECOND <= LONGEST_HOLD_UP)
+            return retryIn(retryAfter * SECOND);
+        // An upload that was swept away is made again by the next attempt.
+        if (!PASSING_TROUBLE.includes(code) && !missingPhotos) return giveUp(trip.message.id, reason);
         retryIn(RETRY_STEP * (1 + (failedAttempts.get(trip.message.id) ?? 0)));
         spendRetry(failedAttempts, trip.message);
     }

@@ -31,11 +31,12 @@ export async function wipeLockers(storage, { except } = {}) {
     if (doomed.length > 0) await storage.multiRemove(doomed);
 }
 
-function createLocker(storage, prefix, entries) {
+function createLocker(storage, ownerId, entries) {
     let isOpen = true;
     return {
+        ownerId,
         shelf(shelfName) {
-            const start = `${prefix}${shelfName}/`;
+            const start = `${prefixOf(ownerId)}${shelfName}/`;
             const put = async (name, value) => isOpen && storage.setItem(start + name, serialise(value));
             const remove = async (name) => isOpen && storage.multiRemove([start + name]);
             return {
@@ -58,9 +59,8 @@ function createLocker(storage, prefix, entries) {
 
 /** Reads the whole locker in one go, so that no screen has to wait for storage. */
 export async function openLocker(storage, ownerId) {
-    const prefix = prefixOf(ownerId);
-    const keys = await keysUnder(storage, prefix);
-    return createLocker(storage, prefix, keys.length > 0 ? await storage.multiGet(keys) : []);
+    const keys = await keysUnder(storage, prefixOf(ownerId));
+    return createLocker(storage, ownerId, keys.length > 0 ? await storage.multiGet(keys) : []);
 }
 
 /** The locker of nobody: empty, and keeping nothing. */

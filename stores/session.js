@@ -20,12 +20,14 @@ const requiredFieldsOf = ({ displayName, businessName, category, lat, lng, atHom
 
 /** Who is signed in. `status` is "restoring", "signedOut", "needsProfile" or "signedIn". */
 export function createSessionStore(services) {
-    const { api, chat, keychain, storage } = services;
+    const { api, chat, keychain, photoCache, photoFiles, storage } = services;
     const nobody = () => ({ token: null, member: null, account: createAccount(services, closedLocker()) });
     const store = createStore(() => ({ status: "restoring", hasLapsed: false, ...nobody() }));
     let stopAccount = () => {};
     let turn = 0;
     let spentCode = null;
+
+    const wipePhone = (spared) => Promise.all([wipeLockers(storage, spared), photoFiles.wipe(spared)]);
 
     /** Ends the running account, and overtakes any that is still being opened. */
     function stop() {
@@ -44,6 +46,7 @@ export function createSessionStore(services) {
         api.setSession({ token, onLapse: lapse });
         stopAccount = unsubscribeAll([
             locker.close,
+            account.photos.start(token),
             account.reads.on("stale", (paths) => isUnder(OWN_RECORD, paths) && refreshMember()),
             chat.on("lapse", lapse),
             chat.on("frame", ({ code }) => code === "signed_out" && lapse()),
@@ -69,7 +72,8 @@ export function createSessionStore(services) {
         await Promise.all([
             keychain.clear(),
             storage.multiRemove([SAVED_MEMBER]),
-            wipeLockers(storage, { except: hasLapsed && member?.id }),
+            wipePhone({ except: hasLapsed && member?.id }),
+            photoCache.clear(),
         ]);
     }
 
@@ -89,7 +93,7 @@ export function createSessionStore(services) {
         member.blockedIds.filter((id) => !known?.blockedIds.includes(id)).forEach(account.forgetMember);
         if (status === "signedIn") store.setState({ member });
         await Promise.all([rememberMember(member), status === "needsProfile" && enter(token, member)]);
-        if (status === "needsProfile") await wipeLockers(storage, { except: member.id });
+        if (status === "needsProfile") await wipePhone({ except: member.id });
     }
 
     async function refreshMember() {
@@ -107,7 +111,7 @@ export function createSessionStore(services) {
     async function signInWith(token) {
         api.setSession({ token, onLapse: () => {} });
         const member = await readMember().finally(() => api.setSession(null));
-        await wipeLockers(storage, { except: member?.id });
+        await wipePhone({ except: member?.id });
         await rememberMember(member);
         await keychain.write(token);
         await enter(token, member);

@@ -6,7 +6,10 @@ import { ApiError } from "../utils/apiError";
 // Progress counts what the system has buffered, and a slow link may need this long to carry the last of it.
 const LONGEST_STALL = 60 * SECOND;
 
-const FILE_LOST = { code: "invalid", message: "A photo is no longer on this phone. Remove it and add it again." };
+const FILE_LOST = {
+    code: "invalid",
+    message: "A photo is no longer on this phone. Remove it and add it again.",
+};
 
 /** Sends the phone's photos, each only once. Its state has `{progress}` or `{hasFailed}` by photo. */
 export function createUploadStore({ api, photoFiles }, locker) {
@@ -54,6 +57,10 @@ export function createUploadStore({ api, photoFiles }, locker) {
     function forget(id) {
         urls.delete(id);
         shelf.discard(id);
+        underWay.get(id)?.then(
+            () => forget(id),
+            () => {},
+        );
     }
 
     /** Forgets the uploads that a refusal says were swept away, and tells whether there were any. */

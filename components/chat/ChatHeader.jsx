@@ -15,7 +15,7 @@ export function ChatHeader({ otherMember, children }) {
                 onPress={() => router.push(`/business/${otherMember.id}`)}
                 className="flex-1 flex-row items-center gap-3 active:opacity-70"
             >
-                <Avatar name={otherMember?.businessName} />
+                <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} />
                 <View className="flex-1">
                     <Text variant="strong" role="heading" numberOfLines={1}>
                         {otherMember?.businessName ?? DELETED_MEMBER}

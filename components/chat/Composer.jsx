@@ -4,10 +4,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAccount } from "../../context/StoresContext";
+import { useChatPhoto } from "../../hooks/useChatPhoto";
 import { useDraft } from "../../hooks/useDraft";
 import { chatDraftName } from "../../utils/chatWording";
 import { formatCount } from "../../utils/format";
 import { IconButton, Notice, Text } from "../kit";
+import { PhotoSourceSheet } from "../photos/PhotoSourceSheet";
+import { PhotoTile } from "../photos/PhotoTile";
 import { GrowingInput } from "./GrowingInput";
 
 const NOT_STORED = "Your phone couldn't store that message. Free some space, then send it again.";
@@ -17,23 +20,28 @@ export function Composer({ conversationId, onSend }) {
     const { outbox, drafts } = useAccount();
     const draftName = chatDraftName(conversationId);
     const { draft = "", saveDraft, clearDraft } = useDraft(draftName);
+    const attached = useChatPhoto(conversationId);
     const [problem, setProblem] = useState(null);
     const excess = countCharacters(draft) - MESSAGE_LENGTH.max;
 
     // Read from the store, where a second tap in the same frame finds nothing left to send.
     const typedText = () => drafts.getState()[draftName]?.trim() ?? "";
 
-    function handleSend() {
+    function queueText() {
         const body = typedText();
-        if (!body) return;
+        if (!body) return null;
         const storing = outbox.add({ conversationId, kind: "text", body });
         clearDraft();
+        return storing.catch((error) => {
+            saveDraft(`${body} ${typedText()}`.trim());
+            return Promise.reject(error);
+        });
+    }
+
+    function handleSend() {
         setProblem(null);
         haptics.tap();
-        storing.then(onSend, () => {
-            saveDraft(`${body} ${typedText()}`.trim());
-            setProblem(NOT_STORED);
-        });
+        Promise.all([attached.queue(), queueText()]).then(onSend, () => setProblem(NOT_STORED));
     }
 
     return (
@@ -44,7 +52,19 @@ export function Composer({ conversationId, onSend }) {
                     {`Too long by ${formatCount(excess, "character")}.`}
                 </Text>
             )}
+            {attached.photo ? (
+                <View className="-mt-2 self-start">
+                    <PhotoTile photo={attached.photo} name="photo" onRemove={attached.remove} />
+                </View>
+            ) : null}
+            <PhotoSourceSheet title="Send a photo" picker={attached.picker} />
             <View className="flex-row items-end gap-2">
+                <IconButton
+                    icon="camera-outline"
+                    label="Add a photo"
+                    size={48}
+                    onPress={attached.picker.open}
+                />
                 <GrowingInput
                     label="Message"
                     placeholder="Write a message"
@@ -56,7 +76,7 @@ export function Composer({ conversationId, onSend }) {
                     label="Send"
                     variant="filled"
                     size={48}
-                    isDisabled={!draft.trim() || excess > 0}
+                    isDisabled={!(draft.trim() || attached.photo) || excess > 0}
                     onPress={handleSend}
                 />
             </View>

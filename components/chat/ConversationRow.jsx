@@ -35,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
             onPress={() => router.push(`/chat/${id}`)}
             className={`flex-row items-center gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${unread ? "border-purple-edge bg-card" : "border-line bg-panel"}`}
         >
-            <Avatar name={otherMember?.businessName} size={52} />
+            <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} size={52} />
             <View className="flex-1 gap-0.5">
                 <View className="flex-row items-center gap-2">
                     <Text variant="strong" numberOfLines={1} className="flex-1">

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { formatClock } from "../../utils/format";
 import { Icon, Text } from "../kit";
+import { MessagePhoto } from "../photos/MessagePhoto";
 
 const LOOKS = {
     theirs: { box: "rounded-tl-none border-line bg-panel", tone: "ink", markTone: "muted" },
@@ -21,10 +22,14 @@ export function MessageBubble({ message, isMine }) {
 
     return (
         <View className={`rounded-2xl border px-3.5 pb-1.5 pt-2 ${box}`}>
-            {/* Selectable text would take the tap that resends. */}
-            <Text tone={tone} selectable={message.status !== "failed"}>
-                {message.body}
-            </Text>
+            {message.kind === "photo" ? (
+                <MessagePhoto message={message} />
+            ) : (
+                // Selectable text would take the tap that resends.
+                <Text tone={tone} selectable={message.status !== "failed"}>
+                    {message.body}
+                </Text>
+            )}
             <View className="flex-row items-center gap-1 self-end">
                 <Text variant="caption" tone={markTone}>
                     {formatClock(message.sentAt)}

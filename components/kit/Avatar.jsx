@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Icon } from "./Icon";
-import { Image } from "./Image";
+import { Photo } from "./Photo";
 import { Text } from "./Text";
 
 const NAME_TONES = ["blue", "purple", "green", "amber"];
@@ -16,8 +16,8 @@ const initialsOf = (name) =>
         .join("")
         .toUpperCase();
 
-/** A business's photo (`source`, as for an Image) over its initials. With no name it is a grey figure. */
-export function Avatar({ name, source, size = 44 }) {
+/** A business's photo over its initials. With no name it is a grey figure. */
+export function Avatar({ name, photoUrl, size = 44 }) {
     const tone = name ? toneOf(name) : "grey";
     const initials = initialsOf(name ?? "");
     return (
@@ -38,9 +38,7 @@ export function Avatar({ name, source, size = 44 }) {
             ) : (
                 <Icon name="person" size={size * 0.45} tone={tone} />
             )}
-            {source ? (
-                <Image source={source} recyclingKey={name} alt="" className="absolute h-full w-full" />
-            ) : null}
+            {photoUrl ? <Photo photo={photoUrl} whenFailed={null} /> : null}
         </View>
     );
 }

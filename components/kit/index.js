@@ -20,6 +20,7 @@ export { Notice } from "./Notice";
 export { OfflineBanner } from "./OfflineBanner";
 export { Overlay } from "./Overlay";
 export { PagedList } from "./PagedList";
+export { Photo } from "./Photo";
 export { Screen } from "./Screen";
 export { ScrollBody } from "./ScrollBody";
 export { Section } from "./Section";

@@ -5,7 +5,7 @@ import { Avatar, Byline, Text } from "../kit";
 export function MemberLine({ member, details, avatarSize, numberOfLines, children }) {
     return (
         <View className="flex-row flex-wrap items-center gap-3">
-            <Avatar name={member.businessName} size={avatarSize} />
+            <Avatar name={member.businessName} photoUrl={member.photoUrl} size={avatarSize} />
             <View className="shrink grow basis-[120px]">
                 <Text variant="strong" numberOfLines={numberOfLines}>
                     {member.businessName}

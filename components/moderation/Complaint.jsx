@@ -3,6 +3,7 @@ import { REASON_LABELS } from "@goodturn/rules/reports";
 import { View } from "react-native";
 import { formatAge, formatDayAndClock } from "../../utils/format";
 import { Byline, Icon, Text } from "../kit";
+import { Thumbnails } from "../photos/Thumbnails";
 
 function AttachedMessage({ message, sender, now }) {
     return (
@@ -13,6 +14,7 @@ function AttachedMessage({ message, sender, now }) {
             <Text variant="small" selectable>
                 {previewOf(message)}
             </Text>
+            {message.kind === "photo" && <Thumbnails photos={[message.body]} />}
         </View>
     );
 }

@@ -2,6 +2,7 @@ import { CATEGORY_LABELS } from "@goodturn/rules/members";
 import { View } from "react-native";
 import { termsOf } from "../../utils/postWording";
 import { Text } from "../kit";
+import { Thumbnails } from "../photos/Thumbnails";
 
 /** For each type of target, its copy as a heading and some lines. */
 const READINGS = {
@@ -20,6 +21,7 @@ const READINGS = {
 /** What a report's target said at the moment it was reported. */
 export function Evidence({ report, label, now }) {
     const [heading, ...lines] = READINGS[report.targetType](report.evidence, now).filter(Boolean);
+    const { photoUrl, photoUrls = photoUrl ? [photoUrl] : [] } = report.evidence;
     return (
         <View className="gap-1 rounded-2xl border border-line bg-panel p-3">
             <Text variant="label" tone="muted">
@@ -33,6 +35,7 @@ export function Evidence({ report, label, now }) {
                     {line}
                 </Text>
             ))}
+            <Thumbnails photos={photoUrls} />
         </View>
     );
 }

@@ -18,7 +18,9 @@ export function Gallery({ photos }) {
                     <PhotoButton photos={photos} index={page} size="full" label={label} className="flex-1" />
                 )}
             />
-            {photos.length > 1 && <PageCount index={index} count={photos.length} className="absolute bottom-3 right-3" />}
+            {photos.length > 1 && (
+                <PageCount index={index} count={photos.length} className="absolute bottom-3 right-3" />
+            )}
         </View>
     );
 }

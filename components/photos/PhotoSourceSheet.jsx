@@ -4,7 +4,8 @@ import { Notice, SettingsRow, Sheet, Spinner, Text } from "../kit";
 
 const FAILURES = {
     refused: "Goodturn wasn't allowed to use the camera. Try again, or choose from your library.",
-    refusedForGood: "The camera is turned off for Goodturn. Choose from your library, or allow it in your phone's settings.",
+    refusedForGood:
+        "The camera is turned off for Goodturn. Choose from your library, or allow it in your phone's settings.",
     unavailable: "Your phone couldn't open that. Try again, or add the photo the other way.",
     unreadable: "A photo couldn't be added. Check that your phone has free space, or try another.",
     tooMany: "There wasn't room for all of those, so only the first were added.",
@@ -28,8 +29,17 @@ export function PhotoSourceSheet({ title, picker }) {
                 </View>
             ) : (
                 <>
-                    <SettingsRow icon="camera" label="Take a photo" onPress={() => picker.pickFrom("camera")} />
-                    <SettingsRow icon="images" tone="purple" label="Choose from library" onPress={() => picker.pickFrom("library")} />
+                    <SettingsRow
+                        icon="camera"
+                        label="Take a photo"
+                        onPress={() => picker.pickFrom("camera")}
+                    />
+                    <SettingsRow
+                        icon="images"
+                        tone="purple"
+                        label="Choose from library"
+                        onPress={() => picker.pickFrom("library")}
+                    />
                 </>
             )}
         </Sheet>

@@ -26,21 +26,47 @@ export function PhotoViewer({ photos, startIndex = 0, onClose }) {
     const turnBy = (step) => pager.current.turnTo(index + step);
 
     return (
-        <Modal aria-label="Photos" onRequestClose={onClose} animationType="fade" transparent statusBarTranslucent navigationBarTranslucent>
+        <Modal
+            aria-label="Photos"
+            onRequestClose={onClose}
+            animationType="fade"
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+        >
             <StatusBar style="light" />
             <GestureHandlerRootView>
                 <ThemeScope>
                     <View className="flex-1 bg-black">
-                        <PhotoPager ref={pager} photos={photos} index={index} onIndexChange={setIndex} renderPhoto={renderPhoto} />
+                        <PhotoPager
+                            ref={pager}
+                            photos={photos}
+                            index={index}
+                            onIndexChange={setIndex}
+                            renderPhoto={renderPhoto}
+                        />
                     </View>
                     <View className="absolute right-3 mt-3" style={{ top }}>
                         <ViewerButton icon="close" label="Close" onPress={onClose} />
                     </View>
                     {photos.length > 1 && (
-                        <View className="absolute mb-5 flex-row items-center gap-4 self-center" style={{ bottom }}>
-                            <ViewerButton icon="chevron-back" label="Previous photo" isDisabled={index === 0} onPress={() => turnBy(-1)} />
+                        <View
+                            className="absolute mb-5 flex-row items-center gap-4 self-center"
+                            style={{ bottom }}
+                        >
+                            <ViewerButton
+                                icon="chevron-back"
+                                label="Previous photo"
+                                isDisabled={index === 0}
+                                onPress={() => turnBy(-1)}
+                            />
                             <PageCount index={index} count={photos.length} />
-                            <ViewerButton icon="chevron-forward" label="Next photo" isDisabled={index === photos.length - 1} onPress={() => turnBy(1)} />
+                            <ViewerButton
+                                icon="chevron-forward"
+                                label="Next photo"
+                                isDisabled={index === photos.length - 1}
+                                onPress={() => turnBy(1)}
+                            />
                         </View>
                     )}
                 </ThemeScope>

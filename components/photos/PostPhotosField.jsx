@@ -26,7 +26,13 @@ export function PostPhotosField({ value, onChange, error }) {
             aside={<Text variant="small" tone="muted">{`${value.length}/${MAX_POST_PHOTOS}`}</Text>}
         >
             {value.length > 0 && (
-                <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" className="-mx-5 -mt-2" contentContainerClassName="px-5">
+                <ScrollView
+                    horizontal
+                    showsHorizontalScrollIndicator={false}
+                    keyboardShouldPersistTaps="handled"
+                    className="-mx-5 -mt-2"
+                    contentContainerClassName="px-5"
+                >
                     {value.map((photo, index) => (
                         <PhotoTile
                             key={photo}

@@ -29,7 +29,14 @@ export function ProfilePhotoField({ value, onChange, error }) {
                     onPress={picker.open}
                     className="shrink"
                 />
-                {value ? <IconButton icon="trash-outline" label="Remove photo" variant="plain" onPress={() => onChange(null)} /> : null}
+                {value ? (
+                    <IconButton
+                        icon="trash-outline"
+                        label="Remove photo"
+                        variant="plain"
+                        onPress={() => onChange(null)}
+                    />
+                ) : null}
             </View>
             <PhotoSourceSheet title="Profile photo" picker={picker} />
         </Field>

@@ -6,7 +6,13 @@ export function Thumbnails({ photos }) {
     return (
         <View className="my-1 flex-row flex-wrap gap-2">
             {photos.map((_photo, index) => (
-                <PhotoButton key={index} photos={photos} index={index} label={`Photo ${index + 1}`} className="h-20 w-20 rounded-xl" />
+                <PhotoButton
+                    key={index}
+                    photos={photos}
+                    index={index}
+                    label={`Photo ${index + 1}`}
+                    className="h-20 w-20 rounded-xl"
+                />
             ))}
         </View>
     );

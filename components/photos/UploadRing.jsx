@@ -47,7 +47,12 @@ export function UploadRing({ photo, name, canRetry = true }) {
             <View className="absolute -rotate-90">
                 <Svg width={SIZE} height={SIZE}>
                     <Circle {...CIRCLE} stroke={white} strokeOpacity={0.3} />
-                    <Circle {...CIRCLE} stroke={white} strokeLinecap="round" strokeDasharray={[AROUND * upload.progress, AROUND]} />
+                    <Circle
+                        {...CIRCLE}
+                        stroke={white}
+                        strokeLinecap="round"
+                        strokeDasharray={[AROUND * upload.progress, AROUND]}
+                    />
                 </Svg>
             </View>
             <Text variant="caption" tone="white" allowFontScaling={false}>{`${percent}%`}</Text>

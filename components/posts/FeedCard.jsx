@@ -5,7 +5,7 @@ import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../utils/format";
 import { POST_KINDS } from "../../utils/postKinds";
 import { describeDistance } from "../../utils/postWording";
-import { Card, Tag, Text } from "../kit";
+import { Card, Photo, Tag, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
 import { PostGist } from "./PostGist";
 import { PostTypeTag } from "./PostTypeTag";
@@ -28,11 +28,20 @@ export function FeedCard({ post, isBrief = false }) {
             >
                 <PostTypeTag type={post.type} />
             </MemberLine>
-            <View className="flex-row flex-wrap-reverse items-end gap-3">
-                <Text variant="title" className="shrink grow basis-[200px]">
-                    {post.title}
-                </Text>
-                {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
+            <View className="flex-row items-center gap-3">
+                <View className="flex-1 flex-row flex-wrap-reverse items-end gap-x-3 gap-y-1">
+                    <Text variant="title" className="shrink grow basis-[200px]">
+                        {post.title}
+                    </Text>
+                    {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
+                </View>
+                {post.photoUrls.length > 0 && (
+                    <View
+                        className={`overflow-hidden rounded-2xl bg-track ${isBrief ? "h-14 w-14" : "mb-1 h-[88px] w-[104px]"}`}
+                    >
+                        <Photo photo={post.photoUrls[0]} />
+                    </View>
+                )}
             </View>
             {!isBrief && <PostGist post={post} />}
         </Card>

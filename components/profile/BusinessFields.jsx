@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS, PROFILE_LENGTHS } from "@goodturn/rules/members";
 import { ChoicePills, FormField, FormTextField } from "../kit";
+import { ProfilePhotoField } from "../photos/ProfilePhotoField";
 
 const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -7,6 +8,7 @@ export function BusinessFields({ control }) {
     const bind = (name) => ({ control, name, max: PROFILE_LENGTHS[name].max });
     return (
         <>
+            <FormField as={ProfilePhotoField} control={control} name="photoUrl" />
             <FormTextField
                 {...bind("displayName")}
                 label="Your name"

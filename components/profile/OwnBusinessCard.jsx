@@ -6,7 +6,7 @@ export function OwnBusinessCard({ member }) {
     return (
         <Card className="gap-4">
             <View className="flex-row items-center gap-4">
-                <Avatar name={member.businessName} size={64} />
+                <Avatar name={member.businessName} photoUrl={member.photoUrl} size={64} />
                 <View className="flex-1">
                     <Text variant="title">{member.businessName}</Text>
                     <Text tone="muted">{member.displayName}</Text>

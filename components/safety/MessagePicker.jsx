@@ -2,7 +2,7 @@ import { previewOf } from "@goodturn/rules/messages";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { formatDayAndClock } from "../../utils/format";
-import { Button, Field, Icon, Text } from "../kit";
+import { Button, Field, Icon, Photo, Text } from "../kit";
 
 const SHOWN_AT_FIRST = 3;
 const SHOWN_PER_PRESS = 20;
@@ -29,6 +29,11 @@ function MessageChoice({ message, senderName, isChosen, onPress }) {
                     {previewOf(message)}
                 </Text>
             </View>
+            {message.kind === "photo" && (
+                <View className="h-12 w-12 overflow-hidden rounded-lg bg-track">
+                    <Photo photo={message.body} />
+                </View>
+            )}
         </Pressable>
     );
 }

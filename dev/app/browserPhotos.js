@@ -25,7 +25,9 @@ export const photoFiles = {
     list: async (ownerId) => (await (await folderOf(ownerId)).keys()).map(({ url }) => url.split("/").at(-1)),
     remove: async (ownerId, id) => (await folderOf(ownerId)).delete(`/${id}`),
     async wipe({ except }) {
-        const doomed = (await caches.keys()).filter((name) => name.startsWith(UNSENT) && name !== UNSENT + except);
+        const doomed = (await caches.keys()).filter(
+            (name) => name.startsWith(UNSENT) && name !== UNSENT + except,
+        );
         await Promise.all(doomed.map((name) => caches.delete(name)));
     },
 };

@@ -1,5 +1,6 @@
 import { createCommonServices } from "../../services/commonServices";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
+import { photoCache, photoFiles, sendPhoto } from "./browserPhotos";
 import { BrowserMapSurface } from "./map/BrowserMapSurface";
 import { shareByClipboard } from "./shareByClipboard";
 import { createStorageKeychain } from "./storageKeychain";
@@ -8,12 +9,14 @@ import { createStorageKeychain } from "./storageKeychain";
 const openSocket = (url, token) => new WebSocket(url, ["bearer", token]);
 
 export function createBrowserServices({ serverUrl }) {
-    const common = createCommonServices({ serverUrl, openSocket });
+    const common = createCommonServices({ serverUrl, openSocket, sendPhoto });
     return {
         ...common,
         keychain: createStorageKeychain(common.storage),
         DateTimeInput: BrowserDateTimeInput,
         MapSurface: BrowserMapSurface,
+        photoCache,
+        photoFiles,
         share: shareByClipboard,
     };
 }

@@ -1,4 +1,5 @@
 import { coverCircle } from "@goodturn/rules/geohash";
+import { parsePhotoUrl } from "@goodturn/rules/photos";
 import { randomUUID } from "node:crypto";
 import { startRealServer } from "../support/client/realServer";
 import { createMemoryClients } from "../support/memory/clients";
@@ -16,6 +17,9 @@ const FIELDS = {
     conversation: "id memberIds lastMessage lastAt lastSeq unread otherMember response",
     message: "id conversationId senderId kind body sentAt seq status",
 };
+
+const ONE_PIXEL =
+    "data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
 
 const expectShape = (name, record) =>
     expect(Object.keys(record)).toEqual(expect.arrayContaining(FIELDS[name].split(" ")));
@@ -49,7 +53,7 @@ describe.each([
         api.setSession({ token, onLapse });
         const next = (event, type) =>
             new Promise((resolve) => chat.on(event, (frame) => frame?.type === type && resolve(frame)));
-        return { email, code, token, chat, call, next, onLapse };
+        return { email, code, token, api, chat, call, next, onLapse };
     }
 
     async function join() {
@@ -230,6 +234,17 @@ describe.each([
             neighbour.chat.disconnect();
         }
         expect(await ada.call("GET", `/posts/${targetId}`)).toMatchObject({ state: "hidden" });
+    });
+
+    test("an upload can be repeated, and is for its owner alone to use", async () => {
+        const options = { photo: { uri: ONE_PIXEL }, idempotencyKey: randomUUID() };
+        const { url } = await ada.api.request("POST", "/photos", options);
+        expect(await ada.api.request("POST", "/photos", options)).toEqual({ url });
+        expect(parsePhotoUrl(url)).toMatchObject({ thumbhash: expect.any(String) });
+
+        expect(await publish({ photoUrls: [url] })).toMatchObject({ photoUrls: [url] });
+        const borrowing = ben.call("POST", "/posts", postFields({ photoUrls: [url] }));
+        await expect(borrowing).rejects.toMatchObject({ code: "invalid", missingPhotos: [url] });
     });
 
     test("a message for an unknown chat is refused by its id", async () => {

@@ -3,7 +3,7 @@ import { ProfileChangeForm } from "../../../components/profile/ProfileChangeForm
 import { useMember } from "../../../hooks/useMember";
 
 export default function EditProfile() {
-    const { displayName, businessName, category, servicesOffered } = useMember();
-    const values = { displayName, businessName, category, servicesOffered };
+    const { displayName, businessName, category, servicesOffered, photoUrl } = useMember();
+    const values = { displayName, businessName, category, servicesOffered, photoUrl };
     return <ProfileChangeForm title="Edit profile" values={values} Fields={BusinessFields} />;
 }

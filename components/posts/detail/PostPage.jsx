@@ -6,6 +6,7 @@ import { usePagedList } from "../../../hooks/usePagedList";
 import { POST_KINDS } from "../../../utils/postKinds";
 import { InnerScreen, Section } from "../../kit";
 import { BusinessCard } from "../../members/BusinessCard";
+import { Gallery } from "../../photos/Gallery";
 import { PostResponses } from "../../responses/PostResponses";
 import { RespondButton } from "../../responses/RespondButton";
 import { ReportButton } from "../../safety/ReportButton";
@@ -40,6 +41,7 @@ export function PostPage({ post, suggestedOffer }) {
                 )
             }
         >
+            <Gallery photos={post.photoUrls} />
             <PostStory {...scene} />
             <PostTerms {...scene} />
             <PostNotices post={post} isAuthor={isAuthor} />

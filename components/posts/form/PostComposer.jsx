@@ -1,6 +1,7 @@
 import { POST_LENGTHS } from "@goodturn/rules/postFields";
 import { useRef } from "react";
 import { useDialog } from "../../../context/DialogContext";
+import { useAccount } from "../../../context/StoresContext";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { resolvePost } from "../../../utils/postForm";
 import { Button, InnerScreen, Notice } from "../../kit";
@@ -17,9 +18,16 @@ const DISCARD_QUESTION = {
 };
 
 /** The page on which a post is written or edited. The props not named here go to `useDraftForm`. */
-export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed = false, ...draft }) {
+export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed = false, write, ...draft }) {
     const { confirm } = useDialog();
-    const form = useDraftForm({ ...draft, incidental: ["type"], resolver: resolvePost });
+    const { uploads } = useAccount().photos;
+    const form = useDraftForm({
+        ...draft,
+        write: (send, fields, keys) =>
+            uploads.withUrls(fields.photoUrls, (photoUrls) => write(send, { ...fields, photoUrls }, keys)),
+        incidental: ["type"],
+        resolver: resolvePost,
+    });
     const body = useRef(null);
 
     // A text field in error takes the focus. The other inputs that can be wrong end the page.

@@ -2,6 +2,7 @@ import { POST_LENGTHS } from "@goodturn/rules/postFields";
 import { useWatch } from "react-hook-form";
 import { ITEM_KIND_LOOKS, optionsOf, POST_KINDS, URGENCY_LOOKS } from "../../../utils/postKinds";
 import { ChoicePills, FormField, FormTextField, SegmentedControl } from "../../kit";
+import { PostPhotosField } from "../../photos/PostPhotosField";
 import { DeadlineField } from "./DeadlineField";
 import { PostPlaceField } from "./PostPlaceField";
 
@@ -112,6 +113,7 @@ export function PostFields({ control, isTypeFixed }) {
                 placeholder={descriptionPrompt}
                 multiline
             />
+            <FormField as={PostPhotosField} control={control} name="photoUrls" />
             <OwnFields control={control} />
             <FormField as={PostPlaceField} control={control} name="place" />
         </>

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createStorageKeychain } from "../../../dev/app/storageKeychain";
 import { createEmitter } from "../../../utils/emitter";
+import { createFakePhotos } from "./fakePhotos";
 
 function createMemoryStorage() {
     const entries = new Map();
@@ -30,6 +31,7 @@ export function createFakePhone() {
         services: {
             serverUrl: "https://goodturn.example",
             storage,
+            ...createFakePhotos(),
             keychain: createStorageKeychain(storage),
             newId: randomUUID,
             haptics: { tap: jest.fn(), success: jest.fn(), failure: jest.fn() },

@@ -8,6 +8,13 @@ import { createSocketChat } from "../../../services/socketChat";
 export const openNodeSocket = (url, token) =>
     new WebSocket(url, { headers: { Authorization: `Bearer ${token}` } });
 
+async function sendPhoto(url, { uri, headers, signal }) {
+    const body = new FormData();
+    body.append("photo", await (await fetch(uri)).blob(), "photo.jpg");
+    const reply = await fetch(url, { method: "POST", headers, signal, body });
+    return { status: reply.status, body: await reply.text() };
+}
+
 /** The real server on a fresh database. It gets a process of its own, as Jest cannot load native ES modules. */
 export async function startRealServer() {
     const child = fork(require.resolve("./serverProcess"));
@@ -27,7 +34,7 @@ export async function startRealServer() {
         advanceClock: remote("advanceClock"),
         restart: remote("restart"),
         createClients: (openSocket = openNodeSocket) => ({
-            api: createRestApi({ serverUrl: url }),
+            api: createRestApi({ serverUrl: url, sendPhoto }),
             chat: createSocketChat({ serverUrl: url, openSocket }),
         }),
         stop() {

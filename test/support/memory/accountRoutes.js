@@ -2,6 +2,7 @@ import { geohashOf } from "@goodturn/rules/geohash";
 import { DEFAULT_NOTIFY_PREFS, DEFAULT_RADIUS_KM, profileSchema } from "@goodturn/rules/members";
 import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
 import { randomInt, randomUUID } from "node:crypto";
+import { claimPhotos } from "./photoRoutes";
 import { apiError, found, parse } from "./refusals";
 import { cardOf, isUnblocked } from "./views";
 
@@ -43,6 +44,7 @@ export const accountRoutes = {
 
     "PUT /members/me": ({ db, member, email, body, now }) => {
         const fields = parse(profileSchema, body);
+        if (fields.photoUrl) claimPhotos({ db, email }, "photoUrl", [fields.photoUrl]);
         const saved = member ?? newMember(email, now);
         if (!member) db.members.push(saved);
         const notifyPrefs = { ...saved.notifyPrefs, ...fields.notifyPrefs };

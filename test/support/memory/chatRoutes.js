@@ -1,5 +1,6 @@
 import { messageFrameSchema, messagesQuerySchema, readMarkSchema } from "@goodturn/rules/messages";
 import { whyNotContribute } from "@goodturn/rules/refusals";
+import { claimPhotos } from "./photoRoutes";
 import { found, parse, refuseIf } from "./refusals";
 import { byId, conversationView, isUnblocked, pageOf, unreadIn } from "./views";
 
@@ -46,6 +47,7 @@ export const chatRoutes = {
         const { type, ...content } = parse(messageFrameSchema, call.body);
         const chat = findChat(call, content.conversationId);
         refuseIf(whyNotContribute(member));
+        if (content.kind === "photo") claimPhotos(call, "body", [content.body]);
         if (!byId(chat.messages, content.id)) {
             const seq = chat.messages.length + 1;
             const message = { ...content, senderId: member.id, sentAt: now.toISOString(), seq };

@@ -61,8 +61,12 @@ function createMemoryChat(server, line) {
                 body: frame,
             });
             if (answer) emitSoon("frame", answer, from);
-        } catch ({ code, message, retryAfter }) {
-            emitSoon("frame", { type: "error", id: frame.id, code, message, retryAfter }, from);
+        } catch ({ code, message, retryAfter, missingPhotos }) {
+            emitSoon(
+                "frame",
+                { type: "error", id: frame.id, code, message, retryAfter, missingPhotos },
+                from,
+            );
         }
     }
 

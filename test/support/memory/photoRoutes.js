@@ -8,7 +8,8 @@ const MISSING = "A photo is no longer available.";
 /** `db.photos` has each URL's owner. Clear it to do what the sweep does. */
 export function claimPhotos({ db, email }, field, urls) {
     const missingPhotos = urls.filter((url) => db.photos.get(url) !== email);
-    if (missingPhotos.length > 0) throw apiError("invalid", MISSING, { fields: { [field]: MISSING }, missingPhotos });
+    if (missingPhotos.length > 0)
+        throw apiError("invalid", MISSING, { fields: { [field]: MISSING }, missingPhotos });
 }
 
 export const photoRoutes = {

@@ -19,6 +19,7 @@ import {
 import { whyNotContribute } from "@goodturn/rules/refusals";
 import { closing, deleting, reopening } from "@goodturn/rules/transitions";
 import { randomUUID } from "node:crypto";
+import { claimPhotos } from "./photoRoutes";
 import { found, parse, refuseIf } from "./refusals";
 import { feedPostView, isUnblocked, pageOf, postView, responsesTo } from "./views";
 
@@ -76,8 +77,9 @@ export const postRoutes = {
         return pageOf(own, query, (post) => postView(db, post));
     },
 
-    "POST /posts": ({ db, member, body, now }) => {
+    "POST /posts": ({ db, member, email, body, now }) => {
         refuseIf(whyNotContribute(member));
+        claimPhotos({ db, email }, "photoUrls", body.photoUrls ?? []);
         const { id: authorId, lat, lng, atHome } = member;
         const life = { stage: "open", isHidden: false, isDeleted: false, createdAt: now.toISOString() };
         const post = fill(
@@ -95,6 +97,7 @@ export const postRoutes = {
         const post = findPost(call);
         const action = ACTIONS[parse(postChangeSchema, call.body).action];
         refuseIf((action?.whyNot ?? whyNotEdit)(call.member, postView(call.db, post), call.now));
+        claimPhotos(call, "photoUrls", call.body.photoUrls ?? []);
         if (action) settle(call, post, action.transition);
         else fill(post, call.body, call.now);
         announcePost(call, post, action?.change ?? "edited");

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accountRoutes";
 import { chatRoutes } from "./chatRoutes";
 import { addNeighbour } from "./neighbours";
+import { photoRoutes } from "./photoRoutes";
 import { postRoutes } from "./postRoutes";
 import { apiError, found } from "./refusals";
 import { responseRoutes } from "./responseRoutes";
@@ -8,6 +9,7 @@ import { safetyRoutes } from "./safetyRoutes";
 
 const ROUTES = {
     ...accountRoutes,
+    ...photoRoutes,
     ...postRoutes,
     ...responseRoutes,
     ...chatRoutes,
@@ -32,6 +34,7 @@ export function createMemoryServer() {
         codes: new Map(),
         sessions: new Map(),
         members: [],
+        photos: new Map(),
         posts: [],
         responses: [],
         conversations: [],
@@ -54,7 +57,7 @@ export function createMemoryServer() {
         links.forEach((link) => link.token === token && link.end());
     }
 
-    function answer({ method, path, token, body }) {
+    function answer({ method, path, token, body, photo, idempotencyKey }) {
         const [pathname, search] = path.split("?");
         const { handler, params } = found(findRoute(routes, method, pathname));
         const caller = { token, email: db.sessions.get(token), member: memberOf(token) };
@@ -65,6 +68,8 @@ export function createMemoryServer() {
             params,
             query: Object.fromEntries(new URLSearchParams(search)),
             body: overTheWire(body),
+            photo,
+            idempotencyKey,
         };
         return overTheWire(handler({ db, push, endSession, now: new Date(), ...caller, ...input }));
     }
@@ -91,7 +96,8 @@ export function createMemoryServer() {
 
         handle(request) {
             requests.push(request);
-            return request.idempotencyKey ? answerOnce(request) : answer(request);
+            // An upload is repeated only while its photo is kept, which its own route knows.
+            return request.idempotencyKey && !request.photo ? answerOnce(request) : answer(request);
         },
 
         /**
