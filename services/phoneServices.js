@@ -1,4 +1,5 @@
 import { createCommonServices } from "./commonServices";
+import { files } from "./files";
 import { createKeychain } from "./keychain";
 import { PhoneDateTimeInput } from "./PhoneDateTimeInput";
 import { findMapSurface } from "./phoneMap";
@@ -18,5 +19,6 @@ export function createPhoneServices({ serverUrl }) {
         photoCache,
         photoFiles,
         share,
+        files,
     };
 }

@@ -3,9 +3,12 @@ import { ApiError, unreachable } from "../utils/apiError";
 
 const USUAL_TIMEOUT = 15 * SECOND;
 
-async function sendJson(url, init) {
+async function sendJson(url, { fileType, ...init }) {
     const reply = await fetch(url, init);
-    return { status: reply.status, body: await reply.text() };
+    const { status } = reply;
+    return fileType && reply.ok && reply.headers.get("Content-Type")?.startsWith(fileType)
+        ? { status, bytes: new Uint8Array(await reply.arrayBuffer()) }
+        : { status, body: await reply.text() };
 }
 
 /** Runs `send(signal, restartClock)`, and gives up on it when the clock reaches `timeout`. */
@@ -19,8 +22,8 @@ async function exchange(send, timeout) {
 
     try {
         restartClock();
-        const { status, body } = await send(deadline.signal, restartClock);
-        return { ok: status < 300, status, content: status === 204 ? null : JSON.parse(body) };
+        const { status, body, bytes } = await send(deadline.signal, restartClock);
+        return { ok: status < 300, status, content: status === 204 ? null : (bytes ?? JSON.parse(body)) };
     } catch {
         // A reply that is not JSON came from a proxy or a Wi-Fi login page, so it too counts as none.
         throw unreachable();
@@ -34,9 +37,16 @@ export function createRestApi({ serverUrl, sendPhoto }) {
     let currentSession = null;
 
     const sending =
-        (url, { method, headers, body, photo }) =>
+        (url, { method, headers, body, photo, fileType }) =>
         (signal, restartClock) => {
-            if (!photo) return sendJson(url, { method, headers, signal, body: body && JSON.stringify(body) });
+            if (!photo)
+                return sendJson(url, {
+                    method,
+                    headers,
+                    signal,
+                    fileType,
+                    body: body && JSON.stringify(body),
+                });
             // A slow upload may take as long as it needs, so long as it moves.
             function onProgress(share) {
                 restartClock();
@@ -50,15 +60,15 @@ export function createRestApi({ serverUrl, sendPhoto }) {
             currentSession = session;
         },
 
-        async request(method, path, { body, photo, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
+        async request(method, path, { body, photo, fileType, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
             const session = currentSession;
             const headers = {
-                Accept: "application/json",
+                Accept: fileType ?? "application/json",
                 ...(session && { Authorization: `Bearer ${session.token}` }),
                 ...(body && { "Content-Type": "application/json" }),
                 ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
             };
-            const send = sending(serverUrl + path, { method, headers, body, photo });
+            const send = sending(serverUrl + path, { method, headers, body, photo, fileType });
             const { ok, status, content } = await exchange(send, timeout);
             if (ok) return content;
             if (!content?.error?.code) throw unreachable();

@@ -1,5 +1,6 @@
 import { createCommonServices } from "../../services/commonServices";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
+import { browserFiles } from "./browserFiles";
 import { photoCache, photoFiles, sendPhoto } from "./browserPhotos";
 import { BrowserMapSurface } from "./map/BrowserMapSurface";
 import { shareByClipboard } from "./shareByClipboard";
@@ -18,5 +19,6 @@ export function createBrowserServices({ serverUrl }) {
         photoCache,
         photoFiles,
         share: shareByClipboard,
+        files: browserFiles,
     };
 }

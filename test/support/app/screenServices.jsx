@@ -10,6 +10,7 @@ function DateTimeInput({ onChange, renderButton }) {
 export const createScreenServices = () => ({
     DateTimeInput,
     share: jest.fn(async () => {}),
+    files: { save: jest.fn(async () => {}), clear: jest.fn() },
     location: {
         locate: jest.fn(async () => ({ lat: PROFILE.lat, lng: PROFILE.lng, isApproximate: false })),
         country: () => "GB",
