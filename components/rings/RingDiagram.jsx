@@ -60,7 +60,11 @@ function Seat({ place, seat }) {
     return (
         <>
             <View className="absolute" style={{ left: x - AVATAR_SIZE / 2, top }}>
-                <Avatar name={seat.member?.businessName} size={AVATAR_SIZE} />
+                <Avatar
+                    name={seat.member?.businessName}
+                    photoUrl={seat.member?.photoUrl}
+                    size={AVATAR_SIZE}
+                />
             </View>
             <Text
                 variant="caption"

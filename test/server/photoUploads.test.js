@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { createCipheriv } from "node:crypto";
 import { test } from "node:test";
 import { parsePhotoUrl, PHOTO_BYTES, PHOTOS_A_DAY } from "@goodturn/rules/photos";
 import { DAY } from "@goodturn/rules/time";
@@ -7,16 +6,21 @@ import sharp from "sharp";
 import { thumbHashToAverageRGBA } from "thumbhash";
 import { assertRefused } from "../support/caller.js";
 import { join, signIn } from "../support/members.js";
-import { download, photoForm, plainImage, sendForm, smallJpeg, upload } from "../support/photos.js";
+import {
+    colourAt,
+    download,
+    noise,
+    photoForm,
+    plainImage,
+    sendForm,
+    sidewaysShot,
+    smallJpeg,
+    upload,
+} from "../support/photos.js";
 import { serverForFile } from "../support/serverForFile.js";
 
 const server = await serverForFile();
 const owner = await join(server);
-
-function noise(width, height) {
-    const stream = createCipheriv("aes-128-ctr", Buffer.alloc(16), Buffer.alloc(16));
-    return sharp(stream.update(Buffer.alloc(width * height * 3)), { raw: { width, height, channels: 3 } });
-}
 
 async function roundTrip(image, size) {
     const url = await upload(server, owner, await image.toBuffer());
@@ -24,19 +28,8 @@ async function roundTrip(image, size) {
     return { url, bytes, ...(await sharp(bytes).metadata()) };
 }
 
-async function colourAt(bytes, left, top) {
-    const pixel = await sharp(bytes).extract({ left, top, width: 1, height: 1 }).raw().toBuffer();
-    return [...pixel].map((value) => Math.round(value / 255));
-}
-
 test("a 4032 × 3024 photo with EXIF orientation 6 is stored upright at 1200 × 1600, with no metadata", async () => {
-    const redCorner = { input: await plainImage(400, 400, "red").png().toBuffer(), left: 0, top: 0 };
-    const shot = plainImage(4032, 3024, "blue")
-        .composite([redCorner])
-        .withMetadata({ orientation: 6 })
-        .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 27/1 16/1" } })
-        .jpeg();
-    const { url, bytes, width, height, exif, icc, xmp } = await roundTrip(shot);
+    const { url, bytes, width, height, exif, icc, xmp } = await roundTrip(sidewaysShot().jpeg());
 
     assert.deepEqual([width, height, exif, icc, xmp], [1200, 1600, undefined, undefined, undefined]);
     assert.deepEqual(await colourAt(bytes, 1190, 10), [1, 0, 0]);

@@ -44,6 +44,7 @@ export const CAFE_STORIES = [
         ["22d 22h", "maya", "accepts"],
         ["22d 22h", "maya", "says", "Wonderful. Take it whenever you're passing."],
         ["18d", "callum", "says", "It's back outside. Keep dogs off it until tomorrow."],
+        ["18d", "callum", "shows", "sign"],
         ["18d", "callum", "completes"],
         ["17d 21h", "maya", "says", "Three people have photographed it already. Thank you!"],
         ["17d 21h", "maya", "completes"],
@@ -52,6 +53,7 @@ export const CAFE_STORIES = [
     [
         ["2d 4h", "maya", "publishes", item({
             title: "Six beech café chairs",
+            drawings: ["chairs", "chair"],
             description: "Scuffed but solid. We've changed to benches, and these are blocking the way to the bins.",
             quantity: "6 chairs",
         })],

@@ -6,6 +6,7 @@ import { actOnPost, deletePost } from "../../../server/actions/posts/life.js";
 import { publishPost } from "../../../server/actions/posts/write.js";
 import { actOnResponse } from "../../../server/actions/responses/act.js";
 import { respondToPost } from "../../../server/actions/responses/respond.js";
+import { uploadDrawing } from "./photos.js";
 import { spanOf } from "./script.js";
 
 const onPost =
@@ -25,10 +26,11 @@ const read = (context, { member }, { response, seq }) => markRead(context, membe
  * and the response that the lines above last made.
  */
 export const DEEDS = {
-    async publishes(context, { member }, story, { lasts, ...fields }) {
+    async publishes(context, { member, session }, story, { lasts, drawings = [], ...fields }) {
         const deadline = lasts && later(context.clock.now(), spanOf(lasts)).toISOString();
         story.post = await publishPost(context, member, {
             ...fields,
+            photoUrls: await Promise.all(drawings.map((name) => uploadDrawing(context, session, name))),
             bestBefore: deadline,
             neededBy: deadline,
         });
@@ -46,10 +48,12 @@ export const DEEDS = {
     withdraws: onResponse("withdraw"),
     completes: onResponse("complete"),
 
-    async says(context, actor, story, body) {
-        const message = { id: randomUUID(), conversationId: story.response.id, kind: "text", body };
+    async says(context, actor, story, body, kind = "text") {
+        const message = { id: randomUUID(), conversationId: story.response.id, kind, body };
         story.seq = await sendMessage(context, actor.session, message);
         await read(context, actor, story);
     },
+    shows: async (context, actor, story, drawing) =>
+        DEEDS.says(context, actor, story, await uploadDrawing(context, actor.session, drawing), "photo"),
     reads: read,
 };

@@ -4,12 +4,14 @@ import { food, help, item, swap } from "./script.js";
 const POSTS = [
     ["25m", "tomasz", food({
         title: "Sourdough and rye, baked this morning",
+        drawings: ["loaves", "loaf"],
         description: "A restaurant halved its order after the loaves were in the oven. They freeze well. Bring a bag.",
         quantity: "14 loaves",
         lasts: "2d",
     })],
     ["48m", "amara", help({
         title: "Fridge space for wedding flowers",
+        drawings: ["roses"],
         description: "Our cold room has packed up with two hundred roses in it. I need about two shelves, away from fruit, until the engineer comes.",
         urgency: "urgent",
         lasts: "2d",
@@ -22,6 +24,7 @@ const POSTS = [
     })],
     ["4h", "arthur", food({
         title: "Wonky carrots and parsnips",
+        drawings: ["roots"],
         description: "Nothing wrong with them that a soup wouldn't hide. Crates back when you can, please.",
         quantity: "3 crates",
         lasts: "5d",
@@ -34,6 +37,7 @@ const POSTS = [
     })],
     ["1d 6h", "ines", item({
         title: "Card offcuts in every colour",
+        drawings: ["cards"],
         description: "Heavy stock, mostly postcard size or bigger. Good for price tags, loyalty cards or a craft table.",
         quantity: "4 boxes",
     })],
@@ -68,6 +72,7 @@ const POSTS = [
     })],
     ["5d 5h", "idris", item({
         title: "Boxes and bubble wrap",
+        drawings: ["cartons"],
         description: "Clean, flattened and more every week. Take some or take the lot.",
         quantity: "About 40 boxes",
     })],

@@ -10,6 +10,7 @@ import { DEEDS } from "./deeds.js";
 import { MATCH_STORIES } from "./matchStories.js";
 import { MODERATION_STORIES } from "./moderationStories.js";
 import { OPEN_POSTS } from "./openPosts.js";
+import { PROFILE_DRAWINGS, uploadDrawing } from "./photos.js";
 import { spanOf } from "./script.js";
 import { STREET_STORIES } from "./streetStories.js";
 
@@ -24,7 +25,10 @@ async function enrol(context, name) {
         email: addressOf(name),
         createdAt: context.clock.now(),
     });
-    await saveProfile(context, { accountId: account.id }, profileSchema.parse(BUSINESSES[name]));
+    const session = { accountId: account.id };
+    const photoUrl =
+        name in PROFILE_DRAWINGS ? await uploadDrawing(context, session, PROFILE_DRAWINGS[name]) : null;
+    await saveProfile(context, session, profileSchema.parse({ ...BUSINESSES[name], photoUrl }));
     const { token } = await openSession(context, account.id);
     return authenticate(context, token);
 }
