@@ -51,5 +51,6 @@ export const profileSchema = z.object({
     radiusKm: z.literal(RADIUS_CHOICES_KM, "Choose 1, 3, 5 or 10 km.").optional(),
     photoUrl: photoUrl.nullish(),
     timeZone: text({ max: 64 }).refine(isTimeZone, "Use a time zone such as Europe/London.").optional(),
+    acceptsRules: flag.optional(),
     notifyPrefs: z.partialRecord(choice(Object.keys(DEFAULT_NOTIFY_PREFS)), flag).optional(),
 });

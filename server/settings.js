@@ -7,6 +7,17 @@ const proxyTrust = z.union([z.string().regex(/^\d+$/).transform(Number), z.strin
 
 const storeListing = z.url({ protocol: /^https$/, ...required("the https address of the app's listing") });
 
+const fingerprints = z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(
+        z.array(
+            z
+                .string(required("SHA-256 fingerprints, as AB:CD:…, with commas between"))
+                .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/),
+        ),
+    );
+
 const NEEDED_FOR_S3 = ["S3_ENDPOINT", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"];
 
 export const usesS3 = ({ PHOTO_STORE }) => PHOTO_STORE.startsWith("s3://");
@@ -31,6 +42,12 @@ const serverSchema = databaseSchema
         PLACES_CREDIT: z.string().optional(),
         APP_STORE_URL: storeListing.optional(),
         PLAY_STORE_URL: storeListing.optional(),
+        IOS_APP_ID: z
+            .string(required("a team id and bundle id, as ABCDE12345.app.goodturn"))
+            .regex(/^[A-Z\d]{10}\.[\w.-]+$/)
+            .optional(),
+        ANDROID_PACKAGE: z.string().default("app.goodturn"),
+        ANDROID_CERT_SHA256: fingerprints.optional(),
         SECRET_KEY: z.string(required("at least 32 random characters")).min(32),
         PHOTO_STORE: z
             .string(required("a folder, or s3://BUCKET"))

@@ -38,7 +38,9 @@ async function run() {
     const settings = { HOST: "0.0.0.0", PORT: ports.api, PUBLIC_URL: `http://localhost:${ports.api}` };
     const parts = localParts({ databaseUrl, smtpPort: catcher.port, settings });
     console.log("Starting Goodturn. The first start loads place names and the sample, and takes longer.");
-    const server = keep(await startServer({ ...parts, loadPlaces: loadBundledPlaces }));
+    // The browser app has a port of its own, and its passkeys name that origin.
+    const appOrigin = `http://localhost:${ports.app}`;
+    const server = keep(await startServer({ ...parts, appOrigin, loadPlaces: loadBundledPlaces }));
     await seedOnce(server.context, values);
     await server.startJobs();
 

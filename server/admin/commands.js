@@ -1,3 +1,4 @@
+import { purgeAccounts } from "../actions/deletion/purge.js";
 import { setRole } from "../actions/members/roles.js";
 import { importPlaces } from "../actions/places/importPlaces.js";
 
@@ -14,6 +15,13 @@ export const COMMANDS = [
         operands: ["EMAIL"],
         summary: "Make a moderator an ordinary member",
         run: (context, email) => setRole(context, email, "member"),
+    },
+    {
+        name: "purge",
+        operands: [],
+        summary: "Erase the accounts whose deletion is due",
+        needsAllSettings: true,
+        run: purgeAccounts,
     },
     {
         name: "import-places",

@@ -1,3 +1,4 @@
+import { purgeAccounts } from "../actions/deletion/purge.js";
 import { forgetExpired } from "../actions/forgetExpired.js";
 import { sweepPhotos } from "../actions/photos/sweep.js";
 import { retireExpiredPosts } from "../actions/posts/retire.js";
@@ -8,6 +9,7 @@ export const JOBS = [
     // A schedule is a cron pattern in UTC. Each tick runs in one process only.
     { name: "forget-expired", schedule: "20 * * * *", run: forgetExpired },
     { name: "retire-expired-posts", schedule: "25 * * * *", run: retireExpiredPosts },
+    { name: "purge-accounts", schedule: "40 * * * *", run: purgeAccounts },
     { name: "sweep-photos", schedule: "50 * * * *", run: sweepPhotos },
     ...noticeJobs,
     ...matchJobs,

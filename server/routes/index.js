@@ -1,3 +1,4 @@
+import { accountRoutes } from "./account.js";
 import { authRoutes } from "./auth.js";
 import { conversationRoutes } from "./conversations.js";
 import { fontRoutes } from "./fonts.js";
@@ -6,6 +7,7 @@ import { matchRoutes } from "./matches.js";
 import { memberRoutes } from "./members.js";
 import { moderationRoutes } from "./moderation.js";
 import { noticeRoutes } from "./notices.js";
+import { passkeyRoutes } from "./passkeys.js";
 import { photoRoutes } from "./photos.js";
 import { placeRoutes } from "./places.js";
 import { postRoutes } from "./posts.js";
@@ -23,6 +25,8 @@ export const ROUTES = [
     ...noticeRoutes,
     ...placeRoutes,
     ...authRoutes,
+    ...passkeyRoutes,
+    ...accountRoutes,
     ...safetyRoutes,
     ...moderationRoutes,
     ...fontRoutes,

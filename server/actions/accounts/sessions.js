@@ -3,15 +3,23 @@ import { DAY, later } from "@goodturn/rules/time";
 import { LIVE_SESSION } from "../../db/queries/sessions.js";
 import { signedOut } from "../../errors.js";
 import { plainHash } from "../hashes.js";
+import { lockStayingAccount } from "./lockAccount.js";
 
 const IDLE_LIFETIME = 180 * DAY;
 const RENEWAL_STEP = DAY;
 
-export async function openSession({ db, clock }, accountId) {
+export async function openSession(context, accountId) {
+    const { db, clock } = context;
     const token = randomBytes(32).toString("base64url");
     const createdAt = clock.now();
     const expiresAt = later(createdAt, IDLE_LIFETIME);
-    await db.Session.create({ accountId, tokenHash: plainHash(token), createdAt, expiresAt });
+    await db.transaction(async (transaction) => {
+        await lockStayingAccount(context, accountId, transaction);
+        await db.Session.create(
+            { accountId, tokenHash: plainHash(token), createdAt, expiresAt },
+            { transaction },
+        );
+    });
     return { token };
 }
 
@@ -32,4 +40,9 @@ export async function authenticate({ db, clock }, token) {
 export async function signOut({ db, events }, session) {
     await db.Session.destroy({ where: { id: session.id } });
     events.signOut({ memberId: session.accountId, sessionId: session.id });
+}
+
+export async function signOutEverywhere({ db, events }, accountId, transaction) {
+    await db.Session.destroy({ where: { accountId }, transaction });
+    events.signOut({ memberId: accountId }, transaction);
 }

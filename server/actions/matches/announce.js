@@ -14,7 +14,10 @@ const MATCHED_FIELDS = ["offerText", "wantText", "lat", "lng"];
 /** Call before saving the post: only a new swap, or one whose terms or place changed, can make new matches. */
 export async function queueMatchNotices({ jobs }, post, transaction) {
     if (post.type !== "swap" || !MATCHED_FIELDS.some((field) => post.changed(field))) return;
-    await jobs.add({ name: "notice-matches", payload: { postId: post.id } }, transaction);
+    await jobs.add(
+        { name: "notice-matches", payload: { postId: post.id }, key: `matches ${post.id}` },
+        transaction,
+    );
 }
 
 function noticesOf(match, own) {

@@ -1,6 +1,8 @@
 import { publicPlace } from "@goodturn/rules/postPlace";
-import { notFound, signedOut } from "../../errors.js";
+import { notFound } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
+import { lockStayingAccount } from "../accounts/lockAccount.js";
+import { restoreRestrictions } from "../deletion/restrictions.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 
@@ -30,12 +32,16 @@ async function blurEarlierPosts(context, authorId, transaction) {
 }
 
 /** Creates or updates the member. Optional fields that are left out keep their values. */
-export async function saveProfile(context, { accountId: id }, { lat, lng, atHome, notifyPrefs, ...fields }) {
+export async function saveProfile(
+    context,
+    { accountId: id },
+    { lat, lng, atHome, notifyPrefs, acceptsRules, ...fields },
+) {
     const { db, clock, events } = context;
     const saved = await db.transaction(async (transaction) => {
         const locked = { lock: transaction.LOCK.NO_KEY_UPDATE, transaction };
         // Two first saves have no member row to queue on, so they queue on the account's.
-        if (!(await db.Account.findByPk(id, locked))) throw signedOut();
+        await lockStayingAccount(context, id, transaction);
         const member =
             (await db.Member.findByPk(id, locked)) ?? db.Member.build({ id, createdAt: clock.now() });
 
@@ -46,6 +52,7 @@ export async function saveProfile(context, { accountId: id }, { lat, lng, atHome
             trueLng: lng,
             notifyPrefs: { ...member.notifyPrefs, ...notifyPrefs },
         });
+        if (acceptsRules) member.rulesAcceptedAt ??= clock.now();
         if (member.photoUrl && member.changed("photoUrl")) {
             await claimPhotos(context, id, { field: "photoUrl", urls: [member.photoUrl] }, transaction);
         }
@@ -53,7 +60,10 @@ export async function saveProfile(context, { accountId: id }, { lat, lng, atHome
         if (isNewHome) await blurEarlierPosts(context, id, transaction);
 
         events.send([id], { type: "member" }, transaction);
-        return member.save({ transaction });
+        const { isNewRecord } = member;
+        await member.save({ transaction });
+        if (isNewRecord) await restoreRestrictions(context, member, transaction);
+        return member;
     });
     return readProfile(context, saved);
 }

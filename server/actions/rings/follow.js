@@ -42,6 +42,10 @@ export async function lapseRingsOfPost(context, post, transaction) {
     await lapse(context, await proposalsWith(context, { postId: post.id }, transaction), transaction);
 }
 
+export async function lapseRingsOfMember(context, memberId, transaction) {
+    await lapse(context, await proposalsWith(context, { memberId }, transaction), transaction);
+}
+
 export async function lapseRingsBetween(context, memberId, otherId, transaction) {
     const rings = await proposalsWith(context, { memberId }, transaction);
     const shared = rings.filter(({ seats }) => seats.some((seat) => seat.memberId === otherId));

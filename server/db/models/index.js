@@ -1,8 +1,10 @@
 import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
+import { defineDeletion } from "./deletion.js";
 import { defineMatches } from "./matches.js";
 import { defineMembers } from "./members.js";
 import { defineNotices } from "./notices.js";
+import { definePasskeys } from "./passkeys.js";
 import { definePhotos } from "./photos.js";
 import { definePosts } from "./posts.js";
 import { defineReports } from "./reports.js";
@@ -13,6 +15,8 @@ import { defineResponses } from "./responses.js";
 export function defineModels(sequelize) {
     // A subject comes after those that it refers to.
     defineAccounts(sequelize);
+    definePasskeys(sequelize);
+    defineDeletion(sequelize);
     defineRequests(sequelize);
     defineMembers(sequelize);
     definePhotos(sequelize);

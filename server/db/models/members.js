@@ -28,6 +28,7 @@ export const MEMBER_ATTRIBUTES = {
     // Only the toggles that the member has set. The rest follow DEFAULT_NOTIFY_PREFS.
     notifyPrefs: JSONB,
     timeZone: TEXT,
+    rulesAcceptedAt: DATE,
     createdAt: DATE,
 };
 

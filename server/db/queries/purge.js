@@ -1,0 +1,68 @@
+import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { statement } from "../statement.js";
+
+// What foreign keys cannot do. Each runs before the account is deleted, with `$memberId` and `$emailHash`.
+
+const OWN_POST_IDS = "ARRAY(SELECT id::text FROM posts WHERE author_id = $memberId::uuid)";
+
+export const DELETE_CODES = statement(
+    "purge-codes",
+    "DELETE FROM sign_in_codes WHERE email_hash = $emailHash",
+);
+
+export const DELETE_ALLOWANCES = statement(
+    "purge-allowances",
+    "DELETE FROM allowances WHERE subject IN ($memberId, $emailHash)",
+);
+
+export const BLANK_MESSAGES = statement(
+    "purge-messages",
+    `UPDATE messages SET sender_id = NULL, kind = 'text', body = '${DELETED_MEMBER}' WHERE sender_id = $memberId`,
+);
+
+export const BLANK_PREVIEWS = statement(
+    "purge-previews",
+    `UPDATE conversations SET last_message = '${DELETED_MEMBER}'
+    WHERE (author_id = $memberId AND is_last_from_author) OR (responder_id = $memberId AND NOT is_last_from_author)`,
+);
+
+export const DELETE_DESERTED_CHATS = statement(
+    "purge-deserted-chats",
+    `DELETE FROM conversations
+    WHERE (author_id = $memberId AND responder_id IS NULL) OR (responder_id = $memberId AND author_id IS NULL)`,
+);
+
+export const BLANK_DECISION_REASONS = statement(
+    "purge-decision-reasons",
+    "UPDATE moderation_entries SET reason = NULL WHERE subject_id = $memberId OR moderator_id = $memberId",
+);
+
+export const DELETE_REPORT_ALERTS = statement(
+    "purge-report-alerts",
+    `DELETE FROM notices WHERE kind = 'report_received' AND details ->> 'reportId' IN (
+        SELECT id::text FROM reports WHERE subject_id = $memberId OR reporter_id = $memberId)`,
+);
+
+// A ring's third post is named only in the notice's key.
+export const DELETE_RING_ALERTS = statement(
+    "purge-ring-alerts",
+    `DELETE FROM notices WHERE kind = 'ring_found' AND string_to_array(once_key, ',') && ${OWN_POST_IDS}`,
+);
+
+export const DELETE_JOBS = statement(
+    "purge-jobs",
+    `SELECT (graphile_worker.remove_job(key)).id FROM graphile_worker.jobs
+    WHERE right(key, 36) = ANY (${OWN_POST_IDS} || $memberId::uuid::text)`,
+);
+
+/** Pending requests that no open report holds back, or that have waited long enough. */
+export const DUE_DELETIONS = statement(
+    "due-deletions",
+    `SELECT member_id AS "memberId" FROM deletion_requests request
+    WHERE state = 'pending' AND (requested_at <= $overdueSince
+        OR NOT EXISTS (SELECT FROM reports WHERE subject_id = request.member_id AND reports.state = 'open'))
+    ORDER BY requested_at`,
+);
+
+/** Two purges at once could each leave a shared chat to the other's member. */
+export const TAKE_TURNS = statement("purge-turn", "SELECT pg_advisory_xact_lock(hashtext('goodturn purge'))");

@@ -1,0 +1,5 @@
+import { pick } from "./pick.js";
+
+export const PASSKEY_FIELDS = ["createdAt", "id", "name", "lastUsedAt"];
+
+export const presentPasskey = (passkey) => pick(passkey, PASSKEY_FIELDS);
