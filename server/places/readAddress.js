@@ -76,7 +76,13 @@ export function readAddress(address) {
         }));
     });
     const phrases = phrasesOf(words, streets);
-    const names = phrases.filter(({ key }) => key.length > 1 && /\D/.test(key));
+    const numbers = phrases.filter(isHouseNumber);
+    const names = phrases.filter(
+        (phrase) =>
+            phrase.key.length > 1 &&
+            /\D/.test(phrase.key) &&
+            !numbers.some((number) => covers(number, phrase)),
+    );
 
     return {
         words,
@@ -86,8 +92,6 @@ export function readAddress(address) {
             const key = phrase.text.replaceAll(" ", "");
             return { ...phrase, key, wider: widerCodeOf(key) };
         }),
-        numbers: phrases
-            .filter(isHouseNumber)
-            .map((phrase) => ({ ...phrase, key: houseNumberKey(phrase.text) })),
+        numbers: numbers.map((phrase) => ({ ...phrase, key: houseNumberKey(phrase.text) })),
     };
 }

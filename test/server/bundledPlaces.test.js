@@ -25,7 +25,14 @@ for (const [country, address, lat, lng] of TYPED_ADDRESSES) {
 }
 
 test("a street, a state or nonsense by itself matches none of the world's towns", async () => {
-    for (const address of ["zzqx 999", "123 Main Street", "Oxford Street", "Ohio", "no such place"]) {
+    for (const address of [
+        "zzqx 999",
+        "123 Main Street",
+        "Oxford Street",
+        "5 ter, rue Verte",
+        "Ohio",
+        "no such place",
+    ]) {
         assert.deepEqual((await member.post("/geocode", { address, country: "US" })).items, [], address);
     }
 });

@@ -12,6 +12,8 @@ import {
     withSurroundings,
 } from "./evidence.js";
 
+// Towns are compared in pairs, and an address made of common names matches thousands.
+const MAX_TOWNS = 100;
 const MAX_LATER_WORDS = 3;
 const SMALLER_THAN_ANY_REGION = 10_000;
 
@@ -99,7 +101,10 @@ function withParent(candidate, others) {
 
 /** Weighs each `{town, phrase, isSlip}`, best first. Weak ones stay, since a postcode may yet confirm them. */
 export function rankTowns(query, matches) {
-    const named = matches.map((match) => weighName(query, match)).sort(byScore);
+    const named = matches
+        .map((match) => weighName(query, match))
+        .sort(byScore)
+        .slice(0, MAX_TOWNS);
     const likely = named.filter(({ score }) => score >= LEAST_SCORE);
     return named
         .map((candidate) =>
