@@ -26,10 +26,9 @@ asking: need, needs, needing, want, wants, wanting, looking, seeking, after, wou
 
 businesses:
     business, businesses, company, companies, firm, firms, shop, shops, store, stores, studio, studios, salon,
-    salons, practice, clinic, clinics, agency, centre, center, school, stall, cafe, restaurant, bakery,
-    brewery, barbershop, barbers, florists, gym, nursery, spa, parlour, parlor, boutique, brand, brands,
-    startup, venture, classes, clients, customers, round, bar, pub, deli, florist, garage, gallery, hotel,
-    farm, club
+    salons, practice, clinic, clinics, agency, centre, center, school, cafe, restaurant, bakery, brewery,
+    barbershop, barbers, florists, gym, nursery, spa, parlour, parlor, boutique, brand, brands, startup,
+    venture, classes, clients, customers, round, bar, pub, deli, florist, garage, gallery, hotel, farm, club
 
 # "Yoga mats" are not yoga.
 goods: supplies, products, equipment, materials, mats, mat, kit, kits, gear, tools, accessories, parts, boxes,

@@ -2,11 +2,12 @@ plumbing:
     label: plumbing
     names:
         plumber, plumb, plumbing work, water pressure, stopcock, ballcock, pipework, u bend, burst pipe, water
-        leak, pipe fitter, repipe
+        leak, pipe fitter, repipe, dripping mixer
     jobs:
         - $fix, $fit, leak, leaky, drip, burst, running, overflow, flush, frozen, stuck, no pressure, low
           pressure, slow, gurgle + tap, faucet, toilet, loo, sink, basin, pipe, shower, cistern, water tank,
-          garbage disposal, sump pump, urinal, bath, bathtub, valve, wc, spigot
+          garbage disposal, sump pump, urinal, bath, bathtub, valve, wc, spigot, mixer tap, dripping mixer,
+          mixer shower
         - block, unblock, clog, unclog, backed up, backing up, draining, wont drain + toilet, loo, sink,
           basin, shower, bath, plughole, urinal
     hints: tap, faucet, toilet, loo, leak, pipes, sink, cistern, drip, basin, shower, urinal, plughole, water
@@ -91,9 +92,9 @@ carpentry:
           joists, cupboard, cabinet, drawer, counter, steps
     hints:
         shelving, timber, wooden, skirting, bookcase, bookshelves, cabinets, cupboards, staircase, banister,
-        wood, shelves, bench seating, window seat, window sill, windowsill, sills, window frames, door frame,
-        doors, worktops, panelling, paneling, wainscoting, crown molding, trim work, floorboards, joists, a
-        counter, wardrobes, drawers, dovetail
+        wood, shelves, bench seating, window sill, windowsill, sills, window frames, door frame, doors,
+        worktops, panelling, paneling, wainscoting, crown molding, trim work, floorboards, joists, a counter,
+        wardrobes, drawers, dovetail
     cues:
         wood, timber, oak, pine, plywood, mdf, drawers, doors, frame, panelling, paneling, reclaimed, storage,
         fitted

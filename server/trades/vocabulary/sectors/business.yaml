@@ -3,7 +3,8 @@ bookkeeping:
     names: bookkeeping, bookkeeper, book keeping, book keeper, xero, quickbooks, freeagent, freshbooks,
         reconcile, reconciliation, accounts payable, accounts receivable, vat, vat return, sales tax, making
         tax digital, ledger, invoicing, bank rec, numbers person, good with numbers, good with figures, head
-        for figures, head for numbers, income and expenses, ins and outs, financial admin, money side
+        for figures, head for numbers, income and expenses, ins and outs, financial admin, money side, what
+        comes in, money in and out
     jobs:
         - do, doing, done, keep, kept, sort, balance, tidy, behind, mess, messy, help, hand, straighten, catch
           up, manage, look after, in order, up to date, on top of, organise, untangle, handle, take over,
@@ -74,6 +75,7 @@ legal:
         - $write, review, check, look over, looked over, looking over, look at, read, draw up, drawn up,
           drawing up, negotiate, dispute, advice, go over, go through, eye over, breach + contract, lease,
           agreement, terms
+        - protect, register + brand name, business name, brand, idea, invention, designs
     hints: contracts, my lease, dispute, sue, agreement, a contract, lease, eviction, tribunal, lawsuit,
         incorporation
     cues: landlord, court, rights, letter, clause, sign, signing, small print, fine print, liability, tenancy,
@@ -135,6 +137,7 @@ admin:
         - manage, organise, sort, tame, clear, handle, on top of, drowning, answer, look after, overflowing,
           schedule, reply, deal, book + inbox, diary, calendar, emails, paperwork, appointments, bookings,
           filing
+        - enter, input, key in + contacts, data, records, details, addresses
     hints: paperwork, filing, inbox, typing, pa, scheduling, administration, diary, emails, calendar,
         appointments, assistant, correspondence, mail merge
     cues: appointments, reminders, emails, letters, notes, type, forms, organised, bookings, enquiries,

@@ -176,7 +176,8 @@ seo:
     jobs:
         - rank, found, find, show up, showing up, shows up, appear, top, higher, first page, page one,
           visible, invisible, climb, come up, nowhere, up + google, search, searches, bing
-        - website, site + google, rank, traffic, search results, seo
+        - website, site, more visitors + google, rank, traffic, search results, seo, search, more visitors,
+          visitors, found, noticed
     hints: google, ranking, search traffic, web traffic, rankings, searchable, bing
     cues: search, found, find, results, traffic, clicks, visitors, online, top, competitors, visibility, listing
     taught: true

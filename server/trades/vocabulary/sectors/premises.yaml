@@ -91,7 +91,7 @@ gardening:
     hints:
         garden, lawn, hedge, weeds, grass, pruning, planting, hanging baskets, mower, borders, shrubs, flower
         beds, ivy, brambles, nettles, mulch, topiary, allotment, yard, backyard, planters, window boxes,
-        leaves, veg patch, compost, horticulture
+        leaves, veg patch, compost, horticulture, overgrown
     cues:
         plants, flowers, beds, bulbs, compost, soil, pots, nettles, patio, outside, outdoor, greenery, verge,
         veg patch, out of control, green, wild, courtyard
@@ -113,9 +113,9 @@ tree-surgery:
         - cut, fell, prune, trim, remove, removal, lop, overhang, take down, taking down, taken down, dead,
           chop, fallen, come down, hanging, reduce, thin, overgrown, leaning, dangerous, too tall, shape,
           diseased + tree, branch, conifer, sycamore, limb, leylandii, my oak, old oak, willow
-    hints: tree, branches, a branch, conifer, leylandii
+    hints: branches, a branch, conifer, leylandii, a tree, trees cut
     cues: oak, ash, beech, birch, pine, maple, elm, poplar, cherry, apple, come down, chainsaw, roots, trunk,
-        crown, cut back, blocking the light
+        crown, cut back, blocking the light, tree
 house-plants:
     label: indoor plants
     names:

@@ -101,7 +101,8 @@ car-repair:
     jobs:
         - $fix, service, tune up, diagnostics, rattle, brakes, engine, battery, inspection, overheating,
           stalling, exhaust, knocking, wipers, tune, check, oil, steering, warning light, misfire, squeak,
-          leak, breakdown, broken down + $vehicle
+          leak, breakdown, broken down, stalls, cuts out, cutting out, smoking, pulling, juddering, squealing
+          + $vehicle
         - $fix, replace, squeal, squeak, grind, new + brake, engine, exhaust, transmission, suspension
     hints: brakes, exhaust, diagnostics, my car, my van, engine, my truck, a garage, wipers, spark plugs,
         carburettor, carburetor, suspension, coolant, breakdown

@@ -88,13 +88,16 @@ childcare:
     jobs:
         - look after, looking after, looked after, mind, watch, care, sit, sitter, pick up, collect, keep an
           eye, daycare + $child
-    hints: daycare, day care, nursery, sitter, toddler, little one, kids, childminders, nursery run, playdate
-    cues: kids, school, half term, holidays, bedtime, nap, evening, while i work, after school, inset, occupied
+    hints: daycare, day care, nursery, sitter, little one, kids, childminders, nursery run, playdate
+    cues:
+        kids, school, half term, holidays, bedtime, nap, evening, while i work, after school, inset, occupied,
+        toddler
 dog-walking:
     label: dog walking
     names: walkies, dogwalker, dogwalking
     jobs:
-        - walk, walker, exercise, take out, taken out, taking out, let out, out, stroll + $dog, pet
+        - walk, walker, exercise, take out, taken out, taking out, let out, out, stroll, round the park, to
+          the park, round the block, around the block, for a run + $dog, pet
     hints: group walks, solo walks, my dog, dog walks
     cues: dog, lunchtime, midday, park, lead, leash, run, energy, legs, wee
 pet-sitting:

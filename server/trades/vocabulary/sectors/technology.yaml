@@ -3,7 +3,8 @@ web-design:
     names: website, web site, web design, web developer, web development, web dev, webpage, web page, landing
         page, homepage, wordpress, squarespace, wix, webflow, webmaster, web presence, online presence, web
         hosting, domain name, front end, html, web person, portfolio site, page site, online portfolio,
-        booking page, booking form, contact form, home page
+        booking page, booking form, contact form, home page, business on the internet, shop on the internet,
+        business on the web
     jobs:
         - $make, $design, update, new, simple, rebuild, slow, speed up, mobile, launch, set up, fix, dated,
           outdated, basic, down, move, migrate, tidy, maintain, host, look after, manage, improve, overhaul +

@@ -66,8 +66,8 @@ massage:
         rub, shoulder rub, aromatherapy, lymphatic drainage, myofascial, soft tissue, rub down
     jobs:
         - knot, tight, tense, tension, stiff, ache, achy, sore, loosen, rub, knead, unknot, work on, ease,
-          soothe, relax, pummel, tired + shoulder, neck, my back, muscles, calves, hamstrings, legs, lower
-          back
+          soothe, relax, pummel, tired, relaxing treatment + shoulder, neck, my back, muscles, calves,
+          hamstrings, legs, lower back
     hints: knots, sore back, aching back, stiff back, bad back, unknot, aches, sore muscles, a rub, pummel
     cues: relax, unwind, stiff, aches, knots, back, shoulders, muscles, tension, stress, oils, body, pamper,
         weary, tired, on my feet
@@ -76,10 +76,10 @@ physiotherapy:
     names: physio, physiotherapy, physiotherapist, physical therapy, physical therapist, sports injury, sports
         therapy, sports therapist, rehab, rehabilitation, sciatica, frozen shoulder, tennis elbow, sprain,
         rsi, tendonitis, occupational therapy, occupational therapist, done my back, put my back out, threw my
-        back out, slipped disc, trapped nerve, pinched nerve, plantar fasciitis
+        back out, slipped disc, trapped nerve, pinched nerve, plantar fasciitis, back treatment
     jobs:
-        - pain, injury, injured, hurt, bad, dodgy, pulled, twisted, strain, torn, treat, treatment, recover,
-          killing, assess, tweaked, exercises + back, knee, shoulder, neck, hip, ankle, wrist, elbow, muscle,
+        - pain, injury, injured, hurt, bad, dodgy, pulled, twisted, strain, torn, treat, recover, killing,
+          assess, tweaked, exercises + back, knee, shoulder, neck, hip, ankle, wrist, elbow, muscle,
           hamstring, joint, achilles
     hints: injury, knee, posture, my back, my shoulder, my hip, my ankle, whiplash, arthritis
     cues: back, lifting, pain, slipped disc, disc, nerve, mobility, limp, elbow, operation, surgery, twinge,
