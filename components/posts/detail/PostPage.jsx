@@ -1,3 +1,4 @@
+import { canHaveMatches } from "@goodturn/rules/matches";
 import { isListed } from "@goodturn/rules/postLife";
 import { useRouter } from "expo-router";
 import { useMember } from "../../../hooks/useMember";
@@ -5,6 +6,7 @@ import { useNow } from "../../../hooks/useNow";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { POST_KINDS } from "../../../utils/postKinds";
 import { InnerScreen, Section } from "../../kit";
+import { PostMatches } from "../../matches/PostMatches";
 import { BusinessCard } from "../../members/BusinessCard";
 import { Gallery } from "../../photos/Gallery";
 import { PostResponses } from "../../responses/PostResponses";
@@ -46,6 +48,7 @@ export function PostPage({ post, suggestedOffer }) {
             <PostTerms {...scene} />
             <PostNotices post={post} isAuthor={isAuthor} />
             <PostResponses {...scene} responses={responses} />
+            {canHaveMatches(member, post, now) && <PostMatches post={post} />}
             <Section title="Posted by">
                 <BusinessCard
                     member={post.author}

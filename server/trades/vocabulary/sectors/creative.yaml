@@ -178,7 +178,7 @@ seo:
           visible, invisible, climb, come up, nowhere, up + google, search, searches, bing
         - website, site, more visitors + google, rank, traffic, search results, seo, search, more visitors,
           visitors, found, noticed
-    hints: google, ranking, search traffic, web traffic, rankings, searchable, bing
+    hints: google, ranking, search traffic, web traffic, rankings, searchable, bing, more traffic
     cues: search, found, find, results, traffic, clicks, visitors, online, top, competitors, visibility, listing
     taught: true
 online-ads:

@@ -26,7 +26,7 @@ cakes:
         cookies, biscuits, dessert, cheesecake, gateau, sweet treats
     jobs:
         - bake, baker, $make, $design, decorate + cake, cupcake
-    hints: sponge, something sweet, treats, puddings, tarts, bakes, baking, baker, icing, flapjacks
+    hints: sponge, something sweet, treats, puddings, tarts, bakes, baking, baker, icing, flapjacks, bake
     cues: sweet, icing, iced, tier, tiers, sponge, birthday, bake, fondant, buttercream, treats, chocolate,
         gluten free
 bread:

@@ -5,7 +5,7 @@ cleaning:
         spring clean, end of tenancy, custodial, hoover, vacuuming, mop, dusting, housecleaning, builders
         clean, move out clean, end of lease
     jobs:
-        - $clean + $premises, domestic, commercial, residential, floor, building, desks
+        - $clean, tidy + $premises, domestic, commercial, residential, floor, building, desks
     hints: clean, scrub, vacuum, cleanings, tidying, a spruce up, blitz, changeovers, elbow grease, dust,
         sanitise, disinfect, going over, once over
     cues: dust, floors, bins, toilets, surfaces, wipe, sweep, tidy, mess, closing, after hours, top to bottom,
@@ -81,7 +81,7 @@ gardening:
     label: gardening
     names: gardener, gardening, garden work, yard work, yardwork, lawn care, lawncare, mow, mown, weeding,
         weeded, strim, groundskeeping, groundskeeper, grounds maintenance, green fingers, green thumb, leaf
-        clearing, green fingered
+        clearing, green fingered, snow removal, snow clearing, snow cleared, snow shoveling, snow plowing
     jobs:
         - cut, trim, tidy, prune, weed, overgrown, maintain, maintenance, clear, clearance, look after,
           looking after, rake, plant, water, sort, jungle, clean up, cleanup, tame, dig, care, keep, seed,
@@ -143,7 +143,8 @@ security-guards:
     label: security staff
     names: security guard, security staff, door staff, doorman, door supervisor, bouncer, night watchman,
         keyholding, security patrol, event security, bodyguard, guard service, stewards
-    hints: security
+    jobs:
+        - security + event, door, festival, party, night
 curtains:
     label: curtains and blinds
     names: soft furnishings, drapery, window treatments, roman blind, roller blind

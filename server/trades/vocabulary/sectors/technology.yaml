@@ -7,8 +7,8 @@ web-design:
         business on the web
     jobs:
         - $make, $design, update, new, simple, rebuild, slow, speed up, mobile, launch, set up, fix, dated,
-          outdated, basic, down, move, migrate, tidy, maintain, host, look after, manage, improve, overhaul +
-          site, website
+          outdated, basic, down, move, migrate, tidy, maintain, host, look after, manage, improve, overhaul,
+          security, secure + site, website
         - get, put, take + shop online, business online, us online, me online
     hints:
         my site, web, hosting, get online, online booking, site, domain, url, cms, plugins, web pages, booking

@@ -39,6 +39,8 @@ freight:
     label: freight and fulfilment
     names: freight, haulage, haulier, trucking, pallet delivery, logistics, fulfilment, fulfillment, pick and
         pack, customs broker, customs clearance, customs paperwork, packing and shipping
+    jobs:
+        - get, send, ship, deliver + a pallet
     hints: shipping
 taxi:
     label: taxis and lifts

@@ -4,7 +4,7 @@ hairdressing:
         dry, blowdry, blowout, balayage, cut and colour, cut and color, colourist, colorist, perm, updo, hair
         extensions, braids, braiding, cornrows, keratin, locs, dreadlocks, wig, bridal hair, wedding hair,
         hair and makeup, fresh cut, my greys, my grays, grey roots, new hairstyle, cut and style, cut and
-        finish, wash and cut
+        finish, wash and cut, hair and make up
     jobs:
         - cut, trim, colour, color, dye, style, restyle, do, done, doing, bleach, curl, straighten, touch up,
           touched up, touching up, tidy, chop + hair, roots, fringe, bangs, highlights, split ends

@@ -1,0 +1,105 @@
+import { DAY, later } from "@goodturn/rules/time";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
+
+let server, ada, own, supplier, receiver;
+
+beforeEach(() => {
+    server = createMemoryServer();
+    ada = server.addMember();
+    own = ada.post({ offerText: "A month of lunches" });
+    receiver = server.addMember({ businessName: "Ben's Bikes" }).post({ offerText: "A bike service" });
+    supplier = server.addMember({ businessName: "Cy's Studio" }).post({ offerText: "A new logo" });
+});
+
+const pageOf = (...items) => ({ items, nextCursor: null });
+const matchOf = (kind, ...posts) => ({
+    id: kind,
+    kind,
+    posts,
+    reason: `Why it is ${kind}.`,
+    responseId: null,
+    ringId: null,
+});
+const button = (name) => screen.getByRole("button", { name });
+const lastWrite = () => server.requests.findLast(({ method }) => method !== "GET");
+
+function proposalWith(...answers) {
+    const seats = [own, receiver, supplier].map(({ id, author, offerText }, place) => ({
+        member: author,
+        postId: id,
+        gives: offerText,
+        answer: answers[place],
+        leg: null,
+    }));
+    return { id: "ring-1", state: "proposed", expiresAt: later(new Date(), DAY).toISOString(), seats };
+}
+
+async function press(name) {
+    fireEvent.press(button(name));
+    await passTime();
+}
+
+test("a swap's author sees why each match fits, and can dismiss one", async () => {
+    server.reply("GET /posts/:id/matches", pageOf(matchOf("two-way", supplier)));
+    await openApp(server, { as: ada, url: `/post/${own.id}` });
+    expect(await screen.findByText("Why it is two-way.")).toBeOnTheScreen();
+
+    server.reply("POST /posts/:id/dismissals", null);
+    server.reply("GET /posts/:id/matches", pageOf());
+    await press("Dismiss the match with Cy's Studio");
+    await press("Dismiss");
+
+    expect(lastWrite().body).toEqual({ kind: "two-way", postIds: [supplier.id] });
+    expect(await screen.findByText(/^No matches yet/)).toBeOnTheScreen();
+});
+
+test("Home leads to a ring, which says why it cannot be proposed until it can", async () => {
+    const matches = [matchOf("ring", supplier, receiver)];
+    server.reply("GET /members/me/matches", pageOf({ id: own.id, post: own, total: 1, matches }));
+    server.reply("GET /rings", pageOf());
+    const app = await openApp(server, { as: ada });
+    await press("Your matches");
+    expect(await screen.findByText("Ben's Bikes gives Cy's Studio")).toBeOnTheScreen();
+
+    await app.setOnline(false);
+    expect(button("Propose ring")).toBeDisabled();
+    await app.setOnline(true);
+    server.reply("POST /posts/:id/rings", apiError("unavailable", "Not just now."));
+    await press("Propose ring");
+    expect(screen.getByText("Not just now.")).toBeOnTheScreen();
+
+    server.reply("POST /posts/:id/rings", proposalWith("agreed", null, null));
+    server.reply("GET /rings/:id", new Promise(() => {}));
+    await press("Propose ring");
+    expect(screen.getByText(/^Waiting for Ben's Bikes and Cy's Studio to agree/)).toBeOnTheScreen();
+});
+
+test("a member agrees to a ring, and can still back out of it", async () => {
+    let ring = proposalWith(null, "agreed", null);
+    server.reply("GET /rings/:id", () => ring);
+    server.reply("PATCH /rings/:id", () => ring);
+    await openApp(server, { as: ada, url: `/ring/${ring.id}` });
+
+    ring = proposalWith("agreed", "agreed", null);
+    await press("Agree");
+    expect(lastWrite().body).toEqual({ action: "agree" });
+
+    ring = { ...proposalWith("declined", "agreed", null), state: "declined" };
+    await press("Back out");
+    await press("Decline ring");
+    expect(lastWrite().body).toEqual({ action: "decline" });
+    expect(screen.getByText(/^This ring was declined/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Back out" })).toBeNull();
+});
+
+test("a saved proposal reads as lapsed once its week is over", async () => {
+    server.reply("GET /rings/:id", {
+        ...proposalWith(null, "agreed", null),
+        expiresAt: new Date().toISOString(),
+    });
+    await openApp(server, { as: ada, url: "/ring/ring-1" });
+
+    expect(screen.getByText("Lapsed")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Agree" })).toBeNull();
+});
