@@ -1,6 +1,7 @@
 import { distanceKm } from "@goodturn/rules/distance";
 import { MATCH_KINDS } from "@goodturn/rules/matches";
 import { fitOf, sharedWordCount } from "./fit.js";
+import { groupBy } from "./groupBy.js";
 
 // A swap here is `{id, authorId, lat, lng, radiusKm}` with the keys and stems that `readSwap` gives it.
 // In a match, the `supplier` meets my want and the `receiver` takes my offer. Outside a ring they are one.
@@ -21,19 +22,9 @@ function pairWith(own, supplier) {
     };
 }
 
-function byWantKey(pairs) {
-    const index = new Map();
-    for (const pair of pairs) {
-        for (const key of pair.supplier.wantKeys) {
-            if (!index.has(key)) index.set(key, []);
-            index.get(key).push(pair);
-        }
-    }
-    return index;
-}
-
 function ringsThrough(own, pairs, others) {
-    const pairsWanting = byWantKey(pairs.filter(({ supplier }) => areInReach(own, supplier)));
+    const inReach = pairs.filter(({ supplier }) => areInReach(own, supplier));
+    const pairsWanting = groupBy(inReach, ({ supplier }) => supplier.wantKeys);
     const receivers = others.filter((other) => fitOf(own, other) > 0 && areInReach(own, other));
 
     return receivers.flatMap((receiver) => {

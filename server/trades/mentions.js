@@ -1,4 +1,5 @@
-import { isRare, looksDescribing } from "./english.js";
+import { hasMeaning, isRare, looksDescribing } from "./english.js";
+import { groupBy } from "./groupBy.js";
 import { WORK_PHRASES } from "./vocabulary.js";
 import { GRAMMAR, isFullStop, isJoiner, opensSetting } from "./words.js";
 
@@ -6,62 +7,93 @@ import { GRAMMAR, isFullStop, isJoiner, opensSetting } from "./words.js";
 // near a thing ("the tap is leaking"), or by a mere hint ("tap").
 
 const MAX_WORDS_INSIDE_JOB = 6;
+const VERB_ENDING = /(ed|ing)$/;
 
 const positionsOf = ({ first, last }) => Array.from({ length: last - first + 1 }, (_, step) => first + step);
 
 const phraseMention = (phrase) => ({ ...phrase, positions: positionsOf(phrase), between: [] });
 
+const wordsBetween = (one, other) => Math.max(one.first - other.last, other.first - one.last) - 1;
+
 function jobMention(action, thing, tokens) {
     const [left, right] = action.first < thing.first ? [action, thing] : [thing, action];
     const between = tokens.slice(left.last + 1, right.first);
-    if (left.last >= right.first || between.length > MAX_WORDS_INSIDE_JOB || between.some(isFullStop))
-        return [];
+    if (between.some(isFullStop)) return [];
     const positions = [...positionsOf(left), ...positionsOf(right)];
     const { trade } = action;
     return { trade, role: "job", first: left.first, last: right.last, positions, between, action, thing };
 }
 
 function jobsAmong(phrases, tokens) {
-    const things = phrases.filter(({ role }) => role === "thing");
-    return things.flatMap((thing) =>
-        phrases
-            .filter(({ role, trade, job }) => role === "action" && trade === thing.trade && job === thing.job)
-            .flatMap((action) => jobMention(action, thing, tokens)),
+    const actionsByJob = groupBy(
+        phrases.filter(({ role }) => role === "action"),
+        ({ job }) => [job],
     );
+    return phrases
+        .filter(({ role }) => role === "thing")
+        .flatMap((thing) =>
+            (actionsByJob.get(thing.job) ?? [])
+                .filter(
+                    (action) =>
+                        wordsBetween(action, thing) >= 0 &&
+                        wordsBetween(action, thing) <= MAX_WORDS_INSIDE_JOB,
+                )
+                .flatMap((action) => jobMention(action, thing, tokens)),
+        );
 }
 
-/** In "clean my shop windows" the shop is not what gets cleaned. */
-function onlyDescribes({ thing, action, trade }, others, tokens) {
+/** In "clean my shop windows" the shop is not what gets cleaned. `starts` are where names and things begin. */
+function onlyDescribes({ thing, action, trade }, { names, starts }, tokens) {
     const next = thing.last + 1;
-    const namesTrade = others.some(
-        (other) => !other.thing && other.trade === trade && other.last === thing.last,
-    );
     if (GRAMMAR.goods.has(tokens[next]?.word)) return true;
-    if (namesTrade || next === action.first || tokens[next]?.article) return false;
-    return others.some((other) => (other.thing ?? other).first === next);
+    if (next === action.first || tokens[next]?.article || !starts.has(next)) return false;
+    return !names.some((name) => name.trade === trade && name.last === thing.last);
 }
 
 /** In "new headshots for my website" it is not the website that is new. */
-function hasCloserObject({ action, thing, between, trade }, phrases) {
-    const setting = action.last + 1 + between.findIndex(opensSetting);
-    const closer = phrases.filter(
-        ({ role, first }) => !["action", "cue"].includes(role) && action.last < first && first < setting,
-    );
+function hasCloserObject({ action, thing, between, trade }, objectsByStart) {
+    const closer = between
+        .slice(0, Math.max(0, between.findIndex(opensSetting)))
+        .flatMap((_, step) => objectsByStart.get(action.last + 1 + step) ?? []);
     return (
         action.first < thing.first && closer.length > 0 && !closer.some((phrase) => phrase.trade === trade)
     );
 }
 
-/** "Cleaning" hints at a cleaner, but "chandelier cleaning" is something else. */
+function likelyJobs(phrases, names, tokens) {
+    const jobs = jobsAmong(phrases, tokens);
+    const starts = new Set([...names, ...jobs.map(({ thing }) => thing)].map(({ first }) => first));
+    const objects = groupBy(
+        phrases.filter(({ role }) => !["action", "cue"].includes(role)),
+        ({ first }) => [first],
+    );
+    return jobs.filter(
+        (job) => !onlyDescribes(job, { names, starts }, tokens) && !hasCloserObject(job, objects),
+    );
+}
+
+/** Two nouns, as in "shelf space". In "boiler keeps" or "borders dug" one of the two shows a verb by its ending. */
+const formCompound = (left, right) =>
+    !right.article && !right.takesObject && !left.word.endsWith("s") && !/(s|ing|nt)$/.test(right.word);
+
+/** "Cleaning" hints at a cleaner and "shelf" at a handyman, but "clock cleaning" and "shelf space" do not. */
 function isChangedByNeighbour({ first, last, trade }, phrases, tokens) {
-    return [first - 1, last + 1].some(
-        (at) =>
-            tokens[at] &&
-            isRare(tokens[at]) &&
-            !looksDescribing(tokens[at]) &&
-            !phrases.some(
-                (phrase) => phrase.first === at && (phrase.trade === trade || phrase.role === "name"),
-            ),
+    const isForeign = (at) =>
+        tokens[at] &&
+        hasMeaning(tokens[at]) &&
+        !looksDescribing(tokens[at]) &&
+        !phrases.some(
+            (phrase) =>
+                phrase.first <= at && at <= phrase.last && (phrase.trade === trade || phrase.role === "name"),
+        );
+    const isSpecific = (at) =>
+        isRare(tokens[at]) ||
+        (VERB_ENDING.test(tokens[last].word) &&
+            phrases.some((phrase) => phrase.role === "thing" && phrase.last === at));
+
+    return (
+        [first - 1, last + 1].some((at) => isForeign(at) && isSpecific(at)) ||
+        (isForeign(last + 1) && formCompound(tokens[last], tokens[last + 1]))
     );
 }
 
@@ -114,14 +146,11 @@ function settle(candidates) {
 export function mentionsAmong(phrases, tokens) {
     const withRole = (wanted) => phrases.filter(({ role }) => role === wanted).map(phraseMention);
     const names = withRole("name");
-    const jobs = jobsAmong(phrases, tokens);
     // A bike hints at a repair, unless it is for hire.
     const hints = WORK_PHRASES.findIn(tokens).some(({ kind }) => kind === "hire") ? [] : withRole("hint");
     const mentions = settle([
         ...names,
-        ...jobs.filter(
-            (job) => !onlyDescribes(job, [...jobs, ...names], tokens) && !hasCloserObject(job, phrases),
-        ),
+        ...likelyJobs(phrases, names, tokens),
         ...hints.filter((hint) => !isChangedByNeighbour(hint, phrases, tokens)),
     ]);
     return mentions.filter(

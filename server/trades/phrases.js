@@ -1,3 +1,4 @@
+import { groupBy } from "./groupBy.js";
 import { GRAMMAR, tokensOf } from "./words.js";
 
 const DROPPED_LETTER = /(?<![aeiou])[ey]$/;
@@ -23,20 +24,14 @@ function fits(listed, token) {
 
 /** Indexes `[phrase, meaning]` pairs by their first word, so that a text is read in one pass. */
 export function createPhraseBook(entries) {
-    const byPhrase = new Map();
-    for (const [phrase, meaning] of entries) {
-        if (!byPhrase.has(phrase)) byPhrase.set(phrase, { pattern: tokensOf(phrase), meanings: [] });
-        byPhrase.get(phrase).meanings.push(meaning);
-    }
-
-    const byFirstStem = new Map();
-    for (const entry of byPhrase.values()) {
-        const { stem } = entry.pattern[0];
-        byFirstStem.set(stem, [...(byFirstStem.get(stem) ?? []), entry]);
-    }
+    const phrases = [...groupBy(entries, ([phrase]) => [phrase])].map(([phrase, pairs]) => ({
+        pattern: tokensOf(phrase),
+        meanings: pairs.map(([, meaning]) => meaning),
+    }));
+    const byFirstStem = groupBy(phrases, ({ pattern }) => [pattern[0].stem]);
 
     return {
-        words: [...byPhrase.values()].flatMap(({ pattern }) => pattern),
+        words: phrases.flatMap(({ pattern }) => pattern),
 
         /** Each meaning found in the tokens, with the positions of its `first` and `last` word. */
         findIn: (tokens) =>
@@ -44,7 +39,14 @@ export function createPhraseBook(entries) {
                 (byFirstStem.get(stem) ?? [])
                     .filter(({ pattern }) => pattern.every((word, step) => fits(word, tokens[first + step])))
                     .flatMap(({ pattern, meanings }) =>
-                        meanings.map((meaning) => ({ ...meaning, first, last: first + pattern.length - 1 })),
+                        meanings.map(({ trade, role, job, kind }) => ({
+                            trade,
+                            role,
+                            job,
+                            kind,
+                            first,
+                            last: first + pattern.length - 1,
+                        })),
                     ),
             ),
     };

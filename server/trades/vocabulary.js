@@ -24,8 +24,9 @@ function phrasesOfTrade([trade, { names, hints, cues, jobs = [], kinds }]) {
         ...meaning(names, { trade, role: "name" }),
         ...meaning(hints, { trade, role: "hint" }),
         ...meaning(cues, { trade, role: "cue" }),
-        ...jobs.flatMap((job) => {
-            const [actions, things] = job.split(/\s\+\s/);
+        ...jobs.flatMap((line) => {
+            const job = line.split(/\s\+\s/);
+            const [actions, things] = job;
             return [
                 ...meaning(actions, { trade, role: "action", job }),
                 ...meaning(things, { trade, role: "thing", job }),

@@ -11,7 +11,7 @@ joiners: and, or, plus, also, including, offering, providing, specialising, like
 settings:
     for, at, in, of, on, about, from, with, to, so, because, while, whilst, when, after, before, by, into,
     onto, as, since, who, that, which, if, near, without, during, until, using, ahead, featuring, showing,
-    promoting, outside, inside, behind, around, across, over, above, under, beside, through
+    promoting, outside, inside, behind, around, across, over, above, under, beside, through, along
 
 # These begin a new request in the middle of a list.
 openers: someone, somebody, anyone, help, i, we, need, maybe, possibly, ideally

@@ -27,7 +27,8 @@ dog: dog, puppy, pup, pooch, doggy, doggie, canine, spaniel, labrador, poodle, c
     retriever, labradoodle, doodle, dachshund, greyhound, whippet, beagle, pug, bulldog, husky, schnauzer,
     lurcher, my lab, shepherd, staffie, hound, mutt
 pet: pet, cat, kitten, rabbit, guinea pig, hamster, animal, parrot, chickens, hens
-child: child, children, kid, toddler, baby, son, daughter, little one, twins, infant, year old
+child: child, children, kid, toddler, baby, son, daughter, little one, twins, infant, year old, little boy,
+    little girl, my boy, my girl, boys, girls, newborn, youngest, grandchildren
 garment: clothes, clothing, garment, dress, suit, trousers, pants, jeans, jacket, coat, skirt, shirt, gown,
     uniform, blazer, outfit, sleeves, costume, apparel
 language: french, spanish, german, italian, portuguese, polish, mandarin/chinese/cantonese, japanese, korean,

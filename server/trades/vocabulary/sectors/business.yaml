@@ -8,11 +8,13 @@ bookkeeping:
     jobs:
         - do, doing, done, keep, kept, sort, balance, tidy, behind, mess, messy, help, hand, straighten, catch
           up, manage, look after, in order, up to date, on top of, organise, untangle, handle, take over,
-          shoebox, pile, drowning, log, enter, track, record, monthly, sense + books, receipts, invoices,
-          expenses, finances, bank statements, financial records, transactions, figures, numbers
+          shoebox, pile, drowning, log, enter, track, record, monthly, sense, bring, update, review, check,
+          take, clean up, close, process, code, file + books, receipts, invoices, expenses, finances, bank
+          statements, financial records, transactions, figures, numbers
     hints:
         books, receipts, invoices, expenses, sage, finances, my figures, billing, figures, outgoings, takings,
-        petty cash, bank statements, ledgers, the numbers
+        petty cash, bank statements, ledgers, the numbers, financial records, record keeping, cash book,
+        cashbook
     cues: money, bank, spending, records, paperwork, shoebox, figures, numbers, quarter, quarterly, income,
         outgoings, takings, bills, add up, statements, profit
     covers: accountancy, payroll, credit-control
@@ -27,7 +29,7 @@ accountancy:
     jobs:
         - do, doing, done, file, prepare, sort, submit, help, year end, end of year, tidy, mess, keep, behind
           + accounts
-    hints: accounts, year end, my numbers
+    hints: accounts, year end, my numbers, returns, deductions
     cues: return, owe, claim, deduct, deductions, limited company, sole trader, llc, dividends, filing,
         deadline, revenue, profit, figures, allowance, january
     covers: bookkeeping, payroll
@@ -77,7 +79,7 @@ legal:
           agreement, terms
         - protect, register + brand name, business name, brand, idea, invention, designs
     hints: contracts, my lease, dispute, sue, agreement, a contract, lease, eviction, tribunal, lawsuit,
-        incorporation
+        incorporation, contract, legalities, legal eagle
     cues: landlord, court, rights, letter, clause, sign, signing, small print, fine print, liability, tenancy,
         threatening, claim, eviction, contract, partner
     covers: data-protection
@@ -135,8 +137,8 @@ admin:
         typed up, typing up
     jobs:
         - manage, organise, sort, tame, clear, handle, on top of, drowning, answer, look after, overflowing,
-          schedule, reply, deal, book + inbox, diary, calendar, emails, paperwork, appointments, bookings,
-          filing
+          schedule, reply, deal, book, mountain, pile, backlog + inbox, diary, calendar, emails, paperwork,
+          appointments, bookings, filing
         - enter, input, key in + contacts, data, records, details, addresses
     hints: paperwork, filing, inbox, typing, pa, scheduling, administration, diary, emails, calendar,
         appointments, assistant, correspondence, mail merge

@@ -12,7 +12,7 @@ graphic-design:
         - draw, make, made, sketch + logo
     hints: designer, design, brand, new look, flyer, poster, leaflet, brochure, packaging, menus, price list,
         emblem, icons, fonts, letterhead, visuals, photoshop, illustrator files, pitch deck, slide deck,
-        labels, business cards
+        labels, business cards, eye for design, creative eye, artistic eye, layouts
     cues: look, colours, colors, fonts, font, identity, emblem, badge, icon, visuals, templates, eye catching,
         stand out, style, brand, mark
 illustration:
@@ -34,7 +34,8 @@ signs:
     label: sign making
     names: signage, signwriter, signwriting, signwritten, sign writer, sign writing, sign written, signmaker,
         shop sign, fascia sign, neon sign, chalkboard, blackboard, sandwich board, vinyl lettering, window
-        lettering, window graphics, window vinyl, decals, van livery, vehicle livery, pavement sign
+        lettering, window graphics, window vinyl, decals, van livery, vehicle livery, pavement sign, pavement
+        board, sidewalk board, name board, shop board
     jobs:
         - $make, $design, $fit, paint, repaint, painter, new, faded, hanging, letter, print, repair + sign, a
           board, fascia board
@@ -81,7 +82,7 @@ photography:
         - snap, shoot, capture + jewellery, jewelry, cakes, team, staff, premises, our work, my work, party,
           launch, the day, interiors
     hints: pictures, portrait, shots, images, snaps, shoot, my camera, imagery, a camera, a picture, mugshot,
-        mugshots, stills, close ups
+        mugshots, stills, close ups, take some snaps, photogenic
     cues: camera, lens, picture, snap, capture, white background, listing, catalogue, catalog, lighting,
         profile, pose, image, shot, album
     covers: drones
@@ -94,8 +95,9 @@ video:
           film, clip, footage, documentary, movie, reel
         - film, shoot, edit + reels, youtube, advert, commercial
         - production, producer + television, tv, commercials
-    hints: film, youtube, clips, a clip, a reel, promo, explainer, testimonial film, timelapse, time lapse, a
-        trailer, livestream, live stream
+        - record, edit + talk, tutorial, webinar, interview, demo, course, presentation, performance
+    hints: film, youtube, clips, a clip, a reel, promo, explainer, testimonial film, timelapse, time lapse,
+        livestream, live stream, on camera, on film, a short film
     cues: clip, film, camera, promo, minute, second, testimonial, behind the scenes, trailer, youtube, tour,
         interview, advert
     covers: drones
@@ -137,7 +139,7 @@ copywriting:
           sales, marketing, speech, script, advert, blurb, emails, seo
         - $write, punchy, better, snappy, catchy + copy, words, text
     hints: copy, writer, writing, wording, articles, words, bio, blurb, text, strapline, mission statement,
-        elevator pitch, speech, scripts
+        elevator pitch, speech, scripts, descriptions, blurbs, write up, write ups, listings text
     cues: words, write, wording, text, sound, story, voice, describe, page, punchy, catchy, paragraphs,
         sentences, message
     covers: proofreading
@@ -157,12 +159,12 @@ social-media:
     names: social media, socials, instagram, insta, tiktok, tik tok, facebook, pinterest, linkedin, twitter,
         reels, hashtag, followers, influencer, content calendar, content creator, content creation, community
         management, social posts, social content, social media marketing, post for us, post for me, on the
-        gram
+        gram, build a following, grow a following, grow my following
     jobs:
         - manage, run, grow, post, schedule, help, look after, sort, do + social accounts, social media
           accounts, instagram accounts, social channels, ig
     hints: posting, social, my feed, posts, captions, tweets, stories, likes, engagement, content, snapchat,
-        threads
+        threads, a following, my following, online following, online audience, social presence
     cues:
         post, posts, stories, feed, likes, captions, content, account, engagement, grid, following, audience,
         viral, page, profile, channels, reach, presence
@@ -178,7 +180,9 @@ seo:
           visible, invisible, climb, come up, nowhere, up + google, search, searches, bing
         - website, site, more visitors + google, rank, traffic, search results, seo, search, more visitors,
           visitors, found, noticed
-    hints: google, ranking, search traffic, web traffic, rankings, searchable, bing, more traffic
+    hints:
+        google, ranking, search traffic, web traffic, rankings, searchable, bing, more traffic, be found, get
+        found, get noticed online, online visibility, first page
     cues: search, found, find, results, traffic, clicks, visitors, online, top, competitors, visibility, listing
     taught: true
 online-ads:
@@ -190,10 +194,9 @@ online-ads:
     taught: true
 marketing:
     label: marketing
-    names:
-        marketing, marketer, marketeer, market research, advertising, brand strategy, customer survey, get the
-        word out, spread the word
-    hints: promote, more customers, more clients, new customers, footfall, campaign, advertise
+    names: marketing, marketer, marketeer, market research, brand strategy, customer survey, get the word out,
+        spread the word
+    hints: promote, more customers, more clients, new customers, footfall, campaign, advertise, advertising
     cues:
         customers, clients, attract, footfall, noticed, known, audience, sales, leads, awareness, through the
         door, exposure, reach, name out, busy, quiet

@@ -9,7 +9,7 @@ catering:
           conference, opening, away day, corporate, working, training day, crowd
     hints:
         food, lunch, sandwiches, cater, barbecue, bbq, refreshments, a spread, snacks, afternoon tea, wraps,
-        samosas, paella, tacos
+        samosas, paella, tacos, feed, feeding, cooking
     cues: feed, guests, hungry, people, menu, spread, snacks, vegan, vegetarian, hot, tea, dishes, bites, mouths
     covers: meals
 meals:
@@ -26,7 +26,7 @@ cakes:
         cookies, biscuits, dessert, cheesecake, gateau, sweet treats
     jobs:
         - bake, baker, $make, $design, decorate + cake, cupcake
-    hints: sponge, something sweet, treats, puddings, tarts, bakes, baking, baker, icing, flapjacks, bake
+    hints: sponge, something sweet, treats, puddings, tarts, bakes, baking, icing, flapjacks, bake
     cues: sweet, icing, iced, tier, tiers, sponge, birthday, bake, fondant, buttercream, treats, chocolate,
         gluten free
 bread:
@@ -34,7 +34,8 @@ bread:
     names:
         bread, sourdough, loaf, loaves, pastries, pastry, croissant, baguette, bagel, focaccia, baked goods,
         buns, scones, muffins, doughnuts, donuts, brioche, ciabatta, pretzels
-    hints: bakery, baker, baking, bakes, rolls, pies
+    hints: bakery, baking, bakes, rolls, pies
+    cues: baker, fresh, daily, morning, oven
 coffee:
     label: coffee
     names: coffee beans, coffee roaster, roastery, roasted coffee, barista, coffee cart, coffee van, espresso

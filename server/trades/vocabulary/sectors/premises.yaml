@@ -7,7 +7,7 @@ cleaning:
     jobs:
         - $clean, tidy + $premises, domestic, commercial, residential, floor, building, desks
     hints: clean, scrub, vacuum, cleanings, tidying, a spruce up, blitz, changeovers, elbow grease, dust,
-        sanitise, disinfect, going over, once over
+        sanitise, disinfect, going over, once over, spick and span, housekeep, chores, clean up, cleanup
     cues: dust, floors, bins, toilets, surfaces, wipe, sweep, tidy, mess, closing, after hours, top to bottom,
         grime, sparkle, changeover, turnover, guests, polish, shipshape, once a week, loos, kitchen
     covers: oven-cleaning
@@ -81,7 +81,8 @@ gardening:
     label: gardening
     names: gardener, gardening, garden work, yard work, yardwork, lawn care, lawncare, mow, mown, weeding,
         weeded, strim, groundskeeping, groundskeeper, grounds maintenance, green fingers, green thumb, leaf
-        clearing, green fingered, snow removal, snow clearing, snow cleared, snow shoveling, snow plowing
+        clearing, green fingered, snow removal, snow clearing, snow cleared, snow shoveling, snow plowing,
+        overgrown patch, overgrown plot, replant
     jobs:
         - cut, trim, tidy, prune, weed, overgrown, maintain, maintenance, clear, clearance, look after,
           looking after, rake, plant, water, sort, jungle, clean up, cleanup, tame, dig, care, keep, seed,
@@ -91,11 +92,12 @@ gardening:
     hints:
         garden, lawn, hedge, weeds, grass, pruning, planting, hanging baskets, mower, borders, shrubs, flower
         beds, ivy, brambles, nettles, mulch, topiary, allotment, yard, backyard, planters, window boxes,
-        leaves, veg patch, compost, horticulture, overgrown
+        leaves, veg patch, horticulture, outdoor space, green space, back yard, front yard, grounds,
+        flowerbeds, overgrown
     cues:
         plants, flowers, beds, bulbs, compost, soil, pots, nettles, patio, outside, outdoor, greenery, verge,
         veg patch, out of control, green, wild, courtyard
-    covers: landscaping, tree-surgery
+    covers: landscaping
 landscaping:
     label: landscaping
     names:
@@ -179,10 +181,11 @@ room-hire:
         space to teach, somewhere quiet, somewhere private, somewhere to meet, somewhere to interview, quiet
         room
     jobs:
-        - $hire, spare, by the hour, to hold, to host, to run, to teach + room, venue, hall, studio, space,
+        - $hire, spare, by the hour, to hold, to host, to run, to teach + room, venue, hall, studio,
           boardroom, meeting room, treatment room
         - room, space, venue, somewhere, a place, hall + meeting, workshop, seats, classes, meet, event,
           party, rehearse, gathering, exhibition, see clients, interview, hold, host, teach, class, clients
+        - $hire, by the hour, to hold, to host + a space
     hints: venue, meeting room, conference room, boardroom, a room, a hall, treatment room, therapy room
     taught: true
 kitchen-hire:

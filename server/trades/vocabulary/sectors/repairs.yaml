@@ -105,7 +105,7 @@ car-repair:
           + $vehicle
         - $fix, replace, squeal, squeak, grind, new + brake, engine, exhaust, transmission, suspension
     hints: brakes, exhaust, diagnostics, my car, my van, engine, my truck, a garage, wipers, spark plugs,
-        carburettor, carburetor, suspension, coolant, breakdown
+        carburettor, carburetor, suspension, coolant, breakdown, my vehicle, work van, company car
     cues:
         engine, warning light, dashboard, oil, gears, steering, wheel, battery, start, smoke, coolant, squeak,
         miles, wipers

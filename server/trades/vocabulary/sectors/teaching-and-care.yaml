@@ -87,7 +87,7 @@ childcare:
         up, school pickup, preschool, playgroup, wraparound care, kindergarten, pre k, pre school
     jobs:
         - look after, looking after, looked after, mind, watch, care, sit, sitter, pick up, collect, keep an
-          eye, daycare + $child
+          eye, daycare, to have, entertain, take + $child
     hints: daycare, day care, nursery, sitter, little one, kids, childminders, nursery run, playdate
     cues:
         kids, school, half term, holidays, bedtime, nap, evening, while i work, after school, inset, occupied,
@@ -98,7 +98,7 @@ dog-walking:
     jobs:
         - walk, walker, exercise, take out, taken out, taking out, let out, out, stroll, round the park, to
           the park, round the block, around the block, for a run + $dog, pet
-    hints: group walks, solo walks, my dog, dog walks
+    hints: group walks, solo walks, my dog, dog walks, my pup, my puppy
     cues: dog, lunchtime, midday, park, lead, leash, run, energy, legs, wee
 pet-sitting:
     label: pet sitting

@@ -12,7 +12,7 @@ web-design:
         - get, put, take + shop online, business online, us online, me online
     hints:
         my site, web, hosting, get online, online booking, site, domain, url, cms, plugins, web pages, booking
-        system
+        system, portfolio, somewhere online, be online, go online
     cues:
         page, pages, site, online, domain, booking, link, mobile friendly, load, plugin, theme, internet, url,
         blog, visitors
@@ -56,7 +56,7 @@ it-support:
         - move, migrate, switch, transfer + email, files, data
     hints: computer, laptop, pc, pcs, macbook, my it, backup, tech, virus, outlook, printers, email, password,
         windows 11, windows 10, mac, macs, server, the cloud, antivirus, hard drive, printer, technology,
-        desktop, dropbox, onedrive, icloud
+        desktop, dropbox, onedrive, icloud, tech savvy, gadgets, computing, devices, software updates
     cues: password, email, files, screen, update, windows, error, login, log in, software, cloud, backup,
         machine, slow, keyboard, monitor, technology, gadgets, pop ups
     covers: networks, cyber-security, tills

@@ -31,7 +31,10 @@ removals:
         - collect, pick up, picked up, fetch, take, bring + furniture, sofa, cabinet, display cabinet,
           wardrobe, counter, stock, equipment, table, fridge, dresser
         - transport + filing cabinets, furniture, sofa, wardrobe, market stall, piano
-    hints: removals, moving, hauling, a van, van, transport, shifting, lugging, packing, filing cabinets
+        - move, shift, take, get + to my new
+    hints:
+        removals, moving, hauling, a van, van, transport, shifting, lugging, packing, filing cabinets, move a,
+        shift a, moved, haul a, carry a
     cues: lift, lifting, heavy, carry, load, unload, muscle, strong, new premises, new unit, new place, across
         town, move, upstairs, bulky
     covers: courier
@@ -71,7 +74,7 @@ travel:
         - book, plan, arrange, organise + holiday, vacation, flights, trip, travel, honeymoon
 tours:
     label: guided tours
-    names: tour guide, guided tour, walking tour, guided walk, sightseeing, food tour
+    names: tour guide, guided tour, walking tour, guided walk, sightseeing, food tour, balloon ride, boat trip
 accommodation:
     label: accommodation
     names: bed and breakfast, b and b, guest house, guesthouse, accommodation, overnight stay, place to stay,

@@ -9,7 +9,8 @@ hairdressing:
         - cut, trim, colour, color, dye, style, restyle, do, done, doing, bleach, curl, straighten, touch up,
           touched up, touching up, tidy, chop + hair, roots, fringe, bangs, highlights, split ends
     hints: hair, highlights, a trim, stylist, cuts, my roots, a cut, foils, fringe, bangs, lowlights, ombre,
-        split ends, a bob, restyle, tint, toner, curls, a colour, a color, new do, extensions
+        split ends, a bob, restyle, tint, toner, curls, a colour, a color, new do, extensions, new style, a
+        restyle
     cues: grey, gray, greys, blonde, curls, curly, colour, color, cut, trim, layers, bob, locks, tint, mop,
         style, ends
     covers: barbering
@@ -113,7 +114,8 @@ personal-training:
         - train, coach, prepare, plan + marathon, 10k, 5k, triathlon, gym
     hints:
         gym, trainer, lose weight, weight loss, cardio, weights, strength, unfit, fitter, sweat, squats, abs,
-        six pack, stamina, training, deadlift, press ups, push ups
+        six pack, stamina, training, deadlift, press ups, push ups, me exercise, get moving, work out with,
+        more active, lifting
     cues: fit, fitter, stronger, weight, stone, pounds, stamina, motivate, sweat, run, muscle, routine, shape,
         belly, train, active, push me, shed, exercise
     taught: true
