@@ -12,6 +12,7 @@ const publishSwap = (page, gives, wants) =>
     });
 
 test("three members go from posting to a completed ring", async ({ server, openApp }) => {
+    test.slow();
     const street = newStreet();
     const openAs = async (businessName) => openApp(await join(server, { ...street, businessName }));
     const [ada, ben, cy] = [

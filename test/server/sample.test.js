@@ -47,3 +47,10 @@ test("the moderator has something on every list", async () => {
     assert.deepEqual(kindsOf(await list("hidden-posts"), "hiddenBy"), ["moderator", "reports"]);
     assert.deepEqual(kindsOf(await list("suspensions"), "displayName"), ["Rex"]);
 });
+
+test("the café has every kind of match, a ring to answer and one under way", async () => {
+    const matches = (await maya.getAll("/members/me/matches")).flatMap((swap) => swap.matches);
+
+    assert.deepEqual(kindsOf(matches, "kind"), ["one-way", "ring", "two-way"]);
+    assert.deepEqual(kindsOf(await maya.getAll("/rings"), "state"), ["agreed", "proposed"]);
+});
