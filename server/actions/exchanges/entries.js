@@ -1,0 +1,34 @@
+import { giftsOf } from "@goodturn/rules/exchanges";
+
+function entriesFor(post, response) {
+    const { id, ringId, postAuthorId, responderId } = response;
+    const gifts = giftsOf(post, response);
+    const about = { responseId: id, exchangeId: ringId ?? id, kind: ringId ? "ring" : post.type };
+    const bothSides = (what, giverId, receiverId) => [
+        { ...about, what, direction: "given", memberId: giverId, otherId: receiverId },
+        { ...about, what, direction: "received", memberId: receiverId, otherId: giverId },
+    ];
+    return [
+        ...bothSides(gifts.author, postAuthorId, responderId),
+        ...bothSides(gifts.responder, responderId, postAuthorId),
+    ].filter(({ what }) => what);
+}
+
+/** Copies the terms as a response is accepted, dates them as it completes, and drops them if it falls through. */
+export async function keepEntries({ db }, { post, now }, updates, transaction) {
+    const { ExchangeEntry } = db;
+    const thatBecame = (...states) =>
+        updates.filter(({ changes }) => states.includes(changes.state)).map(({ response }) => response);
+
+    for (const response of thatBecame("accepted")) {
+        await ExchangeEntry.bulkCreate(entriesFor(post, response), { returning: false, transaction });
+    }
+    for (const { id } of thatBecame("completed")) {
+        await ExchangeEntry.update({ completedAt: now }, { where: { responseId: id }, transaction });
+    }
+    const endedIds = thatBecame("declined", "withdrawn").map(({ id }) => id);
+    if (endedIds.length > 0) await ExchangeEntry.destroy({ where: { responseId: endedIds }, transaction });
+}
+
+export const findOwnEntries = ({ db }, member, responseId, transaction) =>
+    db.ExchangeEntry.findAll({ where: { responseId, memberId: member.id }, transaction });
