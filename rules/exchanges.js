@@ -7,7 +7,10 @@ import { whyNotContribute, wrongState } from "./refusals.js";
 import { whyNotIn } from "./responses.js";
 
 const GIFTS = {
-    swap: (post, response) => ({ author: response.ringId ? null : post.offerText, responder: response.offerText }),
+    swap: (post, response) => ({
+        author: response.ringId ? null : post.offerText,
+        responder: response.offerText,
+    }),
     share: (post) => ({ author: `${post.title} (${post.quantity})`, responder: null }),
     help: (post) => ({ author: null, responder: post.title }),
 };
@@ -30,7 +33,10 @@ export const whyNotValue = (scene) =>
 const YEAR_MESSAGE = "Give a year, such as 2027.";
 
 export const yearQuerySchema = z.object({
-    year: z.string(YEAR_MESSAGE).regex(/^2\d{3}$/).transform(Number),
+    year: z
+        .string(YEAR_MESSAGE)
+        .regex(/^2\d{3}$/)
+        .transform(Number),
 });
 
 export const exchangesQuerySchema = pageQuerySchema.extend(yearQuerySchema.shape);

@@ -12,7 +12,9 @@ export const PLACE_LENGTH = { min: 1, max: 120 };
 
 function timeProblem(startsAt, { useBy }, now) {
     const isTooLate = useBy && new Date(startsAt) > new Date(useBy);
-    return isTooLate ? "Choose a time within the use-by date." : deadlineProblem(startsAt, HANDOVER_DAYS_AHEAD, now);
+    return isTooLate
+        ? "Choose a time within the use-by date."
+        : deadlineProblem(startsAt, HANDOVER_DAYS_AHEAD, now);
 }
 
 export const handoverSchema = z.object({ startsAt: instant(), place: text(PLACE_LENGTH) });

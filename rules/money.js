@@ -27,7 +27,9 @@ export const amount = z
 export function parseAmount(typed, currency) {
     const [, whole, fraction = ""] = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/.exec(typed.trim()) ?? [];
     const decimals = decimalsOf(currency);
-    return whole === undefined || fraction.length > decimals ? null : Number(whole + fraction.padEnd(decimals, "0"));
+    return whole === undefined || fraction.length > decimals
+        ? null
+        : Number(whole + fraction.padEnd(decimals, "0"));
 }
 
 /** "12.50", made without dividing. */

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { allergenList } from "./allergens.js";
 import {
     choice,
     flag,
@@ -17,7 +18,7 @@ export const POST_TYPES = ["swap", "share", "help"];
 export const ITEM_KINDS = ["item", "food"];
 export const URGENCIES = ["low", "normal", "urgent"];
 export const MAX_POST_PHOTOS = 5;
-export const MAX_DAYS_AHEAD = { bestBefore: 7, neededBy: 30 };
+export const MAX_DAYS_AHEAD = { bestBefore: 7, neededBy: 30, useBy: 365 };
 
 export const POST_LENGTHS = {
     title: { min: 5, max: 60 },
@@ -25,6 +26,7 @@ export const POST_LENGTHS = {
     offerText: { min: 5, max: 300 },
     wantText: { min: 5, max: 300 },
     quantity: { min: 1, max: 60 },
+    pickupNote: { max: 200 },
 };
 
 const anyPost = z.object({
@@ -52,6 +54,11 @@ const itemShare = anyShare.extend({ itemKind: z.literal("item") });
 const foodShare = anyShare.extend({
     itemKind: z.literal("food"),
     bestBefore: instant("Choose a best-before time."),
+    useBy: instant("Choose a use-by date.").nullish(),
+    allergens: allergenList.nullish(),
+    pickupNote: text(POST_LENGTHS.pickupNote)
+        .transform((note) => note || null)
+        .nullish(),
 });
 
 const help = anyPost.extend({
@@ -79,7 +86,7 @@ export const KIND_SPECIFIC_FIELDS = [
     ...new Set([swap, itemShare, foodShare, help].flatMap(({ shape }) => Object.keys(shape))),
 ].filter((field) => field !== "type" && !(field in anyPost.shape));
 
-function deadlineProblem(deadline, maxDays, now) {
+export function deadlineProblem(deadline, maxDays, now) {
     if (hasPassed(deadline, now)) return "Choose a time in the future.";
     return hasPassed(deadline, later(now, maxDays * DAY)) ? null : `Choose a time within ${maxDays} days.`;
 }

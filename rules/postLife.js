@@ -4,8 +4,10 @@ import { DAY, hasPassed, later } from "./time.js";
 export const POST_LIFETIME = 60 * DAY;
 export const ACCEPT_LIMITS = { swap: 1, share: 1, help: 3 };
 
-export const expiryOf = (post) =>
-    new Date(post.bestBefore ?? post.neededBy ?? later(post.createdAt, POST_LIFETIME));
+export function expiryOf({ bestBefore, neededBy, useBy, createdAt }) {
+    const deadline = new Date(bestBefore ?? neededBy ?? later(createdAt, POST_LIFETIME));
+    return useBy && hasPassed(useBy, deadline) ? new Date(useBy) : deadline;
+}
 
 /** Where a post is in its life: open, matched, closed or expired. This goes on while it is hidden. */
 export const stageAt = (post, now) =>

@@ -6,7 +6,10 @@ import { DAY, hasPassed, later } from "./time.js";
 export const REFERENCE_DAYS = 14;
 export const SENTENCE_LENGTH = { max: 200 };
 
-export const referenceSchema = z.object({ wouldDealAgain: flag, sentence: text(SENTENCE_LENGTH).default("") });
+export const referenceSchema = z.object({
+    wouldDealAgain: flag,
+    sentence: text(SENTENCE_LENGTH).default(""),
+});
 
 export const referencesCloseAt = (completedAt) => later(completedAt, REFERENCE_DAYS * DAY);
 

@@ -8,6 +8,7 @@ import { DAY } from "./time.js";
 export const REPORT_TARGETS = {
     post: { canBeHidden: true },
     member: { canBeHidden: false },
+    reference: { canBeHidden: true },
 };
 
 export const REASON_LABELS = {

@@ -15,6 +15,7 @@ export const END_REASON_LABELS = {
     post_expired: "Post expired",
     post_deleted: "Post deleted",
     post_reopened: "Post reopened",
+    no_show: "Handover missed",
     member_unavailable: "Member no longer available",
 };
 
@@ -47,7 +48,7 @@ export function whyNotRespond(member, post, ownResponses, now) {
     return whyNotContribute(member);
 }
 
-function whyNotIn(states, { response, post, now }) {
+export function whyNotIn(states, { response, post, now }) {
     const { state } = standingAt(response, post, now);
     if (states.includes(state)) return null;
     return wrongState(

@@ -1,3 +1,4 @@
+import { remindOfHandovers } from "../actions/exchanges/handovers.js";
 import { spreadBroadcast } from "../actions/notices/broadcasts.js";
 import { noticeDigests } from "../actions/notices/digests.js";
 import {
@@ -16,5 +17,6 @@ export const noticeJobs = [
     { name: "notice-unread-chats", schedule: EVERY_MINUTE, run: noticeUnreadChats },
     { name: "notice-expiring-posts", schedule: EVERY_MINUTE, run: noticeExpiringPosts },
     { name: "notice-lapsed-responses", schedule: EVERY_MINUTE, run: noticeLapsedResponses },
+    { name: "remind-of-handovers", schedule: EVERY_MINUTE, run: remindOfHandovers },
     { name: "notice-digests", schedule: "1 * * * *", run: noticeDigests },
 ];

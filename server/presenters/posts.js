@@ -29,6 +29,7 @@ export const presentPost = (post, author, now) => ({
     state: stateAt(post, now),
     author: presentCard(author),
     isDeleted: post.isDeleted,
+    remainderId: post.remainderId,
     acceptedCount: post.acceptedCount,
     pendingCount: isLive(post, now) ? post.pendingCount : 0,
 });

@@ -1,11 +1,23 @@
-import { exchangesQuerySchema, remainderSchema, valuationSchema, yearQuerySchema } from "@goodturn/rules/exchanges";
+import {
+    exchangesQuerySchema,
+    remainderSchema,
+    valuationSchema,
+    yearQuerySchema,
+} from "@goodturn/rules/exchanges";
 import { pageQuerySchema } from "@goodturn/rules/fields";
 import { handoverSchema } from "@goodturn/rules/handovers";
 import { confirmationSchema } from "@goodturn/rules/proposals";
 import { referenceSchema } from "@goodturn/rules/references";
 import { exportYear, listExchanges, summariseYears } from "../actions/exchanges/books.js";
 import { readExchange } from "../actions/exchanges/exchange.js";
-import { cancelHandover, confirmHandover, exportHandover, listAgreedHandovers, proposeHandover, releaseNoShow } from "../actions/exchanges/handovers.js";
+import {
+    cancelHandover,
+    confirmHandover,
+    exportHandover,
+    listAgreedHandovers,
+    proposeHandover,
+    releaseNoShow,
+} from "../actions/exchanges/handovers.js";
 import { listReferences, readTrackRecord, writeReference } from "../actions/exchanges/references.js";
 import { confirmValuation, proposeValuation } from "../actions/exchanges/valuations.js";
 import { listWaiting } from "../actions/exchanges/waiting.js";
@@ -63,6 +75,7 @@ export const exchangeRoutes = [
         access: "contributor",
         body: remainderSchema,
         status: 201,
-        handle: (context, { member, params, body, attempt }) => publishRemainder(context, member, params.id, body, attempt),
+        handle: (context, { member, params, body, attempt }) =>
+            publishRemainder(context, member, params.id, body, attempt),
     },
 ];

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./account.js";
 import { authRoutes } from "./auth.js";
 import { conversationRoutes } from "./conversations.js";
+import { exchangeRoutes } from "./exchanges.js";
 import { fontRoutes } from "./fonts.js";
 import { healthRoutes } from "./health.js";
 import { matchRoutes } from "./matches.js";
@@ -21,6 +22,7 @@ export const ROUTES = [
     ...conversationRoutes,
     ...responseRoutes,
     ...matchRoutes,
+    ...exchangeRoutes,
     ...memberRoutes,
     ...noticeRoutes,
     ...placeRoutes,

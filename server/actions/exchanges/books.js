@@ -41,7 +41,9 @@ async function findRowsOfYear(context, member, year) {
 }
 
 function summarise(year, rows) {
-    const [given, received] = ["given", "received"].map((direction) => rows.flatMap((row) => row[direction] ?? []));
+    const [given, received] = ["given", "received"].map((direction) =>
+        rows.flatMap((row) => row[direction] ?? []),
+    );
     const sumIn = (currency, sides) =>
         sides.filter((side) => side.currency === currency).reduce((sum, { amount }) => sum + amount, 0);
     const currencies = new Set([...given, ...received].flatMap(({ currency }) => currency ?? []));
@@ -50,7 +52,11 @@ function summarise(year, rows) {
         counts: { given: given.length, received: received.length },
         totals: [...currencies]
             .sort()
-            .map((currency) => ({ currency, given: sumIn(currency, given), received: sumIn(currency, received) })),
+            .map((currency) => ({
+                currency,
+                given: sumIn(currency, given),
+                received: sumIn(currency, received),
+            })),
     };
 }
 
@@ -69,7 +75,10 @@ export async function listExchanges(context, member, { year, cursor, limit }) {
     const all = await findRowsOfYear(context, member, year);
     const rows = cursor ? all.filter(isOlderThan(readCursor(cursor))) : all;
     const last = rows[limit - 1];
-    return { items: rows.slice(0, limit), nextCursor: rows.length > limit ? cursorAt(last.completedAt, last.id) : null };
+    return {
+        items: rows.slice(0, limit),
+        nextCursor: rows.length > limit ? cursorAt(last.completedAt, last.id) : null,
+    };
 }
 
 export const exportYear = async (context, member, { year }) =>

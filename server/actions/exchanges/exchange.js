@@ -28,7 +28,11 @@ export async function changeExchange(context, caller, id, change) {
         const member = await lockMember(context, caller, transaction);
         const { deal, response } = await lockResponse(context, member, id, transaction);
         await change({ ...deal, member, response }, transaction);
-        context.events.send([response.postAuthorId, response.responderId], { type: "exchange", id }, transaction);
+        context.events.send(
+            [response.postAuthorId, response.responderId],
+            { type: "exchange", id },
+            transaction,
+        );
     });
     return readExchange(context, caller, id);
 }

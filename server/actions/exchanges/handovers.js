@@ -20,7 +20,8 @@ import { findVisibleResponse } from "../responses/read.js";
 import { changeExchange, noticeToOtherParty, tellOtherParty } from "./exchange.js";
 import { findProposalToConfirm, replaceProposal } from "./proposals.js";
 
-const findHandover = ({ db }, responseId, transaction) => db.Handover.findOne({ where: { responseId }, transaction });
+const findHandover = ({ db }, responseId, transaction) =>
+    db.Handover.findOne({ where: { responseId }, transaction });
 
 const noticeOf = (kind, { id, startsAt }) => ({ kind, details: { handoverId: id, startsAt }, onceKey: id });
 
@@ -30,7 +31,8 @@ export const proposeHandover = (context, member, responseId, input) =>
         const { startsAt, place } = parseInput(handoverSchemaFor(scene.post, scene.now), input);
         const terms = { startsAt: new Date(startsAt), place };
         const handover = await replaceProposal(context, context.db.Handover, scene, terms, transaction);
-        if (handover) await tellOtherParty(context, scene, noticeOf("handover_proposed", handover), transaction);
+        if (handover)
+            await tellOtherParty(context, scene, noticeOf("handover_proposed", handover), transaction);
     });
 
 export const confirmHandover = (context, member, responseId, { proposalId }) =>

@@ -23,11 +23,19 @@ export const writeReference = (context, member, responseId, words) =>
         if (ownReference) return ownReference.update(words, { transaction });
 
         const times = { createdAt: scene.now, shownAt: referencesCloseAt(completedAt) };
-        await Reference.create({ ...own, ...words, ...times, subjectId: otherPartyId(scene) }, { transaction });
+        await Reference.create(
+            { ...own, ...words, ...times, subjectId: otherPartyId(scene) },
+            { transaction },
+        );
         const pair = { where: { responseId }, transaction };
         const areBothIn = (await Reference.count(pair)) === 2;
         if (areBothIn) await Reference.update({ shownAt: scene.now }, pair);
-        await tellOtherParty(context, scene, { kind: areBothIn ? "references_shown" : "reference_left" }, transaction);
+        await tellOtherParty(
+            context,
+            scene,
+            { kind: areBothIn ? "references_shown" : "reference_left" },
+            transaction,
+        );
     });
 
 export async function listReferences(context, viewer, subjectId, page) {

@@ -9,7 +9,9 @@ function checkSides(values, entries) {
     for (const direction of ["given", "received"]) {
         const isNeeded = entries.some((entry) => entry.direction === direction);
         if (isNeeded === (values[direction] !== null)) continue;
-        throw invalid({ [direction]: isNeeded ? "Give a value." : `Nothing is ${direction} in this part of the ring.` });
+        throw invalid({
+            [direction]: isNeeded ? "Give a value." : `Nothing is ${direction} in this part of the ring.`,
+        });
     }
 }
 

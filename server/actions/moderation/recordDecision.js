@@ -5,6 +5,7 @@ const NOTICE_BY_ACTION = {
     auto_hide: "post_held",
     hide: "post_hidden",
     unhide: "post_restored",
+    hide_reference: "reference_hidden",
     suspend: "account_suspended",
     reinstate: "account_reinstated",
 };

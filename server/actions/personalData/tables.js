@@ -1,4 +1,5 @@
 import * as purge from "../../db/queries/purge.js";
+import * as exchanges from "./exchangeReaders.js";
 import * as own from "./readers.js";
 
 /** Deleting the account deletes the member's rows, or takes their id out of other members' rows. */
@@ -34,6 +35,10 @@ export const PERSONAL_DATA = {
     broadcasts: { purge: BY_FOREIGN_KEYS, read: null },
     dismissals: { purge: BY_FOREIGN_KEYS, read: own.dismissedMatches },
     ring_seats: { purge: BY_FOREIGN_KEYS, read: own.ringSeats },
+    exchange_entries: { purge: BY_FOREIGN_KEYS, read: exchanges.entries },
+    handovers: { purge: BY_FOREIGN_KEYS, read: exchanges.handovers },
+    valuations: { purge: BY_FOREIGN_KEYS, read: exchanges.valuations },
+    member_references: { purge: BY_FOREIGN_KEYS, read: exchanges.references },
     // A job whose payload names a member or a post ends its key with that id.
     "graphile_worker.jobs": { purge: [purge.DELETE_JOBS], read: null },
 

@@ -27,7 +27,12 @@ export async function publishRemainder(context, member, originalId, { quantity }
 
         const notices = deal.responses
             .filter(({ state }) => state === "pending")
-            .map(({ responderId }) => ({ kind: "remainder_posted", memberId: responderId, actorId: author.id, postId: id }));
+            .map(({ responderId }) => ({
+                kind: "remainder_posted",
+                memberId: responderId,
+                actorId: author.id,
+                postId: id,
+            }));
         await recordNotices(context, notices, transaction);
     });
     return readPost(context, member, postId);

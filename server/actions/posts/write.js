@@ -20,7 +20,7 @@ import { readPost } from "./read.js";
 const BLANK_FIELDS = Object.fromEntries(KIND_SPECIFIC_FIELDS.map((field) => [field, null]));
 
 /** Checks what the author wrote and stores it, with all that follows from it. */
-async function savePost(context, post, author, input, transaction) {
+export async function savePost(context, post, author, input, transaction) {
     const now = context.clock.now();
     const fields = {
         ...BLANK_FIELDS,
@@ -52,7 +52,7 @@ export async function publishPost(context, member, input, attempt) {
     return readPost(context, member, postId);
 }
 
-function withChanges(post, author, changes) {
+export function withChanges(post, author, changes) {
     const isMoved = ["lat", "lng"].some((axis) => axis in changes && changes[axis] !== post[axis]);
     // An earlier "not my home" was said of the earlier place.
     const atHome = post.atHome || (isMoved && author.atHome);

@@ -1,6 +1,8 @@
 import { KIND_SPECIFIC_FIELDS } from "@goodturn/rules/postFields";
+import { hasPassed } from "@goodturn/rules/time";
 import { notFound } from "../../errors.js";
 import { hasLeft } from "../../presenters/members.js";
+import { hideReference } from "../moderation/hideReference.js";
 import { hidePost, liftAutoHide } from "../moderation/hiding.js";
 import { findVisiblePost } from "../posts/read.js";
 
@@ -26,6 +28,17 @@ export const TARGETS = {
             if (hasLeft(member)) throw notFound("member");
         },
         isSettledBy: () => false,
+    },
+    reference: {
+        model: "Reference",
+        subjectField: "authorId",
+        evidenceFields: ["wouldDealAgain", "sentence"],
+        refuseUnseen({ clock }, _reporter, { isHidden, shownAt }) {
+            if (isHidden || !hasPassed(shownAt, clock.now())) throw notFound("reference");
+        },
+        // It cannot change once it is shown.
+        isSettledBy: () => true,
+        hide: hideReference,
     },
 };
 

@@ -1,5 +1,6 @@
 import { whereNotBlocked } from "../../db/conditions.js";
 import { notFound } from "../../errors.js";
+import { keepEntries } from "../exchanges/entries.js";
 import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
 import { followOutcome } from "../rings/follow.js";
@@ -44,6 +45,7 @@ export async function settleDeal(context, deal, { stage, updates }, transaction)
         await response.update(changes, { transaction });
         announceResponse(context, response, transaction);
     }
+    await keepEntries(context, deal, updates, transaction);
     await noticeResponseUpdates(context, updates, transaction);
     await followOutcome(context, deal.post, { stage, updates }, transaction);
     if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);

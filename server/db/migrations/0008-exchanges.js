@@ -9,24 +9,26 @@ export const up = ({ sql }) =>
     CREATE TABLE handovers (
         id uuid PRIMARY KEY,
         response_id uuid NOT NULL UNIQUE REFERENCES responses ON DELETE CASCADE,
-        proposer_id uuid NOT NULL,
+        proposer_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
         starts_at timestamptz(3) NOT NULL,
         place text NOT NULL,
         confirmed_at timestamptz,
         remind_at timestamptz
     );
     CREATE INDEX handovers_by_reminder ON handovers (remind_at);
+    CREATE INDEX handovers_by_proposer ON handovers (proposer_id);
 
     -- The latest proposal. Agreed values are copied to the entries, where a later proposal leaves them be.
     CREATE TABLE valuations (
         id uuid PRIMARY KEY,
         response_id uuid NOT NULL UNIQUE REFERENCES responses ON DELETE CASCADE,
-        proposer_id uuid NOT NULL,
+        proposer_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
         currency text NOT NULL,
         given bigint CHECK (given >= 0),
         received bigint CHECK (received >= 0),
         confirmed_at timestamptz
     );
+    CREATE INDEX valuations_by_proposer ON valuations (proposer_id);
 
     -- Each member has their own entry for each thing given or received, which outlives the other member.
     CREATE TABLE exchange_entries (

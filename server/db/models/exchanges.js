@@ -17,7 +17,12 @@ const proposal = () => ({ id: primaryId(), responseId: UUID, proposerId: UUID, c
 export function defineExchanges(sequelize) {
     const { Member, Response } = sequelize.models;
 
-    const Handover = sequelize.define("Handover", { ...proposal(), startsAt: DATE, place: TEXT, remindAt: DATE });
+    const Handover = sequelize.define("Handover", {
+        ...proposal(),
+        startsAt: DATE,
+        place: TEXT,
+        remindAt: DATE,
+    });
     Handover.belongsTo(Response, { as: "response", foreignKey: "responseId" });
 
     const Valuation = sequelize.define("Valuation", {

@@ -1,6 +1,7 @@
 import { defineAccounts } from "./accounts.js";
 import { defineChat } from "./chat.js";
 import { defineDeletion } from "./deletion.js";
+import { defineExchanges } from "./exchanges.js";
 import { defineMatches } from "./matches.js";
 import { defineMembers } from "./members.js";
 import { defineNotices } from "./notices.js";
@@ -26,5 +27,6 @@ export function defineModels(sequelize) {
     defineReports(sequelize);
     defineNotices(sequelize);
     defineMatches(sequelize);
+    defineExchanges(sequelize);
     return sequelize.models;
 }

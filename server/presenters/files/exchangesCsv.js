@@ -4,7 +4,8 @@ import { stringify } from "csv-stringify/sync";
 const MEMBERS_COLUMNS = ["Other business", "Given", "Received"];
 const COLUMNS = ["Date", ...MEMBERS_COLUMNS, "Value given", "Value received", "Currency"];
 
-const PART_OF_A_VALUE = /^((jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|t?ember|ober)?|true|false|[ap]m?|e|t)$/i;
+const PART_OF_A_VALUE =
+    /^((jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(uary|ruary|ch|il|e|y|ust|t|t?ember|ober)?|true|false|[ap]m?|e|t)$/i;
 
 /** Quotes do not stop a spreadsheet from reading "007" as 7, or "3 May" as a date. An apostrophe does. */
 function asText(value) {
@@ -22,7 +23,15 @@ const otherBusinessOf = ({ kind, given, received }) =>
 function cellsOf(row) {
     const { date, given, received } = row;
     const currency = given?.currency ?? received?.currency;
-    return [date, otherBusinessOf(row), given?.what, received?.what, valueOf(given), valueOf(received), currency];
+    return [
+        date,
+        otherBusinessOf(row),
+        given?.what,
+        received?.what,
+        valueOf(given),
+        valueOf(received),
+        currency,
+    ];
 }
 
 /** A year's rows, oldest first. The byte-order mark is how Excel knows that the file is UTF-8. */
@@ -34,6 +43,8 @@ export const exchangesCsv = (year, rows) => ({
         bom: true,
         escape_formulas: true,
         record_delimiter: "windows",
-        cast: { string: (value, { index }) => (MEMBERS_COLUMNS.includes(COLUMNS[index]) ? asText(value) : value) },
+        cast: {
+            string: (value, { index }) => (MEMBERS_COLUMNS.includes(COLUMNS[index]) ? asText(value) : value),
+        },
     }),
 });

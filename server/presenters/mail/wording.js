@@ -1,3 +1,4 @@
+import { describeAllergens } from "@goodturn/rules/allergens";
 import { distanceKm } from "@goodturn/rules/distance";
 import { truePlaceOf } from "../members.js";
 
@@ -15,6 +16,12 @@ export const timeFor = (member, instant) =>
 /** "2.0 km away", or "about 2.0 km away" for a home. */
 export const distanceFor = (member, place) =>
     `${place.atHome ? "about " : ""}${distanceKm(truePlaceOf(member), place).toFixed(1)} km away`;
+
+export const foodFacts = ({ itemKind, useBy, allergens, pickupNote }, member) => ({
+    "Use by": useBy && dayFor(member, useBy),
+    Allergens: itemKind === "food" ? describeAllergens(allergens) : null,
+    Pickup: pickupNote,
+});
 
 export const deadlineFacts = ({ bestBefore, neededBy }, member) => ({
     "Best before": bestBefore && timeFor(member, bestBefore),

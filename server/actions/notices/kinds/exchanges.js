@@ -9,7 +9,8 @@ const aboutHandover = (titleOf, mail) => ({
     describe: inChat((name, _words, { member, details }) => titleOf(name, timeFor(member, details.startsAt))),
     mail: {
         action: "Open the chat",
-        stillMatters: ({ response, details, now }) => response.state === "accepted" && !hasPassed(details.startsAt, now),
+        stillMatters: ({ response, details, now }) =>
+            response.state === "accepted" && !hasPassed(details.startsAt, now),
         ...mail,
     },
 });
@@ -25,10 +26,17 @@ export const exchangeKinds = {
         action: "Confirm or change it",
         content: withPlace,
     }),
-    handover_confirmed: aboutHandover((name, time) => `${name} confirmed the handover on ${time}`, { content: withPlace }),
-    handover_soon: aboutHandover((name, time) => `Reminder: handover with ${name} on ${time}`, { content: withPlace }),
+    handover_confirmed: aboutHandover((name, time) => `${name} confirmed the handover on ${time}`, {
+        content: withPlace,
+    }),
+    handover_soon: aboutHandover((name, time) => `Reminder: handover with ${name} on ${time}`, {
+        content: withPlace,
+    }),
     handover_cancelled: aboutHandover((name, time) => `${name} called off the handover on ${time}`),
-    value_proposed: { symbol: "response", describe: inChat((name) => `${name} proposed a value for your swap`) },
+    value_proposed: {
+        symbol: "response",
+        describe: inChat((name) => `${name} proposed a value for your swap`),
+    },
     value_agreed: { symbol: "accepted", describe: inChat((name) => `${name} agreed the value of your swap`) },
     reference_left: { symbol: "reference", describe: inChat((name) => `${name} left you a reference`) },
     references_shown: {
@@ -54,7 +62,9 @@ export const exchangeKinds = {
         mail: {
             action: "Request it",
             stillMatters: ({ post, now }) => isListed(post, now),
-            content: ({ post, member }) => ({ facts: { ...deadlineFacts(post, member), ...foodFacts(post, member) } }),
+            content: ({ post, member }) => ({
+                facts: { ...deadlineFacts(post, member), ...foodFacts(post, member) },
+            }),
         },
     },
 };

@@ -1,4 +1,5 @@
 import { digestKinds } from "./digest.js";
+import { exchangeKinds } from "./exchanges.js";
 import { matchKinds } from "./matches.js";
 import { neighbourhoodKinds } from "./neighbourhood.js";
 import { reminderKinds } from "./reminders.js";
@@ -30,4 +31,5 @@ export const NOTICE_KINDS = {
     ...reminderKinds,
     ...digestKinds,
     ...matchKinds,
+    ...exchangeKinds,
 };

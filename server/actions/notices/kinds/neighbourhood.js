@@ -1,5 +1,5 @@
 import { isListed } from "@goodturn/rules/postLife";
-import { deadlineFacts, distanceFor } from "../../../presenters/mail/wording.js";
+import { deadlineFacts, distanceFor, foodFacts } from "../../../presenters/mail/wording.js";
 
 const onPost =
     (titleOf) =>
@@ -19,6 +19,7 @@ const postMail = (subject, action) => ({
         facts: {
             Quantity: post.quantity,
             ...deadlineFacts(post, member),
+            ...foodFacts(post, member),
             Where: [post.areaLabel, distanceFor(member, post)].filter(Boolean).join(", "),
         },
     }),

@@ -1,5 +1,5 @@
 import { END_REASON_LABELS, standingAt } from "@goodturn/rules/responses";
-import { deadlineFacts } from "../../../presenters/mail/wording.js";
+import { deadlineFacts, foodFacts } from "../../../presenters/mail/wording.js";
 
 const WORDS = {
     swap: { responded: "proposed a swap", response: "swap proposal", note: "Their offer" },
@@ -7,7 +7,7 @@ const WORDS = {
     help: { responded: "offered to help", response: "offer of help", note: "Their note" },
 };
 
-const inChat = (titleOf) => (scene) => ({
+export const inChat = (titleOf) => (scene) => ({
     title: titleOf(scene.actor.businessName, WORDS[scene.post.type], scene),
     body: scene.post.title,
     href: `/chat/${scene.responseId}`,
@@ -35,7 +35,9 @@ export const responseKinds = {
         mail: {
             action: "Arrange it in the chat",
             stillMatters: ({ response }) => response.state === "accepted",
-            content: ({ member, post }) => ({ facts: deadlineFacts(post, member) }),
+            content: ({ member, post }) => ({
+                facts: { ...deadlineFacts(post, member), ...foodFacts(post, member) },
+            }),
         },
     },
     response_declined: {

@@ -30,7 +30,10 @@ async function arranged(scene) {
 async function missed(scene) {
     const { db, clock } = scene.server;
     await arranged(scene);
-    await db.Handover.update({ startsAt: earlier(clock.now(), HOUR) }, { where: { responseId: scene.response.id } });
+    await db.Handover.update(
+        { startsAt: earlier(clock.now(), HOUR) },
+        { where: { responseId: scene.response.id } },
+    );
 }
 
 const aYear = () => ({ query: { year: 2027 } });
