@@ -43,7 +43,7 @@ export function createCourier({ chat, connectivity, outbox, prepare }) {
     async function attempt(trip) {
         const { id, conversationId, kind } = trip.message;
         try {
-            trip.body ??= await prepare(trip.message);
+            trip.body = await prepare(trip.message);
         } catch (error) {
             return isCurrent(trip) && handleRefusal(trip, asApiError(error));
         }
