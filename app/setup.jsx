@@ -1,10 +1,13 @@
 import { DEFAULT_RADIUS_KM } from "@goodturn/rules/members";
 import { useEffect } from "react";
-import { Button, Heading, Screen, ScrollBody, Text } from "../components/kit";
+import { View } from "react-native";
+import { PageLinks } from "../components/account/PageLinks";
+import { Button, Heading, Notice, Screen, ScrollBody, Text } from "../components/kit";
 import { BusinessFields } from "../components/profile/BusinessFields";
 import { NeighbourhoodFields } from "../components/profile/NeighbourhoodFields";
 import { SaveProfileButton } from "../components/profile/SaveProfileButton";
 import { useDraft } from "../hooks/useDraft";
+import { useDeleteAccount } from "../hooks/useLeaving";
 import { useProfileForm } from "../hooks/useProfileForm";
 import { useSignOut } from "../hooks/useSignOut";
 
@@ -16,12 +19,14 @@ const BLANK = {
     photoUrl: null,
     location: {},
     radiusKm: DEFAULT_RADIUS_KM,
+    acceptsRules: true,
 };
 
 export default function ProfileSetup() {
     const { draft, saveDraft } = useDraft("profile");
     const form = useProfileForm({ ...BLANK, ...draft });
     const signOut = useSignOut();
+    const deletion = useDeleteAccount();
     const { subscribe } = form;
 
     useEffect(
@@ -29,14 +34,41 @@ export default function ProfileSetup() {
         [subscribe, saveDraft],
     );
 
+    const footer = (
+        <>
+            <SaveProfileButton form={form} />
+            <Text variant="caption" tone="muted" className="text-center">
+                By saving, you accept the community rules.
+            </Text>
+        </>
+    );
+
     return (
-        <Screen footer={<SaveProfileButton form={form} />}>
+        <Screen footer={footer}>
             <ScrollBody>
                 <Heading label="Nearly there" title="Profile setup" className="mt-2" />
                 <Text tone="muted">Tell your neighbours who you are. You can change all of this later.</Text>
                 <BusinessFields control={form.control} />
                 <NeighbourhoodFields control={form.control} />
-                <Button variant="quiet" isCompact label="Sign out" onPress={signOut} />
+                <PageLinks />
+                <View className="flex-row flex-wrap gap-2">
+                    <Button
+                        variant="secondary"
+                        isCompact
+                        className="grow"
+                        label="Sign out"
+                        onPress={signOut}
+                    />
+                    <Button
+                        variant="secondary"
+                        isCompact
+                        className="grow"
+                        label="Delete my account"
+                        isBusy={deletion.isBusy}
+                        onPress={deletion.run}
+                    />
+                </View>
+                <Notice tone="red" message={deletion.error?.message} />
             </ScrollBody>
         </Screen>
     );

@@ -1,9 +1,12 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
+import { PageLinks } from "../components/account/PageLinks";
 import { Button, Card, Heading, IconTile, Notice, Screen, ScrollBody, Text } from "../components/kit";
 import { Wordmark } from "../components/shell/Wordmark";
 import { SoftCircles } from "../components/welcome/SoftCircles";
 import { useBottomRoom } from "../context/BottomRoomContext";
+import { useServices } from "../context/ServicesContext";
+import { usePasskeySignIn } from "../hooks/usePasskeys";
 import { useSession } from "../hooks/useSession";
 
 const WAYS = [
@@ -24,7 +27,9 @@ const WAYS = [
 
 export default function Welcome() {
     const router = useRouter();
-    const { hasLapsed } = useSession();
+    const { hasLapsed, wasDeleted } = useSession();
+    const { passkeys } = useServices();
+    const signIn = usePasskeySignIn();
     const bottomRoom = useBottomRoom();
     return (
         <Screen backdrop={<SoftCircles />}>
@@ -54,14 +59,28 @@ export default function Welcome() {
                         ))}
                     </Card>
                 </View>
+                <PageLinks />
             </ScrollBody>
             <View className="gap-3 px-5 pt-3" style={{ paddingBottom: bottomRoom }}>
                 <Notice message={hasLapsed && "You were signed out. Sign in again to carry on."} />
+                <Notice
+                    message={wasDeleted && "Your account is being deleted. Thank you for your good turns."}
+                />
+                <Notice tone="red" message={signIn.error?.message} />
                 <Button
                     icon="mail"
                     label="Continue with e-mail"
                     onPress={() => router.push("/screens/sign-in")}
                 />
+                {passkeys && (
+                    <Button
+                        variant="secondary"
+                        icon="finger-print"
+                        label="Sign in with a passkey"
+                        isBusy={signIn.isBusy}
+                        onPress={() => signIn.run()}
+                    />
+                )}
             </View>
         </Screen>
     );

@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { Platform } from "react-native";
 import { Goodturn } from "../Goodturn";
+import { findAvailablePasskeys } from "./app/availablePasskeys";
 import { createLocalNotifier } from "./app/localNotifier";
 import { findServerUrl } from "./app/serverAddress";
 
@@ -12,6 +13,10 @@ const createServices =
         : require("../services/phoneServices").createPhoneServices;
 
 const platformServices = createServices({ serverUrl: findServerUrl() });
-const services = { ...platformServices, notifier: createLocalNotifier(platformServices) };
+const services = {
+    ...platformServices,
+    passkeys: findAvailablePasskeys(),
+    notifier: createLocalNotifier(platformServices),
+};
 
 registerRootComponent(() => createElement(Goodturn, { services }));

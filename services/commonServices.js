@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { Linking } from "react-native";
 import { createConnectivity } from "./connectivity";
 import { deviceLocation } from "./deviceLocation";
 import { haptics } from "./haptics";
@@ -17,5 +18,6 @@ export const createCommonServices = ({ serverUrl, openSocket, sendPhoto }) => ({
     haptics,
     location: deviceLocation,
     photoPicker,
+    openUrl: (url) => Linking.openURL(url),
     newId: randomUUID,
 });

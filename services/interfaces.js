@@ -43,6 +43,14 @@
  *
  * @typedef {object} Storage AsyncStorage's `getAllKeys`, `getItem`, `multiGet`, `setItem` and `multiRemove`.
  *
+ * @typedef {object} Passkeys Optional. The phone's own prompts, which take and give WebAuthn's JSON forms.
+ * @property {(options: object) => Promise<{credential: object} | {failure: string}>} create
+ * @property {(options: object) => Promise<{credential: object} | {failure: string}>} get
+ *   `failure` is "cancelled", "noneFound", "alreadyAdded" or "unavailable".
+ * @property {string} [deviceName] Names a new passkey in the member's list.
+ *
+ * @typedef {(url: string) => Promise<unknown>} OpenUrl Shows a web page in the phone's browser.
+ *
  * @typedef {object} Haptics
  * @property {() => void} tap
  * @property {() => void} success

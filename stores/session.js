@@ -20,12 +20,19 @@ const requiredFieldsOf = ({ displayName, businessName, category, lat, lng, atHom
 
 /** Who is signed in. `status` is "restoring", "signedOut", "needsProfile" or "signedIn". */
 export function createSessionStore(services) {
-    const { api, chat, keychain, photoCache, photoFiles, storage } = services;
+    const { api, chat, files, keychain, photoCache, photoFiles, storage } = services;
     const nobody = () => ({ token: null, member: null, account: createAccount(services, closedLocker()) });
-    const store = createStore(() => ({ status: "restoring", hasLapsed: false, ...nobody() }));
+    const store = createStore(() => ({
+        status: "restoring",
+        hasLapsed: false,
+        wasDeleted: false,
+        offersPasskey: false,
+        ...nobody(),
+    }));
     let stopAccount = () => {};
     let turn = 0;
     let spentCode = null;
+    let intendedExit = null;
 
     const wipePhone = (spared) => Promise.all([wipeLockers(storage, spared), photoFiles.wipe(spared)]);
 
@@ -63,22 +70,30 @@ export function createSessionStore(services) {
         });
     }
 
-    async function leave({ hasLapsed }) {
+    async function leave({ hasLapsed = false, wasDeleted = false } = {}) {
         const { member, account } = store.getState();
         if (hasLapsed) account.reads.forgetAll();
         stop();
         api.setSession(null);
-        store.setState({ status: "signedOut", hasLapsed, ...nobody() });
+        store.setState({ status: "signedOut", hasLapsed, wasDeleted, offersPasskey: false, ...nobody() });
         await Promise.all([
             keychain.clear(),
             storage.multiRemove([SAVED_MEMBER]),
             wipePhone({ except: hasLapsed && member?.id }),
             photoCache.clear(),
+            files.clear(),
         ]);
     }
 
     /** The server ended the session. Unsent messages and drafts wait for the same member to return. */
-    const lapse = () => leave({ hasLapsed: true });
+    const lapse = () => leave(intendedExit ?? { hasLapsed: true });
+
+    /** The socket may close before the reply comes, or the reply be lost. Neither is then taken for a lapse. */
+    async function endEverySession(path, exit) {
+        intendedExit = exit;
+        await api.request("POST", path);
+        await leave(exit);
+    }
 
     const readMember = () =>
         api
@@ -99,8 +114,11 @@ export function createSessionStore(services) {
     async function refreshMember() {
         const before = store.getState();
         if (!before.token) return;
+        const earlierExit = intendedExit;
         try {
             const member = await readMember();
+            // The session is still live, so that request never arrived.
+            if (intendedExit === earlierExit) intendedExit = null;
             const hasChanged = JSON.stringify(member) !== JSON.stringify(before.member);
             if (member && hasChanged && store.getState() === before) await adoptMember(member);
         } catch {
@@ -109,6 +127,7 @@ export function createSessionStore(services) {
     }
 
     async function signInWith(token) {
+        intendedExit = null;
         api.setSession({ token, onLapse: () => {} });
         const member = await readMember().finally(() => api.setSession(null));
         await wipePhone({ except: member?.id });
@@ -149,7 +168,10 @@ export function createSessionStore(services) {
                 }
                 await signInWith(spentCode.token);
                 spentCode = null;
+                store.setState({ offersPasskey: true });
             },
+
+            closePasskeyOffer: () => store.setState({ offersPasskey: false }),
 
             async saveProfile(changes) {
                 const { member, token } = store.getState();
@@ -162,8 +184,11 @@ export function createSessionStore(services) {
             signOut() {
                 // The phone forgets the token whether or not the server can be told.
                 api.request("POST", "/auth/sign-out").catch(() => {});
-                return leave({ hasLapsed: false });
+                return leave();
             },
+
+            signOutEverywhere: () => endEverySession("/auth/sign-out-everywhere", { wasDeleted: false }),
+            requestDeletion: () => endEverySession("/deletion-requests", { wasDeleted: true }),
 
             countUnsent() {
                 const { outbox, drafts } = store.getState().account;

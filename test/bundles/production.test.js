@@ -50,6 +50,20 @@ describe("the production settings", () => {
         }
     });
 
+    test("claim the server's domain for passkeys, and only the app's own links on it", async () => {
+        const { ios, android } = JSON.parse((await expo(["config", "--json"])).stdout);
+        assert.deepEqual(ios.associatedDomains, [
+            "applinks:goodturn.example",
+            "webcredentials:goodturn.example",
+        ]);
+        const [{ autoVerify, data }] = android.intentFilters;
+        assert.equal(autoVerify, true);
+        assert.deepEqual(
+            data.map(({ host, path, pathPrefix }) => host + (path ?? pathPrefix)),
+            ["goodturn.example/open", "goodturn.example/open/"],
+        );
+    });
+
     test("turn the map on for each platform that has a key", async () => {
         const keys = { GOODTURN_MAPS_KEY_IOS: "a-key", GOODTURN_MAPS_KEY_ANDROID: "" };
         const { stdout } = await expo(["config", "--type", "introspect", "--json"], SERVER_URL, keys);

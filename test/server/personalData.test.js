@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { hashOfEmail } from "../../server/actions/hashes.js";
 import { PERSONAL_DATA } from "../../server/actions/personalData/tables.js";
-import { startChat } from "../support/members.js";
+import { liveAFullLife } from "../support/fullLife.js";
 import { serverForFile } from "../support/serverForFile.js";
-import { tableNames, tablesHolding } from "../support/traces.js";
+import { photoFilesOf, tableNames, tablesHolding } from "../support/traces.js";
 
 const server = await serverForFile();
 
@@ -12,10 +13,46 @@ test("every table has a line in server/actions/personalData/tables.js", async ()
     assert.deepEqual(Object.keys(PERSONAL_DATA).sort(), tables.sort());
 });
 
-test("a member can download their data, and a purge leaves only the request", async () => {
-    const { author } = await startChat(server);
-    assert.equal((await author.get("/members/me/export")).posts.length, 1);
-    await author.post("/deletion-requests");
+test("a download fills every section, with no one else's words and no secret", async () => {
+    const { member, neighbour, mark, theirMark } = await liveAFullLife(server);
+    const data = await member.get("/members/me/export");
+
+    assert.deepEqual(
+        Object.keys(data).filter((section) => data[section].length === 0),
+        [],
+    );
+    assert.deepEqual([data.profile.email, data.messages.at(-1).body], [member.email, mark]);
+    assert.ok(data.profile.rulesAcceptedAt);
+    assert.doesNotMatch(
+        JSON.stringify(data),
+        new RegExp(`${theirMark}|${neighbour.email}|Hash"|publicKey|"dismiss"`),
+    );
+});
+
+test("after a purge, no table and no photo file holds anything of the member but their request", async () => {
+    const { member, mark, theirMark, postIds } = await liveAFullLife(server);
+    const photoIds = (await server.db.Photo.findAll({ where: { ownerId: member.id } })).map(({ id }) => id);
+    const traces = [
+        member.id,
+        member.email,
+        hashOfEmail(server.context, member.email),
+        mark,
+        ...postIds,
+        ...photoIds,
+    ];
+
+    const used = await tablesHolding(server, traces);
+    const unused = Object.keys(PERSONAL_DATA).filter(
+        (table) => PERSONAL_DATA[table].read && !used.includes(table),
+    );
+    assert.deepEqual(unused, [], "Give the member a row in these, in test/support/fullLife.js");
+    assert.match(used.join(), /graphile_worker/);
+    assert.notDeepEqual(await photoFilesOf(server, photoIds), []);
+
+    await member.post("/deletion-requests");
     await server.runJob("purge-accounts");
-    assert.deepEqual(await tablesHolding(server, [author.id, author.email]), ["deletion_requests"]);
+
+    assert.deepEqual(await tablesHolding(server, traces), ["deletion_requests"]);
+    assert.deepEqual(await photoFilesOf(server, photoIds), []);
+    assert.deepEqual(await tablesHolding(server, [theirMark]), ["conversations", "messages"]);
 });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { PasskeyOffer } from "../../../components/account/PasskeyOffer";
 import { Heading, List } from "../../../components/kit";
 import { MapToggle } from "../../../components/map/MapToggle";
 import { NearbyMap } from "../../../components/map/NearbyMap";
@@ -26,6 +27,7 @@ function NearbyList({ type, filter }) {
             header={
                 <>
                     <SuspensionNotice />
+                    <PasskeyOffer />
                     <Heading label={reach} title="Near you" />
                     {filter}
                     {["all", "swap"].includes(type) && <MatchesLink gathered={gathered} />}

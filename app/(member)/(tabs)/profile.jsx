@@ -1,18 +1,17 @@
 import { TOWNS_CREDIT } from "@goodturn/rules/places";
 import { useRouter } from "expo-router";
+import { AccountSettings } from "../../../components/account/AccountSettings";
 import { Heading, ScrollBody, Section, SettingsRow, Text } from "../../../components/kit";
 import { OwnBusinessCard } from "../../../components/profile/OwnBusinessCard";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
 import { SafetySettings } from "../../../components/safety/SafetySettings";
 import { SuspensionNotice } from "../../../components/safety/SuspensionNotice";
 import { useMember } from "../../../hooks/useMember";
-import { useSignOut } from "../../../hooks/useSignOut";
 import { formatMonth } from "../../../utils/format";
 
 export default function Profile() {
     const router = useRouter();
     const member = useMember();
-    const signOut = useSignOut();
     const open = (screen) => () => router.push(`/screens/${screen}`);
 
     return (
@@ -45,15 +44,7 @@ export default function Profile() {
                 />
             </Section>
             <SafetySettings />
-            <Section title="Account">
-                <SettingsRow
-                    icon="log-out"
-                    tone="grey"
-                    label="Sign out"
-                    detail={member.email}
-                    onPress={signOut}
-                />
-            </Section>
+            <AccountSettings />
             <Text variant="caption" tone="muted" className="text-center">
                 {TOWNS_CREDIT}
             </Text>

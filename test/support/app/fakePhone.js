@@ -33,6 +33,7 @@ export function createFakePhone() {
             storage,
             ...createFakePhotos(),
             keychain: createStorageKeychain(storage),
+            files: { save: jest.fn(async () => {}), clear: jest.fn() },
             newId: randomUUID,
             haptics: { tap: jest.fn(), success: jest.fn(), failure: jest.fn() },
             connectivity: {

@@ -10,7 +10,12 @@ function DateTimeInput({ onChange, renderButton }) {
 export const createScreenServices = () => ({
     DateTimeInput,
     share: jest.fn(async () => {}),
-    files: { save: jest.fn(async () => {}), clear: jest.fn() },
+    openUrl: jest.fn(async () => {}),
+    passkeys: {
+        deviceName: "iPhone",
+        create: jest.fn(async () => ({ credential: { id: "a-passkey" } })),
+        get: jest.fn(async () => ({ credential: { id: "a-passkey" } })),
+    },
     location: {
         locate: jest.fn(async () => ({ lat: PROFILE.lat, lng: PROFILE.lng, isApproximate: false })),
         country: () => "GB",

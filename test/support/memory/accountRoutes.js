@@ -3,6 +3,7 @@ import { DEFAULT_NOTIFY_PREFS, DEFAULT_RADIUS_KM, profileSchema } from "@goodtur
 import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
 import { randomInt, randomUUID } from "node:crypto";
 import { claimPhotos } from "./photoRoutes";
+import { openSession } from "./privacyRoutes";
 import { apiError, found, parse } from "./refusals";
 import { cardOf, isUnblocked } from "./views";
 
@@ -32,10 +33,8 @@ export const accountRoutes = {
     "POST /auth/email/verify": ({ db, body }) => {
         const { email, code } = parse(codeCheckSchema, body);
         if (db.codes.get(email) !== code) throw apiError("wrong_code", "That code is wrong or has expired.");
-        const token = randomUUID();
         db.codes.delete(email);
-        db.sessions.set(token, email);
-        return { token };
+        return openSession(db, email);
     },
 
     "POST /auth/sign-out": ({ token, endSession }) => endSession(token),
@@ -43,7 +42,7 @@ export const accountRoutes = {
     "GET /members/me": ({ member }) => found(member),
 
     "PUT /members/me": ({ db, member, email, body, now }) => {
-        const fields = parse(profileSchema, body);
+        const { acceptsRules, ...fields } = parse(profileSchema, body);
         if (fields.photoUrl) claimPhotos({ db, email }, "photoUrl", [fields.photoUrl]);
         const saved = member ?? newMember(email, now);
         if (!member) db.members.push(saved);

@@ -3,12 +3,14 @@ import { chatRoutes } from "./chatRoutes";
 import { addNeighbour } from "./neighbours";
 import { photoRoutes } from "./photoRoutes";
 import { postRoutes } from "./postRoutes";
+import { privacyRoutes } from "./privacyRoutes";
 import { apiError, found } from "./refusals";
 import { responseRoutes } from "./responseRoutes";
 import { safetyRoutes } from "./safetyRoutes";
 
 const ROUTES = {
     ...accountRoutes,
+    ...privacyRoutes,
     ...photoRoutes,
     ...postRoutes,
     ...responseRoutes,
@@ -33,6 +35,8 @@ export function createMemoryServer() {
     const db = {
         codes: new Map(),
         sessions: new Map(),
+        passkeys: [],
+        leavers: new Set(),
         members: [],
         photos: new Map(),
         posts: [],
