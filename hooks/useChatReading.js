@@ -2,14 +2,12 @@ import { previewOf } from "@goodturn/rules/messages";
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useServices } from "../context/ServicesContext";
-import { useAccount } from "../context/StoresContext";
 import { useIsInView } from "./useIsInView";
 import { useIsOffline } from "./useIsOffline";
 
 /** While a chat is in view, marks what it shows as read and has the screen reader say what arrives. */
 export function useChatReading({ id, unread, lastSeq, otherMember }, { messages, syncedSeq }) {
     const { api, chat } = useServices();
-    const { reads } = useAccount();
     const isInView = useIsInView();
     const isOffline = useIsOffline();
 
@@ -20,12 +18,9 @@ export function useChatReading({ id, unread, lastSeq, otherMember }, { messages,
 
     useEffect(() => {
         if (seqToMark === null) return;
-        api.request("POST", `/conversations/${id}/read`, { body: { seq: seqToMark } }).then(
-            () => reads.markStale(["/conversations"]),
-            // The chat stays unread, and is marked when it is next in view.
-            () => {},
-        );
-    }, [api, reads, id, seqToMark]);
+        // The server's `unread` frame clears the badges. After a failure, the chat is marked when next in view.
+        api.request("POST", `/conversations/${id}/read`, { body: { seq: seqToMark } }).catch(() => {});
+    }, [api, id, seqToMark]);
 
     useEffect(() => {
         if (!isInView || !otherMember) return;

@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { useAccount } from "../context/StoresContext";
 import { useSession } from "./useSession";
 
-const RETRY_DELAY = 5 * SECOND;
+const PAUSE_AFTER_FAILURE = 5 * SECOND;
 
 /** One chat's messages, oldest first: those that the server has, then those still in the outbox. */
 export function useThread(conversationId) {
@@ -21,7 +21,7 @@ export function useThread(conversationId) {
     // A catch-up can fail while the link stays up, and then no reconnect would come to repeat it.
     useEffect(() => {
         if (!thread.error?.isTemporary) return;
-        const timer = setTimeout(threads.catchUp, RETRY_DELAY);
+        const timer = setTimeout(threads.catchUp, PAUSE_AFTER_FAILURE);
         return () => clearTimeout(timer);
     }, [threads, thread.error]);
 

@@ -55,7 +55,7 @@ export function createAccount(services, locker, memberId) {
         if (frame.type === "error") uploads.forgetMissing(frame);
         if (frame.type === "message") threads.receive(frame);
         if (frame.type === "member") threads.reloadWatched();
-        markStaleSoon(STALE_PATHS[frame.type]?.(frame) ?? []);
+        markStaleSoon(STALE_PATHS[frame.type]?.(frame, memberId) ?? []);
     }
 
     function catchUp() {

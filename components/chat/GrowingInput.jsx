@@ -15,7 +15,7 @@ export function GrowingInput({ label, value, ...props }) {
             className={`flex-1 overflow-hidden rounded-3xl border-2 bg-panel ${isFocused ? "border-accent" : "border-line"}`}
         >
             {/* An unseen copy of the text sets the height, which not every platform's input does for itself. */}
-            <Text aria-hidden numberOfLines={MOST_LINES} className="mx-4 my-2.5 opacity-0">
+            <Text aria-hidden numberOfLines={MOST_LINES} tone="transparent" className="mx-4 my-2.5">
                 {`${value}\u200b`}
             </Text>
             <TextInput
@@ -28,7 +28,7 @@ export function GrowingInput({ label, value, ...props }) {
                 maxFontSizeMultiplier={2}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                className="absolute h-full w-full px-4 py-2.5 font-plain text-[16px] leading-[24px] text-ink outline-none"
+                className="absolute h-full w-full bg-panel px-4 py-2.5 font-plain text-[16px] leading-[24px] text-ink outline-none placeholder:text-muted"
                 {...props}
             />
         </View>
