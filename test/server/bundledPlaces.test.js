@@ -40,3 +40,14 @@ test("a street, a state or nonsense by itself matches none of the world's towns"
 test("a point in a city is labelled with its neighbourhood", async () => {
     assert.equal((await member.update({ lat: 52.498, lng: 13.405 })).areaLabel, "Kreuzberg");
 });
+
+test("a rural ZIP code's point is drawn towards the small town typed with it, and a city's is not", async () => {
+    const find = async (address) => (await member.post("/geocode", { address, country: "US" })).items[0];
+    const [town, zipCode, both] = await Promise.all(["Ocoee, FL", "34761", "Ocoee, FL 34761"].map(find));
+    assert.ok(distanceKm(town, zipCode) > 0.5 && distanceKm(both, zipCode) === 0);
+
+    const [village, rural, together] = await Promise.all(
+        ["Decorah, IA", "52101", "Decorah, IA 52101"].map(find),
+    );
+    assert.equal((distanceKm(together, village) / distanceKm(rural, village)).toFixed(2), "0.50");
+});

@@ -57,7 +57,7 @@ async function findAddresses(db, query, areas) {
     return found.length > 0 ? found : match(respeltStreets(query, asTyped, areas[0]));
 }
 
-/** The places that a typed address may mean, best first. Every point is one of the gazetteer's own. */
+/** The places that a typed address may mean, best first. With no match there is none. */
 export async function findPlaces({ db }, { address, country }) {
     const query = { ...readAddress(address), country };
     const areas = await findAreas(db, query);

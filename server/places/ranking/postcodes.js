@@ -20,6 +20,12 @@ function canStandAlone(query, towns, { place, used: [phrase, ...surroundings] })
     return !isLeading && phrase.key.length >= (isAtHome ? 4 : 5);
 }
 
+/** A small town's ZIP code takes in the countryside around it, while its businesses gather in the town. */
+function drawnTowards(town, place) {
+    if (place.country !== "US" || !town.population || town.population >= SMALL_TOWN) return place;
+    return { ...place, lat: (place.lat + town.lat) / 2, lng: (place.lng + town.lng) / 2 };
+}
+
 function weighPostcode(query, towns, { postcode: place, phrase, isShared }) {
     const isFreeName = (name) => !name.isInStreet && isFree(name, [phrase]);
     const ownName = query.names.find((name) => name.key === place.townKey && isFreeName(name));
@@ -47,7 +53,12 @@ function weighPostcode(query, towns, { postcode: place, phrase, isShared }) {
 
     const score =
         Math.max(town.score, LEAST_SCORE) + points + distanceKm(place, town.place) * POINTS.kilometre;
-    return { ...alone, used: [...alone.used, ...town.used], score: Math.max(score, alone.score) };
+    return {
+        ...alone,
+        place: drawnTowards(town.place, place),
+        used: [...alone.used, ...town.used],
+        score: Math.max(score, alone.score),
+    };
 }
 
 /** Of the places that share a postcode, the one that was typed is the one meant. */
