@@ -6,8 +6,10 @@ const systemClock = { now: () => new Date() };
 
 /** What every action is handed: the caller's settings, log and adapters, and all that lives in PostgreSQL. */
 export async function openContext({ settings, log, clock = systemClock, ...adapters }) {
-    const db = await openDatabase(settings.DATABASE_URL);
-    const events = await createEventBus({ url: settings.DATABASE_URL, log });
+    let events = null;
+    // A statement can commit and lose its reply, and then its action never sends the event.
+    const db = await openDatabase(settings.DATABASE_URL, { onConnectionLost: () => events?.reportGap() });
+    events = await createEventBus({ url: settings.DATABASE_URL, log });
     const jobs = createJobQueue({ url: settings.DATABASE_URL, db, log });
 
     async function close() {

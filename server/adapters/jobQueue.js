@@ -1,8 +1,7 @@
-import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
+import { Logger, parseCronItems, runOnce } from "graphile-worker";
 import { statement } from "../db/statement.js";
 import { withoutValues } from "../log.js";
-
-const CONCURRENCY = 4;
+import { startJobWorker } from "./jobWorker.js";
 
 const ADD_JOB = statement(
     "add-job",
@@ -17,10 +16,9 @@ export function createJobQueue({ url, db, log }) {
     const logger = new Logger(() => (level, message) => {
         if (level === "error") log.error(withoutValues(message.split("\n")[0]));
     });
-    let runner = null;
+    let worker = null;
 
     const optionsFor = (jobs, context) => ({
-        connectionString: url,
         logger,
         noHandleSignals: true,
         taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload) => job.run(context, payload)])),
@@ -31,21 +29,17 @@ export function createJobQueue({ url, db, log }) {
         add: ({ name, payload = {}, key = null }, transaction) =>
             db.run(ADD_JOB, { name, payload: JSON.stringify(payload), key }, transaction),
 
-        async start(jobs, context) {
+        start(jobs, context) {
             const timetable = jobs.flatMap(({ name, schedule }) =>
                 schedule ? { task: name, match: schedule } : [],
             );
-            runner = await run({
-                ...optionsFor(jobs, context),
-                concurrency: CONCURRENCY,
-                maxPoolSize: CONCURRENCY + 1,
-                parsedCronItems: parseCronItems(timetable),
-            });
+            const options = { ...optionsFor(jobs, context), parsedCronItems: parseCronItems(timetable) };
+            worker = startJobWorker({ url, log }, options);
         },
 
         /** Runs the jobs that are due, and resolves when none is left. */
-        drain: (jobs, context) => runOnce(optionsFor(jobs, context)),
+        drain: (jobs, context) => runOnce({ ...optionsFor(jobs, context), connectionString: url }),
 
-        close: () => runner?.stop(),
+        close: () => worker?.stop(),
     };
 }

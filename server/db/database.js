@@ -6,13 +6,14 @@ const DEADLOCK_DETECTED = "40P01";
 const TRANSACTION_TRIES = 3;
 
 /** Connects and migrates. The result holds each model by name, `transaction`, and `run` for tuned SQL. */
-export async function openDatabase(url) {
+export async function openDatabase(url, { onConnectionLost = () => {} } = {}) {
     const sequelize = new Sequelize(url, {
         // Logged SQL would hold addresses and messages.
         logging: false,
         pool: { max: 16, acquire: 10_000, idle: 60_000 },
         // Times come from the clock that is handed in.
         define: { underscored: true, timestamps: false },
+        hooks: { afterConnect: (connection) => void connection.on("error", onConnectionLost) },
         dialectOptions: {
             keepAlive: true,
             connectionTimeoutMillis: 5000,

@@ -1,5 +1,5 @@
 import { refusal } from "@goodturn/rules/refusals";
-import { ConnectionError } from "sequelize";
+import { isOutage } from "../db/outage.js";
 import { invalid, Refusal } from "../errors.js";
 
 export const STATUS_BY_CODE = {
@@ -32,7 +32,7 @@ function asRefusal(error) {
     // Express and its body parser mark what they could not read with a 4xx status.
     if (error.status === 413) return new Refusal(TOO_LARGE);
     if (error.status < 500) return invalid({}, "We couldn't read that request.");
-    return new Refusal(error instanceof ConnectionError ? UNAVAILABLE : SERVER_ERROR);
+    return new Refusal(isOutage(error) ? UNAVAILABLE : SERVER_ERROR);
 }
 
 /** What the caller is told about an error. The details of our own faults go only to the log. */

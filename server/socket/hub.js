@@ -3,9 +3,13 @@ const SIGNED_OUT = 4401;
 // A reader this far behind is cut off, and catches up by sequence number when it reconnects.
 const MAX_UNREAD_BYTES = 512 * 1024;
 
-export function sendText(socket, text) {
+export function cutOffIfBehind(socket) {
     if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-    else socket.send(text);
+}
+
+export function sendText(socket, text) {
+    socket.send(text);
+    cutOffIfBehind(socket);
 }
 
 export const closeAsSignedOut = (socket) => socket.close(SIGNED_OUT, "signed_out");

@@ -2,7 +2,7 @@ import { WebSocketServer } from "ws";
 import { authenticate } from "../actions/accounts/sessions.js";
 import { answerFrames } from "./frames.js";
 import { admit, TOKEN_PROTOCOL, tokenOf, turnAway } from "./handshake.js";
-import { closeAsSignedOut, createHub } from "./hub.js";
+import { closeAsSignedOut, createHub, cutOffIfBehind } from "./hub.js";
 
 // Room for the longest message with every character escaped.
 const MAX_FRAME_BYTES = 32 * 1024;
@@ -27,6 +27,8 @@ export function serveSockets(context, { listener, ...door }) {
         links.set(socket, link);
         hub.add(socket, session);
         socket.on("pong", () => (link.isAlive = true));
+        // ws answers each ping by itself, and those answers can pile up too.
+        socket.on("ping", () => cutOffIfBehind(socket));
         socket.on("close", () => links.delete(socket));
         // ws closes a socket that breaks the protocol by itself, but an unheard error would end the process.
         socket.on("error", (err) => context.log.debug({ err }, "A socket failed"));

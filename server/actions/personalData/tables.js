@@ -48,6 +48,7 @@ export const PERSONAL_DATA = {
 
     rings: NOT_PERSONAL,
     sweeps: NOT_PERSONAL,
+    event_senders: NOT_PERSONAL,
     migrations: NOT_PERSONAL,
     gazetteer_edition: NOT_PERSONAL,
     towns: NOT_PERSONAL,
