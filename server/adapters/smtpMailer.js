@@ -40,6 +40,8 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }) {
                 () => ({}),
                 (error) => ({ failure: failureOf(error), error }),
             ),
+        /** Connects and signs in without sending anything. */
+        verify: () => direct.verify(),
         close: () => pool.close(),
     };
 }

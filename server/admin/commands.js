@@ -1,9 +1,20 @@
+import { finishRestore } from "../actions/deletion/finishRestore.js";
 import { purgeAccounts } from "../actions/deletion/purge.js";
 import { setRole } from "../actions/members/roles.js";
 import { importPlaces } from "../actions/places/importPlaces.js";
+import { doctor } from "./doctor.js";
 
-/** `run` returns what to print. A command needs only DATABASE_URL, unless it has `needsAllSettings`. */
+/**
+ * `run` returns what to print. A command needs only DATABASE_URL, unless it has `needsAllSettings`.
+ * One that must work while the settings or the database do not has `runAlone` instead.
+ */
 export const COMMANDS = [
+    {
+        name: "doctor",
+        operands: [],
+        summary: "Check the settings, database, mail, photo store and jobs",
+        runAlone: doctor,
+    },
     {
         name: "grant-moderator",
         operands: ["EMAIL"],
@@ -22,6 +33,13 @@ export const COMMANDS = [
         summary: "Erase the accounts whose deletion is due",
         needsAllSettings: true,
         run: purgeAccounts,
+    },
+    {
+        name: "finish-restore",
+        operands: ["LEDGER"],
+        summary: "Repeat the deletions that a restored backup undid",
+        needsAllSettings: true,
+        run: finishRestore,
     },
     {
         name: "import-places",

@@ -11,6 +11,7 @@ async function runCommand(name, ...operands) {
     if (command?.operands.length !== operands.length) {
         throw new Error(["Usage: npm run admin -- COMMAND", ...COMMANDS.map(usageOf)].join("\n"));
     }
+    if (command.runAlone) return command.runAlone(process.env);
 
     const context = await openContext(
         command.needsAllSettings
