@@ -42,6 +42,10 @@ export const longitude = coordinate(180);
 
 export const photoUrl = text({ min: 1, max: 300 });
 
+export const MAX_SEARCH_LENGTH = 100;
+
+export const searchText = text({ max: MAX_SEARCH_LENGTH });
+
 export const PAGE_SIZE = { usual: 30, max: 100 };
 
 const pageSizeMessage = `Use a whole number from 1 to ${PAGE_SIZE.max}.`;

@@ -52,5 +52,6 @@ export const profileSchema = z.object({
     photoUrl: photoUrl.nullish(),
     timeZone: text({ max: 64 }).refine(isTimeZone, "Use a time zone such as Europe/London.").optional(),
     acceptsRules: flag.optional(),
+    inDirectory: flag.optional(),
     notifyPrefs: z.partialRecord(choice(Object.keys(DEFAULT_NOTIFY_PREFS)), flag).optional(),
 });

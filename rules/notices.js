@@ -12,6 +12,8 @@ export const NOTIFY_TOGGLES = {
     messages: on("Messages", "A chat has been unread for ten minutes", "message"),
     nearbyHelp: on("Nearby help", "A neighbour needs a hand. Only urgent posts are e-mailed", "help"),
     matches: on("Matches", "Your swap has a new two-way match or ring"),
+    savedSearches: on("Saved searches", "A new post fits a search that you saved", "search"),
+    invitations: on("Invitations", "A neighbour invites you to their post", "invitation"),
     nearbyFood: optIn("Surplus food", "Food is given away within your radius", "food"),
     digest: optIn("Weekly digest", "The week's new posts near you, on Monday morning", "digest"),
     reports: { ...on("New reports", "A report is waiting for a moderator", "moderation"), role: "moderator" },

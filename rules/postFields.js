@@ -9,6 +9,7 @@ import {
     pageQuerySchema,
     photoUrl,
     queryFlag,
+    searchText,
     text,
 } from "./fields.js";
 import { GEOHASH_ALPHABET, GEOHASH_LENGTH, MAX_PREFIXES } from "./geohash.js";
@@ -116,5 +117,6 @@ export const feedQuerySchema = pageQuerySchema.extend({
         .regex(new RegExp(`^${PREFIX}(,${PREFIX}){0,${MAX_PREFIXES - 1}}$`))
         .transform((list) => list.split(",")),
     type: choice(POST_TYPES, TYPE_MESSAGE).optional(),
+    q: searchText.optional(),
     withinRadius: queryFlag.default(false),
 });

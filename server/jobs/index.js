@@ -2,6 +2,7 @@ import { purgeAccounts } from "../actions/deletion/purge.js";
 import { forgetExpired } from "../actions/forgetExpired.js";
 import { sweepPhotos } from "../actions/photos/sweep.js";
 import { retireExpiredPosts } from "../actions/posts/retire.js";
+import { noticeSavedSearches } from "../actions/search/savedSearches.js";
 import { matchJobs } from "./matches.js";
 import { noticeJobs } from "./notices.js";
 
@@ -11,6 +12,7 @@ export const JOBS = [
     { name: "retire-expired-posts", schedule: "25 * * * *", run: retireExpiredPosts },
     { name: "purge-accounts", schedule: "40 * * * *", run: purgeAccounts },
     { name: "sweep-photos", schedule: "50 * * * *", run: sweepPhotos },
+    { name: "notice-saved-searches", run: noticeSavedSearches },
     ...noticeJobs,
     ...matchJobs,
 ];

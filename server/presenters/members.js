@@ -26,6 +26,9 @@ export const truePlaceOf = ({ trueLat, trueLng, atHome }) => ({ lat: trueLat, ln
 
 export const hasLeft = (member) => !member || member.status === "deleting";
 
+/** Premises are listed until the member leaves the directory, and a home only once they opt in. */
+export const isInDirectory = ({ directoryChoice, atHome }) => directoryChoice ?? !atHome;
+
 export const presentSelf = (member, { email, blockedIds, contactEmail }) => ({
     ...pick(member, OWN_FIELDS),
     ...truePlaceOf(member),
@@ -33,6 +36,7 @@ export const presentSelf = (member, { email, blockedIds, contactEmail }) => ({
     authId: member.id,
     email,
     blockedIds,
+    inDirectory: isInDirectory(member),
     suspension: member.suspendedAt && {
         since: member.suspendedAt,
         reason: member.suspensionReason,

@@ -14,6 +14,7 @@ import { placeRoutes } from "./places.js";
 import { postRoutes } from "./posts.js";
 import { responseRoutes } from "./responses.js";
 import { safetyRoutes } from "./safety.js";
+import { searchRoutes } from "./search.js";
 
 export const ROUTES = [
     // Express tries routes in order, so the busiest come first.
@@ -25,6 +26,7 @@ export const ROUTES = [
     ...exchangeRoutes,
     ...memberRoutes,
     ...noticeRoutes,
+    ...searchRoutes,
     ...placeRoutes,
     ...authRoutes,
     ...passkeyRoutes,

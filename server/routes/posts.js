@@ -9,6 +9,7 @@ import { readFeed } from "../actions/posts/feed.js";
 import { actOnPost, deletePost } from "../actions/posts/life.js";
 import { listOwnPosts, readPost } from "../actions/posts/read.js";
 import { editPost, publishPost } from "../actions/posts/write.js";
+import { searchPosts } from "../actions/search/posts.js";
 
 export const postRoutes = [
     {
@@ -16,7 +17,7 @@ export const postRoutes = [
         path: "/posts",
         access: "member",
         query: feedQuerySchema,
-        handle: (context, { member, query }) => readFeed(context, member, query),
+        handle: (context, { member, query }) => (query.q ? searchPosts : readFeed)(context, member, query),
     },
     {
         method: "POST",

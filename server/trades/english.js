@@ -29,6 +29,8 @@ const LISTED_BY_SLIP = new Map(
         .flatMap(({ word }) => slipsOf(word).map((slip) => [slip, word])),
 );
 
+export const isRealWord = (word) => REAL_WORDS.has(word);
+
 export const isListed = (token) => LISTED_STEMS.has(token.stem);
 
 /** Turns "plumer" into "plumber". A real word is never changed. */

@@ -18,7 +18,7 @@ export const GRAMMAR = Object.fromEntries(
 export const COMMA = ",";
 export const FULL_STOP = ".";
 
-function plainWords(text) {
+export function plainWords(text) {
     const plain = text
         .normalize("NFKD")
         .toLowerCase()
@@ -31,7 +31,7 @@ function plainWords(text) {
     return plain.match(/[\p{L}\p{N}]+|[,.]/gu) ?? [];
 }
 
-const isArticle = (word) => GRAMMAR.definite.has(word) || GRAMMAR.indefinite.has(word);
+export const isArticle = (word) => GRAMMAR.definite.has(word) || GRAMMAR.indefinite.has(word);
 
 /**
  * A text's words and punctuation, without case or accents. Articles are folded into their neighbours,

@@ -12,13 +12,21 @@ import { MODERATION_STORIES } from "./moderationStories.js";
 import { OPEN_POSTS } from "./openPosts.js";
 import { PROFILE_DRAWINGS, uploadDrawing } from "./photos.js";
 import { spanOf } from "./script.js";
+import { SEARCH_STORIES } from "./searchStories.js";
 import { STREET_STORIES } from "./streetStories.js";
 
 /**
  * A story is the life of one post, as lines of `[how long ago, who, deed, detail]`. A deed is a name in
  * DEEDS, or a function of the same shape.
  */
-const STORIES = [...CAFE_STORIES, ...STREET_STORIES, ...OPEN_POSTS, ...MATCH_STORIES, ...MODERATION_STORIES];
+const STORIES = [
+    ...CAFE_STORIES,
+    ...STREET_STORIES,
+    ...OPEN_POSTS,
+    ...MATCH_STORIES,
+    ...SEARCH_STORIES,
+    ...MODERATION_STORIES,
+];
 
 async function enrol(context, name) {
     const account = await context.db.Account.create({

@@ -1,6 +1,8 @@
 import { Op } from "sequelize";
 import { updateRows } from "../../db/queries/updateRows.js";
 import { readSwap } from "../../trades/fit.js";
+import { standingQueryOf } from "../../trades/search/query.js";
+import { termsOfBusiness, termsOfPost } from "../../trades/search/terms.js";
 import { VOCABULARY_VERSION } from "../../trades/version.js";
 
 const BATCH_SIZE = 200;
@@ -11,13 +13,23 @@ export const POST_READING = {
     model: "Post",
     // A closed post never opens again.
     where: { stage: ["open", "matched"] },
-    read({ offerText, wantText }) {
-        const { wantStems, ...stored } = readSwap({ offerText, wantText });
-        return stored;
+    read(post) {
+        const { wantStems, ...stored } = readSwap(post);
+        return { ...stored, searchTerms: termsOfPost(post, stored) };
     },
 };
 
-const READINGS = [POST_READING];
+export const MEMBER_READING = {
+    model: "Member",
+    read: (member) => ({ searchTerms: termsOfBusiness(member) }),
+};
+
+export const SAVED_SEARCH_READING = {
+    model: "SavedSearch",
+    read: ({ q }) => ({ standingQuery: standingQueryOf(q) }),
+};
+
+export const READINGS = [POST_READING, MEMBER_READING, SAVED_SEARCH_READING];
 
 /** The attributes to save with a record whenever its text is written. */
 export const readingOf = ({ read }, record) => ({ ...read(record), vocabularyVersion: VOCABULARY_VERSION });

@@ -3,8 +3,10 @@ import { notFound } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
 import { lockStayingAccount } from "../accounts/lockAccount.js";
 import { restoreRestrictions } from "../deletion/restrictions.js";
+import { MEMBER_READING, readingOf } from "../matches/readings.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
+import { directoryChoiceAfter } from "../search/directory.js";
 
 export async function readProfile({ db, settings }, member) {
     if (!member) throw notFound("profile");
@@ -32,11 +34,8 @@ async function blurEarlierPosts(context, authorId, transaction) {
 }
 
 /** Creates or updates the member. Optional fields that are left out keep their values. */
-export async function saveProfile(
-    context,
-    { accountId: id },
-    { lat, lng, atHome, notifyPrefs, acceptsRules, ...fields },
-) {
+export async function saveProfile(context, { accountId: id }, profile) {
+    const { lat, lng, atHome, notifyPrefs, acceptsRules, inDirectory, ...fields } = profile;
     const { db, clock, events } = context;
     const saved = await db.transaction(async (transaction) => {
         const locked = { lock: transaction.LOCK.NO_KEY_UPDATE, transaction };
@@ -51,8 +50,10 @@ export async function saveProfile(
             trueLat: lat,
             trueLng: lng,
             notifyPrefs: { ...member.notifyPrefs, ...notifyPrefs },
+            directoryChoice: directoryChoiceAfter(member, { inDirectory, atHome }),
         });
         if (acceptsRules) member.rulesAcceptedAt ??= clock.now();
+        member.set(readingOf(MEMBER_READING, member));
         if (member.photoUrl && member.changed("photoUrl")) {
             await claimPhotos(context, id, { field: "photoUrl", urls: [member.photoUrl] }, transaction);
         }

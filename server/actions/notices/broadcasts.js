@@ -36,7 +36,9 @@ async function rationedKind(context, { kind, post }, transaction) {
     return isAllowed ? kind : ration.otherwise;
 }
 
-async function tellNeighbours(context, kind, { id, authorId, lat, lng, expiresAt }, transaction) {
+/** Gives one notice of a post to each member that the `audience` statement finds. */
+export async function tellNeighbours(context, news, { id, authorId, lat, lng, expiresAt }, transaction) {
+    const { kind, audience = NEIGHBOURS_TO_TELL, maxNotices = MAX_NEARBY_NOTICES_A_DAY } = news;
     const values = {
         lat,
         lng,
@@ -45,9 +47,10 @@ async function tellNeighbours(context, kind, { id, authorId, lat, lng, expiresAt
         cells: cellsAround({ lat, lng }, WIDEST_RADIUS_KM),
         toggle: NOTICE_KINDS[kind].toggle,
         since: earlier(context.clock.now(), DAY),
-        maxNotices: MAX_NEARBY_NOTICES_A_DAY,
+        maxNotices,
+        postId: id,
     };
-    const neighbours = await context.db.run(NEIGHBOURS_TO_TELL, values, transaction);
+    const neighbours = await context.db.run(audience, values, transaction);
     const notice = { kind, actorId: authorId, postId: id, onceKey: id, expiresAt };
     const notices = neighbours.map((neighbour) => ({ ...notice, memberId: neighbour.id }));
     await recordNotices(context, notices, transaction);
@@ -69,7 +72,7 @@ export const spreadBroadcast = (context) =>
 
         if (isListed(broadcast.post, context.clock.now())) {
             const kind = await rationedKind(context, broadcast, transaction);
-            if (kind) await tellNeighbours(context, kind, broadcast.post, transaction);
+            if (kind) await tellNeighbours(context, { kind }, broadcast.post, transaction);
         }
         await broadcast.update({ isSpread: true }, { transaction });
         hurryJob(context, "spread-broadcasts", transaction);

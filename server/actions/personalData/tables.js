@@ -1,6 +1,7 @@
 import * as purge from "../../db/queries/purge.js";
 import * as exchanges from "./exchangeReaders.js";
 import * as own from "./readers.js";
+import * as search from "./searchReaders.js";
 
 /** Deleting the account deletes the member's rows, or takes their id out of other members' rows. */
 const BY_FOREIGN_KEYS = [];
@@ -39,6 +40,8 @@ export const PERSONAL_DATA = {
     handovers: { purge: BY_FOREIGN_KEYS, read: exchanges.handovers },
     valuations: { purge: BY_FOREIGN_KEYS, read: exchanges.valuations },
     member_references: { purge: BY_FOREIGN_KEYS, read: exchanges.references },
+    saved_searches: { purge: BY_FOREIGN_KEYS, read: search.savedSearches },
+    invitations: { purge: BY_FOREIGN_KEYS, read: search.invitations },
     // A job whose payload names a member or a post ends its key with that id.
     "graphile_worker.jobs": { purge: [purge.DELETE_JOBS], read: null },
 

@@ -5,22 +5,32 @@ import { truePlaceOf } from "../../presenters/members.js";
 
 const FIRST_PAGE = { time: "infinity", id: "ffffffff-ffff-ffff-ffff-ffffffffffff" };
 
-/** A page of the listed posts inside some geohash bounds, as JSON text. */
-export async function readFeed({ db, clock }, member, { geohash, type, withinRadius, cursor, limit }) {
+export function pageValues({ clock }, { cursor, limit }) {
     const before = cursor ? readCursor(cursor) : FIRST_PAGE;
-    const isFinerThanIndex = geohash.some((prefix) => prefix.length > GEOHASH_LENGTH.indexed);
+    return { beforeTime: before.time, beforeId: before.id, limit, now: clock.now() };
+}
 
-    const [{ items, lastTime, lastId }] = await db.run(FEED_PAGE, {
+export function feedValues(context, member, { geohash, type, withinRadius, ...page }) {
+    const isFinerThanIndex = geohash.some((prefix) => prefix.length > GEOHASH_LENGTH.indexed);
+    return {
         ...truePlaceOf(member),
+        ...pageValues(context, page),
         memberId: member.id,
         radiusKm: withinRadius ? member.radiusKm : null,
         cells: indexedCellsOf(geohash),
         prefixes: isFinerThanIndex ? geohash : null,
         type,
-        beforeTime: before.time,
-        beforeId: before.id,
-        limit,
-        now: clock.now(),
-    });
-    return `{"items":[${items}],"nextCursor":${JSON.stringify(lastId && cursorAt(lastTime, lastId))}}`;
+    };
+}
+
+/** The reply for a row of `pageOfPosts`, whose items are JSON already. */
+export function pageJson({ items, lastTime, lastId, ...remarks }) {
+    const rest = JSON.stringify({ nextCursor: lastId && cursorAt(lastTime, lastId), ...remarks });
+    return `{"items":[${items}],${rest.slice(1)}`;
+}
+
+/** A page of the listed posts inside some geohash bounds, as JSON text. */
+export async function readFeed(context, member, query) {
+    const [page] = await context.db.run(FEED_PAGE, feedValues(context, member, query));
+    return pageJson(page);
 }

@@ -27,6 +27,9 @@ export const deletePost = (context, member, id, { confirm }) =>
         if (!confirm) refuseIf(whyConfirmDeletion(deal.post));
 
         await settleDeal(context, deal, deleting(deal), transaction);
-        await deal.post.update({ isDeleted: true, description: "", photoUrls: [] }, { transaction });
+        await deal.post.update(
+            { isDeleted: true, description: "", searchTerms: "", photoUrls: [] },
+            { transaction },
+        );
         announcePost(context, deal, "deleted", transaction);
     });

@@ -15,6 +15,7 @@ import { withAreaLabel } from "../places/withAreaLabel.js";
 import { broadcastPost } from "../notices/broadcasts.js";
 import { screenWords } from "../reports/wordFilter.js";
 import { announcePost, lockVisibleDeal } from "../responses/deal.js";
+import { queueSearchNotices } from "../search/savedSearches.js";
 import { readPost } from "./read.js";
 
 const BLANK_FIELDS = Object.fromEntries(KIND_SPECIFIC_FIELDS.map((field) => [field, null]));
@@ -48,6 +49,7 @@ export async function publishPost(context, member, input, attempt) {
         await savePost(context, post, author, input, transaction);
         await spendAllowance(context, POSTS_A_DAY, author.id, transaction);
         await broadcastPost(context, post, transaction);
+        await queueSearchNotices(context, post, transaction);
     });
     return readPost(context, member, postId);
 }

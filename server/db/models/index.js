@@ -11,6 +11,7 @@ import { definePosts } from "./posts.js";
 import { defineReports } from "./reports.js";
 import { defineRequests } from "./requests.js";
 import { defineResponses } from "./responses.js";
+import { defineSearch } from "./search.js";
 
 /** Models only map columns. Constraints, defaults and indexes are in the migrations. */
 export function defineModels(sequelize) {
@@ -28,5 +29,6 @@ export function defineModels(sequelize) {
     defineNotices(sequelize);
     defineMatches(sequelize);
     defineExchanges(sequelize);
+    defineSearch(sequelize);
     return sequelize.models;
 }

@@ -2,7 +2,7 @@ import { DEFAULT_RADIUS_KM } from "@goodturn/rules/members";
 import { DataTypes } from "sequelize";
 import { primaryId } from "./primaryId.js";
 
-const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
+const { BOOLEAN, DATE, DOUBLE, INTEGER, JSONB, TEXT, TSVECTOR, UUID } = DataTypes;
 
 export const MEMBER_ATTRIBUTES = {
     // The same as the account's.
@@ -27,13 +27,21 @@ export const MEMBER_ATTRIBUTES = {
     suspensionReason: TEXT,
     // Only the toggles that the member has set. The rest follow DEFAULT_NOTIFY_PREFS.
     notifyPrefs: JSONB,
+    // Null until the member chooses. See `isInDirectory`.
+    directoryChoice: BOOLEAN,
     timeZone: TEXT,
     rulesAcceptedAt: DATE,
     createdAt: DATE,
 };
 
+const READING_ATTRIBUTES = { searchTerms: TSVECTOR, vocabularyVersion: TEXT };
+
 export function defineMembers(sequelize) {
-    const Member = sequelize.define("Member", MEMBER_ATTRIBUTES);
+    const Member = sequelize.define(
+        "Member",
+        { ...MEMBER_ATTRIBUTES, ...READING_ATTRIBUTES },
+        { defaultScope: { attributes: { exclude: Object.keys(READING_ATTRIBUTES) } } },
+    );
     Member.belongsTo(sequelize.models.Account, { as: "account", foreignKey: "id" });
 
     const Block = sequelize.define("Block", {

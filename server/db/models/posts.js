@@ -1,7 +1,7 @@
 import { DataTypes } from "sequelize";
 import { primaryId } from "./primaryId.js";
 
-const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, UUID } = DataTypes;
+const { ARRAY, BOOLEAN, DATE, DOUBLE, INTEGER, TEXT, TSVECTOR, UUID } = DataTypes;
 
 export const POST_ATTRIBUTES = {
     id: primaryId(),
@@ -45,6 +45,7 @@ const READING_ATTRIBUTES = {
     offerKeys: ARRAY(TEXT),
     wantKeys: ARRAY(TEXT),
     offerStems: ARRAY(TEXT),
+    searchTerms: TSVECTOR,
     vocabularyVersion: TEXT,
 };
 

@@ -32,6 +32,16 @@ export const pageOfPosts = (found) => `
     FROM (SELECT count(*) > $limit::int AS has_more FROM found) size
     LEFT JOIN (SELECT * FROM page ORDER BY created_at, id LIMIT 1) last ON size.has_more`;
 
+export const IS_PAST_CURSOR = "(post.created_at, post.id) < ($beforeTime::timestamptz, $beforeId::uuid)";
+
+/** All that a feed request asks of a `post`, apart from its cell. */
+export const IS_IN_FEED = `${IS_PAST_CURSOR}
+    AND ${isListed("post")}
+    AND ($type::text IS NULL OR post.type = $type)
+    AND ($prefixes::text[] IS NULL OR post.geohash ^@ ANY ($prefixes))
+    AND ($radiusKm::float8 IS NULL OR ${distanceKm(GIVEN_POINT, pointOf("post"))} <= $radiusKm)
+    AND ${notBlocked("$memberId", "post.author_id")}`;
+
 /** Reads only the newest few of each cell from the index, so a page costs the same however many posts exist. */
 export const FEED_PAGE = statement(
     "feed-page",
@@ -39,13 +49,7 @@ export const FEED_PAGE = statement(
         SELECT newest.* FROM unnest($cells::text[]) AS cover (cell)
         CROSS JOIN LATERAL (
             SELECT post.id, post.created_at FROM posts post
-            WHERE post.cell = cover.cell
-                AND (post.created_at, post.id) < ($beforeTime::timestamptz, $beforeId::uuid)
-                AND ${isListed("post")}
-                AND ($type::text IS NULL OR post.type = $type)
-                AND ($prefixes::text[] IS NULL OR post.geohash ^@ ANY ($prefixes))
-                AND ($radiusKm::float8 IS NULL OR ${distanceKm(GIVEN_POINT, pointOf("post"))} <= $radiusKm)
-                AND ${notBlocked("$memberId", "post.author_id")}
+            WHERE post.cell = cover.cell AND ${IS_IN_FEED}
             ORDER BY post.created_at DESC, post.id DESC LIMIT $limit::int + 1
         ) newest
         ORDER BY created_at DESC, id DESC LIMIT $limit::int + 1`),

@@ -5,16 +5,16 @@ import { toggleIsOn } from "./notices.js";
 const OWN_POINT = { lat: "member.true_lat", lng: "member.true_lng" };
 
 /** The members who have a point within their own radius, want to hear of it, and have not heard too much. */
-export const NEIGHBOURS_TO_TELL = statement(
-    "neighbours-to-tell",
-    `SELECT member.id FROM members member
+export const NEIGHBOURS_IN_EARSHOT = `
+    SELECT member.id FROM members member
     WHERE member.cell = ANY ($cells::text[]) AND member.status = 'active' AND member.id <> $authorId
         AND ${distanceKm(OWN_POINT, GIVEN_POINT)} <= member.radius_km
         AND ${toggleIsOn("member", "$toggle::text")}
         AND (
             SELECT count(*) FROM notices WHERE member_id = member.id AND created_at > $since AND kind = $kind
-        ) < $maxNotices::int`,
-);
+        ) < $maxNotices::int`;
+
+export const NEIGHBOURS_TO_TELL = statement("neighbours-to-tell", NEIGHBOURS_IN_EARSHOT);
 
 export const DIGEST_READERS_BY_ZONE = statement(
     "digest-readers-by-zone",

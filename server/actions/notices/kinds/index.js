@@ -5,6 +5,7 @@ import { neighbourhoodKinds } from "./neighbourhood.js";
 import { reminderKinds } from "./reminders.js";
 import { moderationKinds } from "./moderation.js";
 import { responseKinds } from "./responses.js";
+import { searchKinds } from "./search.js";
 
 /**
  * Every kind of notice, by the name that is stored. Its functions take a scene: the notice's fields, with
@@ -32,4 +33,5 @@ export const NOTICE_KINDS = {
     ...digestKinds,
     ...matchKinds,
     ...exchangeKinds,
+    ...searchKinds,
 };

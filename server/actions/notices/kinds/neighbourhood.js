@@ -1,7 +1,7 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { deadlineFacts, distanceFor, foodFacts } from "../../../presenters/mail/wording.js";
 
-const onPost =
+export const onPost =
     (titleOf) =>
     ({ actor, post, member }) => ({
         title: titleOf(actor.businessName),
@@ -9,7 +9,7 @@ const onPost =
         href: `/post/${post.id}`,
     });
 
-const postMail = (subject, action) => ({
+export const postMail = (subject, action) => ({
     action,
     stillMatters: ({ post, now }) => isListed(post, now),
     content: ({ post, member }) => ({

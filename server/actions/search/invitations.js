@@ -1,0 +1,58 @@
+import { wrongState } from "@goodturn/rules/refusals";
+import { INVITATIONS_A_DAY, INVITATIONS_TO_ONE_A_DAY, whyNotInvite } from "@goodturn/rules/search";
+import { Op } from "sequelize";
+import { findPage } from "../../db/paging.js";
+import { refuseIf } from "../../errors.js";
+import { truePlaceOf } from "../../presenters/members.js";
+import { presentPost } from "../../presenters/posts.js";
+import { presentInvitation } from "../../presenters/search.js";
+import { spendAllowance } from "../allowances.js";
+import { keyedHash } from "../hashes.js";
+import { findVisibleMember } from "../members/cards.js";
+import { lockMember } from "../members/lockMember.js";
+import { recordNotices } from "../notices/record.js";
+import { lockVisibleDeal } from "../responses/deal.js";
+
+/** The member's own open posts, each saying whether this business has been invited to it. */
+export async function listInvitations(context, member, memberId, page) {
+    const { db, clock } = context;
+    await findVisibleMember(context, member, memberId);
+    const now = clock.now();
+    const where = { authorId: member.id, stage: "open", isHidden: false, expiresAt: { [Op.gt]: now } };
+    const posts = await findPage(db.Post, { where }, page, (post) => presentPost(post, member, now));
+    const sent = await db.Invitation.findAll({
+        where: { memberId, postId: posts.items.map(({ id }) => id) },
+    });
+    const isInvited = (post) => sent.some(({ postId }) => postId === post.id);
+    return { ...posts, items: posts.items.map((post) => ({ ...post, isInvited: isInvited(post) })) };
+}
+
+async function whyNeedless({ db }, { postId, memberId }, transaction) {
+    const where = { postId, responderId: memberId, state: ["pending", "accepted"] };
+    const live = await db.Response.count({ where, transaction });
+    return live > 0 ? wrongState("They have already responded to this post.") : null;
+}
+
+/** An invitation is only a notice: it carries no text and opens no chat. A repeat returns the first. */
+export async function invite(context, member, postId, { memberId }) {
+    const { db } = context;
+    const business = await findVisibleMember(context, member, memberId);
+    return db.transaction(async (transaction) => {
+        const author = await lockMember(context, member, transaction);
+        const { post, now } = await lockVisibleDeal(context, author, postId, transaction);
+        refuseIf(whyNotInvite({ ...author.get(), ...truePlaceOf(author) }, post, business, now));
+
+        const where = { postId, memberId };
+        const earlier = await db.Invitation.findOne({ where, transaction });
+        if (earlier) return presentInvitation(earlier);
+        refuseIf(await whyNeedless(context, where, transaction));
+
+        const pair = keyedHash(context, "invitation", `${author.id} ${memberId}`);
+        await spendAllowance(context, INVITATIONS_A_DAY, author.id, transaction);
+        await spendAllowance(context, INVITATIONS_TO_ONE_A_DAY, pair, transaction);
+
+        const notice = { ...where, kind: "invited", actorId: author.id, expiresAt: post.expiresAt };
+        await recordNotices(context, [notice], transaction);
+        return presentInvitation(await db.Invitation.create({ ...where, createdAt: now }, { transaction }));
+    });
+}

@@ -1,0 +1,47 @@
+import { isListed } from "@goodturn/rules/postLife";
+import { isSameSearch, MAX_SEARCH_NOTICES_A_DAY, whyNotSaveSearch } from "@goodturn/rules/search";
+import { findPage } from "../../db/paging.js";
+import { SEARCHERS_TO_TELL } from "../../db/queries/search.js";
+import { notFound, refuseIf } from "../../errors.js";
+import { presentSavedSearch } from "../../presenters/search.js";
+import { readingOf, SAVED_SEARCH_READING } from "../matches/readings.js";
+import { lockMember } from "../members/lockMember.js";
+import { tellNeighbours } from "../notices/broadcasts.js";
+
+const SEARCHERS = { kind: "search_hit", audience: SEARCHERS_TO_TELL, maxNotices: MAX_SEARCH_NOTICES_A_DAY };
+
+export const listSavedSearches = ({ db }, member, page) =>
+    findPage(db.SavedSearch, { where: { memberId: member.id } }, page, presentSavedSearch);
+
+/** Saving the same search again returns the first. */
+export const saveSearch = (context, member, search) =>
+    context.db.transaction(async (transaction) => {
+        const { SavedSearch } = context.db;
+        const { id: memberId } = await lockMember(context, member, transaction);
+        const saved = await SavedSearch.findAll({ where: { memberId }, transaction });
+        const twin = saved.find((other) => isSameSearch(search, other));
+        if (twin) return presentSavedSearch(twin);
+
+        refuseIf(whyNotSaveSearch(saved));
+        const reading = readingOf(SAVED_SEARCH_READING, search);
+        const fields = { ...search, ...reading, memberId, createdAt: context.clock.now() };
+        return presentSavedSearch(await SavedSearch.create(fields, { transaction }));
+    });
+
+export async function removeSavedSearch({ db }, member, id) {
+    const removed = await db.SavedSearch.destroy({ where: { id, memberId: member.id } });
+    if (removed === 0) throw notFound("saved search");
+}
+
+export const queueSearchNotices = ({ jobs }, post, transaction) =>
+    jobs.add(
+        { name: "notice-saved-searches", payload: { postId: post.id }, key: `saved-searches ${post.id}` },
+        transaction,
+    );
+
+/** Tells each neighbour with a saved search that a new post fits, once. */
+export async function noticeSavedSearches(context, { postId }) {
+    const post = await context.db.Post.findByPk(postId);
+    if (post?.authorStatus !== "active" || !isListed(post, context.clock.now())) return;
+    await context.db.transaction((transaction) => tellNeighbours(context, SEARCHERS, post, transaction));
+}

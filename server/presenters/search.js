@@ -1,0 +1,5 @@
+import { pick } from "./pick.js";
+
+export const presentSavedSearch = (search) => pick(search, ["id", "q", "type", "createdAt"]);
+
+export const presentInvitation = (invitation) => pick(invitation, ["postId", "memberId", "createdAt"]);
