@@ -77,6 +77,13 @@ describe.each([
     });
     afterEach(() => [ada, ben].forEach(({ chat }) => chat.disconnect()));
 
+    test("a deletion request ends the session, and the address cannot sign in", async () => {
+        const { call, email } = await signIn();
+        expect(await call("POST", "/deletion-requests")).toMatchObject({ state: "pending" });
+        await expectRefusal(call("GET", "/members/me"), 401, "signed_out");
+        await expectRefusal(signIn(email), 403, "account_deleting");
+    });
+
     test("a code works once, and a profile comes before anything else", async () => {
         const { call, email, code } = await signIn();
         await expectRefusal(call("POST", "/auth/email/verify", { email, code }), 400, "wrong_code");

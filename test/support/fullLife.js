@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { addPasskey } from "./authenticator.js";
+import { agree, complete, dealBetween, meetingIn, refer, VALUES } from "./exchanges.js";
 import { joinRing, proposeRing } from "./matches.js";
 import { joinStreet } from "./members.js";
-import { appoint, block, joinAsModerator, reportMember } from "./moderation.js";
+import { appoint, block, joinAsModerator, reportMember, reportOn } from "./moderation.js";
 import { upload } from "./photos.js";
 import { swapPost } from "./posts.js";
 
@@ -42,7 +43,17 @@ export async function liveAFullLife(server) {
     await neighbourSocket.say(response.id, theirMark);
     await socket.say(response.id, await photo(), { kind: "photo" });
     const { id: messageId } = await socket.say(response.id, mark);
-    for (const party of [member, neighbour]) await party.act(response, "complete");
+    await agree({ author: neighbour, responder: member, response }, "handover", meetingIn(server));
+
+    // What was exchanged stays in the neighbour's own record, so this one is described without the mark.
+    const deal = await dealBetween(member, neighbour);
+    await agree(deal, "handover", { ...meetingIn(server), place: mark });
+    await agree(deal, "valuation", VALUES);
+    await complete(deal);
+    await refer(member, deal, true, mark);
+    await refer(neighbour, deal, true, `Thank you, ${mark}`);
+    const [reference] = await ben.getAll(`/members/${member.id}/references`);
+    await ben.post("/reports", reportOn("reference", reference));
 
     await reportMember(member, neighbour, { note: mark, messageIds: [messageId] });
     await moderator.decide(

@@ -37,16 +37,27 @@ export const BLANK_DECISION_REASONS = statement(
     "UPDATE moderation_entries SET reason = NULL WHERE subject_id = $memberId OR moderator_id = $memberId",
 );
 
-export const DELETE_REPORT_ALERTS = statement(
-    "purge-report-alerts",
-    `DELETE FROM notices WHERE kind = 'report_received' AND details ->> 'reportId' IN (
-        SELECT id::text FROM reports WHERE subject_id = $memberId OR reporter_id = $memberId)`,
+// A reference about the member goes with them, and so must a report's copy of it.
+const REPORT_IDS = `SELECT id FROM reports WHERE subject_id = $memberId OR reporter_id = $memberId
+    UNION SELECT report.id FROM member_references reference
+    JOIN reports report ON report.subject_id = reference.author_id AND report.target_id = reference.id
+    WHERE reference.subject_id = $memberId`;
+
+export const DELETE_REPORTS = statement(
+    "purge-reports",
+    `WITH gone AS (DELETE FROM reports WHERE id IN (${REPORT_IDS}) RETURNING id)
+    DELETE FROM notices USING gone WHERE kind = 'report_received' AND details ->> 'reportId' = gone.id::text`,
 );
 
 // A ring's third post is named only in the notice's key.
 export const DELETE_RING_ALERTS = statement(
     "purge-ring-alerts",
     `DELETE FROM notices WHERE kind = 'ring_found' AND string_to_array(once_key, ',') && ${OWN_POST_IDS}`,
+);
+
+export const DELETE_UNFINISHED_EXCHANGES = statement(
+    "purge-unfinished-exchanges",
+    "DELETE FROM exchange_entries WHERE other_id = $memberId AND completed_at IS NULL",
 );
 
 export const DELETE_JOBS = statement(
