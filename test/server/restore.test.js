@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import { after, test } from "node:test";
 import { assertRefused } from "../support/caller.js";
 import { runEntry } from "../support/commands.js";
+import { liveAFullLife } from "../support/fullLife.js";
 import { join, signIn, startChat } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";
 
@@ -43,3 +44,20 @@ test("after a restore, those who had left are erased again and everyone else sig
     await assertRefused(stayer.request("GET", "/members/me"), 401, "signed_out");
     assert.equal((await (await signIn(server, stayer.email)).get("/members/me")).id, stayer.id);
 });
+
+// pg_restore creates keys by name, and PostgreSQL runs their actions in the order of creation.
+for (const direction of ["ASC", "DESC"]) {
+    test(`the purge works with the foreign keys created by name, ${direction}`, async () => {
+        const { sequelize, Account } = server.db;
+        const [keys] = await sequelize.query(`
+            SELECT format('ALTER TABLE %s DROP CONSTRAINT %I, ADD CONSTRAINT %I %s',
+                conrelid::regclass, conname, conname, pg_get_constraintdef(oid)) AS remake
+            FROM pg_constraint WHERE contype = 'f' ORDER BY conname ${direction}`);
+        for (const { remake } of keys) await sequelize.query(remake);
+
+        const { member } = await liveAFullLife(server);
+        await member.post("/deletion-requests");
+        await server.runJob("purge-accounts");
+        assert.equal(await Account.findByPk(member.id), null);
+    });
+}

@@ -13,6 +13,8 @@ const purgeAccount = (context, memberId) =>
     context.db.transaction(async (transaction) => {
         const { db } = context;
         await db.run(TAKE_TURNS, {}, transaction);
+        // Halfway through, a row can name a post that has just gone. Its keys must be DEFERRABLE.
+        await db.sequelize.query("SET CONSTRAINTS ALL DEFERRED", { transaction });
         const account = await lockAccount(context, memberId, transaction);
         if (account) {
             await rememberRestrictions(context, account, transaction);
