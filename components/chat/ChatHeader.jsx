@@ -12,7 +12,8 @@ export function ChatHeader({ otherMember, children }) {
             <Pressable
                 role="link"
                 disabled={!otherMember}
-                onPress={() => router.push(`/business/${otherMember.id}`)}
+                // The React Compiler reads what a handler depends on while rendering, disabled or not.
+                onPress={() => router.push(`/business/${otherMember?.id}`)}
                 className="flex-1 flex-row items-center gap-3 active:opacity-70"
             >
                 <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} />
