@@ -26,7 +26,8 @@ export async function readConversation(context, member, id) {
 export const listConversations = ({ db, clock }, member, page) =>
     findPage(
         db.Conversation,
-        { where: visibleTo(db, member), include: EVERYTHING_SHOWN, newestBy: "lastAt" },
+        // The subquery picks the page first, so that only its rows are joined.
+        { where: visibleTo(db, member), include: EVERYTHING_SHOWN, newestBy: "lastAt", subQuery: true },
         page,
         (conversation) => presentConversation(conversation, member, clock.now()),
     );

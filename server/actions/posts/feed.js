@@ -12,12 +12,14 @@ export function pageValues({ clock }, { cursor, limit }) {
 
 export function feedValues(context, member, { geohash, type, withinRadius, ...page }) {
     const isFinerThanIndex = geohash.some((prefix) => prefix.length > GEOHASH_LENGTH.indexed);
+    // The member's own cell goes first, as the likeliest to fill the page.
+    const isOwnCell = (cell) => member.geohash.startsWith(cell);
     return {
         ...truePlaceOf(member),
         ...pageValues(context, page),
         memberId: member.id,
         radiusKm: withinRadius ? member.radiusKm : null,
-        cells: indexedCellsOf(geohash),
+        cells: indexedCellsOf(geohash).sort((one, other) => isOwnCell(other) - isOwnCell(one)),
         prefixes: isFinerThanIndex ? geohash : null,
         type,
     };

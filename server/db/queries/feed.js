@@ -42,15 +42,23 @@ export const IS_IN_FEED = `${IS_PAST_CURSOR}
     AND ($radiusKm::float8 IS NULL OR ${distanceKm(GIVEN_POINT, pointOf("post"))} <= $radiusKm)
     AND ${notBlocked("$memberId", "post.author_id")}`;
 
-/** Reads only the newest few of each cell from the index, so a page costs the same however many posts exist. */
+const newestIn = (cell, since) => `
+    SELECT post.id, post.created_at FROM posts post
+    WHERE post.cell = ${cell} AND post.created_at >= ${since} AND ${IS_IN_FEED}
+    ORDER BY post.created_at DESC, post.id DESC LIMIT $limit::int + 1`;
+
+/**
+ * Reads only the newest few of each cell from the index, so a page costs the same however many posts exist.
+ * When the first cell fills the page by itself, the others are read no further back than its last post.
+ */
 export const FEED_PAGE = statement(
     "feed-page",
     pageOfPosts(`
-        SELECT newest.* FROM unnest($cells::text[]) AS cover (cell)
-        CROSS JOIN LATERAL (
-            SELECT post.id, post.created_at FROM posts post
-            WHERE post.cell = cover.cell AND ${IS_IN_FEED}
-            ORDER BY post.created_at DESC, post.id DESC LIMIT $limit::int + 1
-        ) newest
+        WITH first_cell AS (${newestIn("($cells::text[])[1]", "'-infinity'")}),
+        cut_off AS (SELECT min(created_at) AS time FROM first_cell HAVING count(*) > $limit::int)
+        SELECT * FROM first_cell
+        UNION ALL
+        SELECT newest.* FROM unnest(($cells::text[])[2:]) AS cover (cell)
+        CROSS JOIN LATERAL (${newestIn("cover.cell", "coalesce((SELECT time FROM cut_off), '-infinity')")}) newest
         ORDER BY created_at DESC, id DESC LIMIT $limit::int + 1`),
 );
