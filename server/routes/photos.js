@@ -1,6 +1,8 @@
 import { photoQuerySchema } from "@goodturn/rules/photos";
+import { whyNotContribute } from "@goodturn/rules/refusals";
 import { readPhoto } from "../actions/photos/read.js";
 import { uploadPhoto } from "../actions/photos/upload.js";
+import { refuseIf } from "../errors.js";
 import { readUpload } from "../http/readUpload.js";
 
 export const photoRoutes = [
@@ -18,7 +20,9 @@ export const photoRoutes = [
         path: "/photos",
         access: "session",
         status: 201,
-        handle: async (context, { session, request, attempt }) =>
-            uploadPhoto(context, session, await readUpload(request), attempt),
+        async handle(context, { session, member, request, attempt }) {
+            refuseIf(member && whyNotContribute(member));
+            return uploadPhoto(context, session, await readUpload(request), attempt);
+        },
     },
 ];

@@ -103,6 +103,8 @@ test("a retry with the same Idempotency-Key gives the same photo, to its owner o
     const headers = { "Idempotency-Key": "one-photo" };
     const url = await upload(server, owner, smallJpeg, headers);
     assert.equal(await upload(server, owner, smallJpeg, headers), url);
+    const another = photoForm(await plainImage(9, 9).jpeg().toBuffer());
+    await assertRefused(sendForm(server, owner, another, headers), 409, "wrong_state");
     assert.notEqual(await upload(server, await signIn(server), smallJpeg, headers), url);
 });
 

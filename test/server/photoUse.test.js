@@ -92,7 +92,10 @@ test("a moderator sees a chat's photo only while an open report has it attached"
     await sendPhoto(author, response, other);
     assert.deepEqual(await whoSees(attached, responder, moderator), [true, false]);
 
-    const report = await reportMember(responder, author, { messageIds: [id] });
+    const reply = await upload(server, responder);
+    const messageIds = [id, (await sendPhoto(responder, response, reply)).id];
+    const report = await reportMember(responder, author, { messageIds });
+    assert.deepEqual(await whoSees(reply, moderator), [true]);
     await block(author, moderator);
     assert.deepEqual(await whoSees(attached, moderator), [true]);
     assert.deepEqual(await whoSees(other, moderator), [false]);

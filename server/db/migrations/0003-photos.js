@@ -5,11 +5,12 @@ export const up = ({ sql }) =>
         id uuid PRIMARY KEY,
         owner_id uuid REFERENCES accounts ON DELETE SET NULL,
         url text NOT NULL UNIQUE,
-        attempt_hash text,
+        attempt_key text,
+        input_hash text,
         created_at timestamptz NOT NULL,
         kept_until timestamptz NOT NULL
     );
-    CREATE INDEX photos_by_owner ON photos (owner_id, attempt_hash);
+    CREATE INDEX photos_by_owner ON photos (owner_id, attempt_key);
     CREATE INDEX photos_due ON photos (kept_until) WHERE owner_id IS NOT NULL;
 
     CREATE INDEX posts_by_photo ON posts USING gin (photo_urls) WITH (fastupdate = off)

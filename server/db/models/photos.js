@@ -8,7 +8,8 @@ export function definePhotos(sequelize) {
         id: primaryId(),
         ownerId: UUID,
         url: TEXT,
-        attemptHash: TEXT,
+        attemptKey: TEXT,
+        inputHash: TEXT,
         createdAt: DATE,
         keptUntil: DATE,
     });

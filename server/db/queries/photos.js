@@ -5,7 +5,7 @@ import { statement } from "../statement.js";
 const PROFILE = "SELECT FROM members profile WHERE profile.id = photo.owner_id AND photo_url = photo.url";
 const POSTS = "SELECT FROM posts post WHERE photo_urls <> '{}' AND photo_urls @> ARRAY[photo.url]";
 const MESSAGES = "SELECT FROM messages message WHERE kind = 'photo' AND body = photo.url";
-const REPORTS = `SELECT FROM reports report WHERE subject_id = photo.owner_id AND (
+const REPORTS = `SELECT FROM reports report WHERE photo.owner_id IN (subject_id, reporter_id) AND (
     evidence -> 'photoUrls' ? photo.url OR evidence ->> 'photoUrl' = photo.url
     OR report.messages @> jsonb_build_array(jsonb_build_object('kind', 'photo', 'body', photo.url)))`;
 

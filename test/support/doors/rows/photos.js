@@ -4,7 +4,7 @@ import { parsePhotoUrl } from "@goodturn/rules/photos";
 import { authenticate } from "../../../../server/actions/accounts/sessions.js";
 import { sendMessage } from "../../../../server/actions/chat/sendMessage.js";
 import { photoForm, upload } from "../../photos.js";
-import { ANY_SESSION, PARTIES_ONLY, UNLESS_BLOCKED } from "../outcomes.js";
+import { ANY_SESSION, PARTIES_ONLY, UNLESS_BLOCKED, unlessSuspended } from "../outcomes.js";
 
 const readingOnce = (attach, outcomes) => ({
     route: "GET /photos/:id",
@@ -22,7 +22,7 @@ async function sendInChat({ server, author, message }, url) {
 }
 
 export default [
-    { route: "POST /photos", example: () => ({ body: photoForm() }), outcomes: ANY_SESSION },
+    { route: "POST /photos", example: () => ({ body: photoForm() }), outcomes: unlessSuspended(ANY_SESSION) },
     readingOnce(({ author }, photoUrl) => author.update({ photoUrl }), UNLESS_BLOCKED),
     readingOnce(
         ({ author, post }, url) => author.patch(`/posts/${post.id}`, { photoUrls: [url] }),
