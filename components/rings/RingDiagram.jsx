@@ -6,11 +6,11 @@ import { businessOf } from "../../utils/ringWording";
 import { Avatar, Text } from "../kit";
 
 // Narrow enough for a card on the smallest phone.
-const BOX = { width: 236, height: 214 };
+const BOX = { width: 236, height: 226 };
 const CENTRE = { x: 118, y: 116 };
 const RADIUS = 72;
 const AVATAR_SIZE = 48;
-const NAME = { width: 92, lineHeight: 16, gap: 4 };
+const NAME = { width: 112, lineHeight: 16, gap: 4 };
 
 const DEGREES_APART = 360 / RING_SIZE;
 const DEGREES_CLEAR_OF_AVATAR = 26;
@@ -49,13 +49,9 @@ function Arrow({ place, leg }) {
 function Seat({ place, seat }) {
     const { x, y } = pointAt(place * DEGREES_APART);
     const top = y - AVATAR_SIZE / 2;
-    const below = top + AVATAR_SIZE + NAME.gap;
-    // The lower names keep to the outside, clear of the arrow between them.
-    const namePlaces = [
-        { left: x - NAME.width / 2, top: top - NAME.gap - NAME.lineHeight },
-        { right: -NAME.gap * 2, top: below },
-        { left: -NAME.gap * 2, top: below },
-    ];
+    // The lower names stand under the circle, clear of the arrow between them.
+    const below = CENTRE.y + RADIUS + NAME.gap;
+    const nameTop = place === 0 ? top - NAME.gap - NAME.lineHeight : below;
 
     return (
         <>
@@ -71,7 +67,7 @@ function Seat({ place, seat }) {
                 numberOfLines={2}
                 allowFontScaling={false}
                 className="absolute text-center"
-                style={{ width: NAME.width, ...namePlaces[place] }}
+                style={{ width: NAME.width, left: x - NAME.width / 2, top: nameTop }}
             >
                 {place === 0 ? "You" : businessOf(seat)}
             </Text>

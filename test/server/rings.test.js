@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PROPOSAL_LIFETIME } from "@goodturn/rules/rings";
+import { PROPOSAL_LIFETIME, RINGS_A_DAY } from "@goodturn/rules/rings";
+import { spendAllowance } from "../../server/actions/allowances.js";
 import { assertRefused } from "../support/caller.js";
 import {
     agreedRing,
@@ -167,6 +168,14 @@ test("only a real ring can be proposed, in its own direction", async () => {
     assert.deepEqual(await ben.getAll("/rings"), []);
 });
 
+test("a member can propose only so many rings a day", async () => {
+    const { ada, ben, cy } = await joinRing(server);
+    for (let count = 0; count < RINGS_A_DAY.max; count++)
+        await spendAllowance(server.context, RINGS_A_DAY, ada.id);
+    await assertRefused(tryProposal(ada, cy, ben), 429, "rate_limited");
+    assert.deepEqual(await ben.getAll("/rings"), []);
+});
+
 test("a decline ends the ring, tells the others, and none of the three is offered it again", async () => {
     const { ada, ben, cy, ring } = await proposedRing(server);
     assert.equal((await answerRing(ben, ring, "decline")).state, "declined");
@@ -190,7 +199,10 @@ const LAPSES = {
         await ben.act(await (await join(server, street)).respond(ben.swap), "accept");
         await ben.patch(`/posts/${ben.swap.id}`, { action: "reopen" });
     },
-    "a post is hidden": ({ ben }) => moderator.hide(ben.swap, "Spam"),
+    async "a post is hidden, though it comes back"({ ben }) {
+        await moderator.hide(ben.swap, "Spam");
+        await moderator.delete(`/moderation/hidden-posts/${ben.swap.id}`);
+    },
     async "the other two block, though they unblock"({ ada, ben }) {
         await block(ben, ada);
         await ben.delete(`/blocks/${ada.id}`);
