@@ -8,16 +8,24 @@ import { useDraft } from "./useDraft";
 /**
  * A form that saves itself as the draft `name`, with its Idempotency-Key, so that a retry after a restart
  * is still the same request. `write(send, fields, {key, renewKey})` sends it, and `onDone` gets the result.
- * A change to one of the `incidental` fields is not enough to make a draft.
+ * A change to one of the `incidental` fields is not enough to make a draft. `restore` picks what to keep of one.
  */
-export function useDraftForm({ name, startValues, incidental = [], resolver, write, onDone }) {
+export function useDraftForm({
+    name,
+    startValues,
+    incidental = [],
+    restore = (values) => values,
+    resolver,
+    write,
+    onDone,
+}) {
     const { newId } = useServices();
     const navigation = useNavigation();
     const { draft, saveDraft, clearDraft } = useDraft(name);
     const [start] = useState({ values: startValues, incidental });
     const [isRestored, setIsRestored] = useState(Boolean(draft));
     const key = useRef(draft?.key);
-    const form = useForm({ defaultValues: { ...start.values, ...draft?.values }, resolver });
+    const form = useForm({ defaultValues: { ...start.values, ...restore(draft?.values ?? {}) }, resolver });
 
     useEffect(() => {
         function handleChange({ values }) {

@@ -38,5 +38,7 @@ export const deviceLocation = {
     // A region may also be a part of the world, such as "419" for Latin America.
     country: () => getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0],
 
+    currency: () => getLocales()[0].currencyCode,
+
     openSettings: () => Linking.openSettings(),
 };

@@ -60,6 +60,7 @@
  * @property {() => Promise<{lat: number, lng: number, isApproximate: boolean} | {failure: string}>} locate
  *   Asks for permission first. `failure` is "refused", "refusedForGood" or "unavailable".
  * @property {() => string | undefined} country The two-letter code of the phone's region setting.
+ * @property {() => string | null} currency The three-letter code of that region's currency.
  * @property {() => Promise<void>} openSettings
  *
  * @typedef {object} PhotoPicker

@@ -1,12 +1,15 @@
 import { EVERYTHING } from "../utils/paths";
 import { FEED } from "./feed";
 
+const OWN_EXCHANGES = ["/members/me/waiting", "/members/me/handovers", "/members/me/exchanges"];
+
 const dealsOf = (postId) => [
     `/posts/${postId}`,
     "/responses",
     "/conversations",
     "/members/me/posts",
     "/members/me/responses",
+    ...OWN_EXCHANGES,
     "/members/me/matches",
     "/map",
     FEED,
@@ -21,6 +24,7 @@ export const STALE_PATHS = {
     post: ({ id }) => dealsOf(id),
     match: ({ postId }) => [`/posts/${postId}/matches`, "/members/me/matches"],
     ring: () => ["/rings", "/posts", "/members/me/matches"],
+    exchange: ({ id }) => [`/responses/${id}`, ...OWN_EXCHANGES],
     notice: () => ["/notices", "/moderation"],
     member: () => EVERYTHING,
 };

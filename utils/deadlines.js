@@ -3,6 +3,7 @@ import { DAY, HOUR, later, MINUTE } from "@goodturn/rules/time";
 import { addDays } from "date-fns/addDays";
 import { endOfDay } from "date-fns/endOfDay";
 import { min } from "date-fns/min";
+import { set } from "date-fns/set";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { startOfMinute } from "date-fns/startOfMinute";
@@ -15,11 +16,27 @@ const CLOSING_HOURS = [17, 21];
 const NOON = 12;
 const NEEDED_BY_DAYS = { Today: 0, Tomorrow: 1, "In a week": 7 };
 
-/** The furthest that `bestBefore` or `neededBy` can be. */
+/** The furthest that `bestBefore`, `useBy` or `neededBy` can be. */
 export const latestDeadline = (field, now) => later(now, MAX_DAYS_AHEAD[field] * DAY - CLOCK_SLACK);
 
-/** Help needed on a day is needed until that day ends where the member is. */
-export const neededByOn = (day, now) => min([endOfDay(day), latestDeadline("neededBy", now)]).toISOString();
+/** A deadline that is picked as a day lasts until that day ends where the member is. */
+const untilEndOfDay = (field) => (day, now) => min([endOfDay(day), latestDeadline(field, now)]).toISOString();
+
+export const neededByOn = untilEndOfDay("neededBy");
+export const lastSafeDayOn = untilEndOfDay("useBy");
+
+export const lastSafeDayChoices = (now) => [
+    { label: "No date", value: null },
+    { label: "Today", value: lastSafeDayOn(now, now) },
+    { label: "Tomorrow", value: lastSafeDayOn(addDays(now, 1), now) },
+];
+
+/** The same time on the clock today, also across a clock change, or null if that has passed. */
+export function sameTimeToday(instant, now) {
+    const before = new Date(instant);
+    const today = startOfMinute(set(now, { hours: before.getHours(), minutes: before.getMinutes() }));
+    return today > now ? today.toISOString() : null;
+}
 
 export const bestBeforeAt = (time) => startOfMinute(time).toISOString();
 

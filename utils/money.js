@@ -3,7 +3,12 @@ import { amount, currencyCode, decimalsOf, parseAmount, toDecimal } from "@goodt
 /** "£120.50", to the last minor unit, though the phone's locale may be used to fewer. */
 export function formatMoney(minorUnits, currency) {
     const digits = decimalsOf(currency);
-    const style = { style: "currency", currency, minimumFractionDigits: digits, maximumFractionDigits: digits };
+    const style = {
+        style: "currency",
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+    };
     return Number(toDecimal(minorUnits, currency)).toLocaleString(undefined, style);
 }
 

@@ -1,7 +1,8 @@
 import { messagesByField } from "@goodturn/rules/fields";
 import { publicPoint } from "@goodturn/rules/geohash";
 import { profileSchema } from "@goodturn/rules/members";
-import { POST_TYPES, postSchemaAt } from "@goodturn/rules/postFields";
+import { MAX_DAYS_AHEAD, POST_TYPES, postSchemaAt } from "@goodturn/rules/postFields";
+import { sameTimeToday } from "./deadlines";
 
 // The form holds every type's fields at once, so that trying another type loses nothing.
 // A null `place` stands for the member's business.
@@ -15,6 +16,9 @@ const BLANK_VALUES = {
     itemKind: "item",
     quantity: "",
     bestBefore: null,
+    useBy: null,
+    allergens: null,
+    pickupNote: "",
     urgency: "normal",
     neededBy: null,
     place: null,
@@ -41,9 +45,16 @@ export function valuesOf(post, member) {
 
 export const valuesToRepeat = (post, member) => ({
     ...valuesOf(post, member),
-    bestBefore: null,
+    bestBefore: post.bestBefore ? sameTimeToday(post.bestBefore, new Date()) : null,
+    useBy: null,
     neededBy: null,
 });
+
+/** An edit that was never saved is the draft for posting again, but not with the old post's dates. */
+export const withoutDatesOf = (post) => (values) =>
+    Object.fromEntries(
+        Object.entries(values).filter(([name, value]) => !(name in MAX_DAYS_AHEAD && value === post[name])),
+    );
 
 /** A react-hook-form resolver: the fields to send, or each input's error. */
 export function resolvePost({ place, ...values }) {

@@ -1,3 +1,4 @@
+import { describeAllergens } from "@goodturn/rules/allergens";
 import { distanceKm } from "@goodturn/rules/distance";
 import { isLive } from "@goodturn/rules/postLife";
 import { formatDay, formatDayAndClock, formatDistance } from "./format";
@@ -17,6 +18,20 @@ function deadlineTerm(label, value) {
     return { label, value, icon: "time-outline", phrase: `${label} ${inPhrase(value)}` };
 }
 
+const foodTerms = ({ bestBefore, useBy, allergens, pickupNote }, now) =>
+    [
+        deadlineTerm("Best before", formatDayAndClock(bestBefore, now)),
+        useBy && deadlineTerm("Use by", formatDay(useBy, now)),
+        {
+            label: "Allergens",
+            value: describeAllergens(allergens),
+            icon: "warning-outline",
+            tone: "amber",
+            phrase: allergens?.length > 0 && `Contains ${describeAllergens(allergens).toLowerCase()}`,
+        },
+        pickupNote && { label: "Pickup", value: pickupNote, icon: "bag-handle-outline" },
+    ].filter(Boolean);
+
 const TERMS = {
     swap: (post) => [
         { label: "I offer", value: post.offerText, icon: "arrow-forward" },
@@ -27,9 +42,7 @@ const TERMS = {
         return [
             { label: "Category", value: label, icon },
             { label: "Quantity", value: post.quantity, icon: "layers-outline", phrase: post.quantity },
-            ...(post.bestBefore
-                ? [deadlineTerm("Best before", formatDayAndClock(post.bestBefore, now))]
-                : []),
+            ...(post.bestBefore ? foodTerms(post, now) : []),
         ];
     },
     help(post, now) {

@@ -1,6 +1,6 @@
 import { confirmationFlagOf, END_REASON_LABELS, standingAt } from "@goodturn/rules/responses";
 
-const otherPartyOf = ({ member, post, response }) =>
+export const otherPartyOf = ({ member, post, response }) =>
     (member.id === response.responderId ? post.author : response.responder).displayName;
 
 /** What a response's state does not say: why it ended, or whose confirmation is missing. */

@@ -1,10 +1,16 @@
 import { isLive } from "@goodturn/rules/postLife";
+import { DAY, hasPassed, later } from "@goodturn/rules/time";
 import { View } from "react-native";
 import { formatAge } from "../../utils/format";
 import { RESPONSE_STATE_LOOKS } from "../../utils/postKinds";
 import { describeLifetime } from "../../utils/postWording";
 import { Tag } from "../kit";
+import { PostAgainButton } from "../posts/PostAgainButton";
 import { ActivityRow } from "./ActivityRow";
+
+// Long enough for Friday's surplus to be there on Monday.
+const isRecentSurplus = (post, now) =>
+    post.itemKind === "food" && !isLive(post, now) && !hasPassed(later(post.createdAt, 4 * DAY), now);
 
 export function MyPostRow({ post, now }) {
     const counts = Object.entries({
@@ -13,22 +19,27 @@ export function MyPostRow({ post, now }) {
     }).filter(([, count]) => count > 0);
 
     return (
-        <ActivityRow
-            post={post}
-            details={[describeLifetime(post, now) ?? `Posted ${formatAge(post.createdAt, now)}`]}
-            href={`/post/${post.id}`}
-        >
-            {counts.length > 0 && (
-                <View className="mt-1.5 flex-row flex-wrap gap-1.5">
-                    {counts.map(([state, count]) => (
-                        <Tag
-                            key={state}
-                            tone={RESPONSE_STATE_LOOKS[state].tone}
-                            label={`${count} ${state}`}
-                        />
-                    ))}
-                </View>
+        <View className="gap-2">
+            <ActivityRow
+                post={post}
+                details={[describeLifetime(post, now) ?? `Posted ${formatAge(post.createdAt, now)}`]}
+                href={`/post/${post.id}`}
+            >
+                {counts.length > 0 && (
+                    <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+                        {counts.map(([state, count]) => (
+                            <Tag
+                                key={state}
+                                tone={RESPONSE_STATE_LOOKS[state].tone}
+                                label={`${count} ${state}`}
+                            />
+                        ))}
+                    </View>
+                )}
+            </ActivityRow>
+            {isRecentSurplus(post, now) && (
+                <PostAgainButton post={post} variant="secondary" accessibilityHint={post.title} />
             )}
-        </ActivityRow>
+        </View>
     );
 }

@@ -28,10 +28,20 @@ export function WaitingForYou() {
     return (
         <Section title="Waiting for you">
             {shown.map(({ id, kind, businessName, title, responseId }) => (
-                <SettingsRow key={id} {...TASKS[kind]} detail={`${businessName} · ${title}`} onPress={() => router.push(`/chat/${responseId}`)} />
+                <SettingsRow
+                    key={id}
+                    {...TASKS[kind]}
+                    detail={`${businessName} · ${title}`}
+                    onPress={() => router.push(`/chat/${responseId}`)}
+                />
             ))}
             {shown.length < tasks.length && (
-                <Button variant="quiet" isCompact label={`Show all ${tasks.length}`} onPress={() => setIsWhole(true)} />
+                <Button
+                    variant="quiet"
+                    isCompact
+                    label={`Show all ${tasks.length}`}
+                    onPress={() => setIsWhole(true)}
+                />
             )}
         </Section>
     );

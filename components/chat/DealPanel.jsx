@@ -1,10 +1,12 @@
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { useIsKeyboardOpen } from "../../hooks/useIsKeyboardOpen";
 import { useMember } from "../../hooks/useMember";
 import { MATCH_LOOKS } from "../../utils/matchWording";
 import { POST_KINDS } from "../../utils/postKinds";
 import { describeLeg } from "../../utils/ringWording";
+import { ExchangePanel, ExchangeSheet } from "../exchanges/ExchangePanel";
 import { Icon, Text } from "../kit";
 import { ResponseActions } from "../responses/ResponseActions";
 import { ResponseStateTag } from "../responses/ResponseStateTag";
@@ -15,35 +17,45 @@ export function DealPanel({ response }) {
     const router = useRouter();
     const isKeyboardOpen = useIsKeyboardOpen();
     const member = useMember();
+    const [openTask, setOpenTask] = useState(null);
     const { post, ringLeg } = response;
     const { label, icon, tone } = ringLeg ? MATCH_LOOKS.ring : POST_KINDS[post.type];
 
     return (
-        // With the keyboard open, a small phone has room for this or for the messages.
-        <View
-            className={`mx-5 mb-2 max-h-[40%] overflow-hidden rounded-3xl border-2 border-line bg-panel ${isKeyboardOpen ? "hidden" : ""}`}
-        >
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
-                <Pressable
-                    role="link"
-                    disabled={post.isDeleted && !ringLeg}
-                    onPress={() => router.push(ringLeg ? `/ring/${ringLeg.ringId}` : `/post/${post.id}`)}
-                    className="min-h-11 gap-0.5 active:opacity-70"
-                >
-                    <View className="flex-row items-center gap-1.5">
-                        <Icon name={icon} tone={tone} size={14} />
-                        <Text variant="label" tone={tone} className="flex-1">
-                            {label}
+        <>
+            {/* With the keyboard open, a small phone has room for this or for the messages. */}
+            <View
+                className={`mx-5 mb-2 max-h-[40%] overflow-hidden rounded-3xl border-2 border-line bg-panel ${isKeyboardOpen ? "hidden" : ""}`}
+            >
+                <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
+                    <Pressable
+                        role="link"
+                        disabled={post.isDeleted && !ringLeg}
+                        onPress={() => router.push(ringLeg ? `/ring/${ringLeg.ringId}` : `/post/${post.id}`)}
+                        className="min-h-11 gap-0.5 active:opacity-70"
+                    >
+                        <View className="flex-row items-center gap-1.5">
+                            <Icon name={icon} tone={tone} size={14} />
+                            <Text variant="label" tone={tone} className="flex-1">
+                                {label}
+                            </Text>
+                            <ResponseStateTag response={response} />
+                        </View>
+                        <Text variant="strong" numberOfLines={ringLeg ? 3 : 2}>
+                            {ringLeg ? describeLeg(response, member) : post.title}
                         </Text>
-                        <ResponseStateTag response={response} />
-                    </View>
-                    <Text variant="strong" numberOfLines={ringLeg ? 3 : 2}>
-                        {ringLeg ? describeLeg(response, member) : post.title}
-                    </Text>
-                </Pressable>
-                <BrokenRingNote response={response} />
-                <ResponseActions response={response} />
-            </ScrollView>
-        </View>
+                    </Pressable>
+                    <BrokenRingNote response={response} />
+                    {["accepted", "completed"].includes(response.state) && (
+                        <ExchangePanel response={response} onOpen={setOpenTask} />
+                    )}
+                    <ResponseActions response={response} />
+                </ScrollView>
+            </View>
+            {/* A phone unmounts whatever is inside a hidden view, so a sheet that is typed in stays outside it. */}
+            {openTask && (
+                <ExchangeSheet response={response} task={openTask} onClose={() => setOpenTask(null)} />
+            )}
+        </>
     );
 }

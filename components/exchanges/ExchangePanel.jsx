@@ -1,8 +1,7 @@
-import { whyNotValue } from "@goodturn/rules/exchanges";
+import { whyNotPostRemainder, whyNotValue } from "@goodturn/rules/exchanges";
 import { whyNotArrange } from "@goodturn/rules/handovers";
 import { awaitsAnswerFrom } from "@goodturn/rules/proposals";
 import { whyNotWriteReference } from "@goodturn/rules/references";
-import { useState } from "react";
 import { View } from "react-native";
 import { useMember } from "../../hooks/useMember";
 import { useNow } from "../../hooks/useNow";
@@ -11,6 +10,7 @@ import { Button, Notice } from "../kit";
 import { HandoverSheet } from "./HandoverSheet";
 import { PinnedHandover } from "./PinnedHandover";
 import { ReferenceSheet } from "./ReferenceSheet";
+import { RemainderSheet } from "./RemainderSheet";
 import { ValueSheet } from "./ValueSheet";
 
 function valueButton(scene, { valuation }) {
@@ -21,29 +21,45 @@ function valueButton(scene, { valuation }) {
 
 function referenceButton({ member, now }, exchange) {
     if (exchange.ownReference || exchange.otherReference) return { label: "References" };
-    return whyNotWriteReference(member, exchange, now) ? null : { label: "Leave a reference", variant: "main" };
+    return whyNotWriteReference(member, exchange, now)
+        ? null
+        : { label: "Leave a reference", variant: "main" };
 }
 
 /** Each task has a sheet, and a button while it can be done. */
 const TASKS = {
     handover: {
         TaskSheet: HandoverSheet,
-        buttonFor: (scene, { handover }) => (handover || whyNotArrange(scene) ? null : { label: "Set a time" }),
+        buttonFor: (scene, { handover }) =>
+            handover || whyNotArrange(scene) ? null : { label: "Set a time" },
+    },
+    remainder: {
+        TaskSheet: RemainderSheet,
+        buttonFor: ({ member, post, now }) =>
+            whyNotPostRemainder(member, post, now) ? null : { label: "Some left?" },
     },
     value: { TaskSheet: ValueSheet, buttonFor: valueButton },
     reference: { TaskSheet: ReferenceSheet, buttonFor: referenceButton },
 };
 
-/** The optional steps of an accepted or completed response: its handover, its value and its references. */
-export function ExchangePanel({ response }) {
+function useExchange(response) {
     const { data: exchange, error, refresh } = useServerData(`/responses/${response.id}/exchange`);
     const now = useNow(exchange?.handover ? [exchange.handover.startsAt] : []);
-    const scene = { member: useMember(), post: response.post, response, now };
-    const [openTask, setOpenTask] = useState(null);
+    return { scene: { member: useMember(), post: response.post, response, now }, exchange, error, refresh };
+}
 
-    if (!exchange) return <Notice tone="grey" message={error?.status >= 500 && error.message} onAction={refresh} />;
+export function ExchangeSheet({ response, task, onClose }) {
+    const { scene, exchange } = useExchange(response);
+    const { TaskSheet } = TASKS[task];
+    return exchange && <TaskSheet scene={scene} exchange={exchange} onClose={onClose} />;
+}
 
-    const OpenSheet = TASKS[openTask]?.TaskSheet;
+/** The optional steps of an accepted or completed response. `onOpen` gets the task for an `ExchangeSheet`. */
+export function ExchangePanel({ response, onOpen }) {
+    const { scene, exchange, error, refresh } = useExchange(response);
+    if (!exchange)
+        return <Notice tone="grey" message={error?.status >= 500 && error.message} onAction={refresh} />;
+
     const buttons = Object.entries(TASKS)
         .map(([task, { buttonFor }]) => [task, buttonFor(scene, exchange)])
         .filter(([, look]) => look);
@@ -51,16 +67,26 @@ export function ExchangePanel({ response }) {
     return (
         <>
             {exchange.handover && response.state === "accepted" && (
-                <PinnedHandover scene={scene} handover={exchange.handover} onChange={() => setOpenTask("handover")} />
+                <PinnedHandover
+                    scene={scene}
+                    handover={exchange.handover}
+                    onChange={() => onOpen("handover")}
+                />
             )}
             {buttons.length > 0 && (
                 <View className="flex-row flex-wrap gap-2">
                     {buttons.map(([task, look]) => (
-                        <Button key={task} isCompact variant="secondary" className="grow" onPress={() => setOpenTask(task)} {...look} />
+                        <Button
+                            key={task}
+                            isCompact
+                            variant="secondary"
+                            className="grow"
+                            onPress={() => onOpen(task)}
+                            {...look}
+                        />
                     ))}
                 </View>
             )}
-            {OpenSheet && <OpenSheet scene={scene} exchange={exchange} onClose={() => setOpenTask(null)} />}
         </>
     );
 }

@@ -13,7 +13,12 @@ function Dealing({ exchange, sides }) {
     const router = useRouter();
     const { businessName, responseId } = exchange[sides[0]];
     return (
-        <Pressable role="button" disabled={!responseId} onPress={() => router.push(`/chat/${responseId}`)} className="gap-2 active:opacity-70">
+        <Pressable
+            role="button"
+            disabled={!responseId}
+            onPress={() => router.push(`/chat/${responseId}`)}
+            className="gap-2 active:opacity-70"
+        >
             <View className="flex-row items-center gap-3">
                 <Text variant="strong" className="flex-1">
                     {businessName}

@@ -61,7 +61,13 @@ export function HandoverSheet({ scene, exchange: { handover }, onClose }) {
             />
             <SubmitDraft form={form} label="Propose handover" disabledReason={disabledReason} />
             {handover && (
-                <Button variant="quiet" isCompact label="Call off handover" isBusy={callOff.isBusy} onPress={() => callOff.run()} />
+                <Button
+                    variant="quiet"
+                    isCompact
+                    label="Call off handover"
+                    isBusy={callOff.isBusy}
+                    onPress={() => callOff.run()}
+                />
             )}
         </Sheet>
     );

@@ -17,12 +17,16 @@ export function PinnedHandover({ scene, handover, onChange }) {
     const path = `/responses/${response.id}`;
     const isOffline = useIsOffline();
     const download = useDownload();
-    const confirm = useAction((send, proposalId) => send("PATCH", `${path}/handover`, { action: "confirm", proposalId }));
+    const confirm = useAction((send, proposalId) =>
+        send("PATCH", `${path}/handover`, { action: "confirm", proposalId }),
+    );
     const release = useAction(async (send) => {
         await send("POST", `${path}/no-show`);
         showToast({
             title: `${otherPartyOf(scene)} is released`,
-            message: isLive(post, now) ? "Your post is open again." : "Your post has ended, but you can post it again.",
+            message: isLive(post, now)
+                ? "Your post is open again."
+                : "Your post has ended, but you can post it again.",
         });
     });
     const isToCome = !hasPassed(handover.startsAt, now);
@@ -44,17 +48,37 @@ export function PinnedHandover({ scene, handover, onChange }) {
                         icon="calendar-outline"
                         label="Add to calendar"
                         isDisabled={isOffline || download.isBusy}
-                        onPress={() => download.run({ path: `${path}/handover.ics`, name: "handover.ics", type: "text/calendar" })}
+                        onPress={() =>
+                            download.run({
+                                path: `${path}/handover.ics`,
+                                name: "handover.ics",
+                                type: "text/calendar",
+                            })
+                        }
                     />
                 )}
                 <IconButton icon="create-outline" label="Change handover" onPress={onChange} />
             </View>
             {isToCome && <OverlapWarning handover={handover} />}
             {awaitsAnswerFrom(member, handover) && !whyNotConfirmHandover(scene, handover) && (
-                <Button isCompact icon="checkmark" label="Confirm handover" isBusy={confirm.isBusy} isDisabled={isOffline} onPress={() => confirm.run(handover.id)} />
+                <Button
+                    isCompact
+                    icon="checkmark"
+                    label="Confirm handover"
+                    isBusy={confirm.isBusy}
+                    isDisabled={isOffline}
+                    onPress={() => confirm.run(handover.id)}
+                />
             )}
             {!whyNotRelease(scene, handover) && (
-                <Button isCompact variant="danger" label="No-show? Release them" isBusy={release.isBusy} isDisabled={isOffline} onPress={() => release.run()} />
+                <Button
+                    isCompact
+                    variant="danger"
+                    label="No-show? Release them"
+                    isBusy={release.isBusy}
+                    isDisabled={isOffline}
+                    onPress={() => release.run()}
+                />
             )}
             <Notice tone="red" message={(confirm.error ?? release.error ?? download.error)?.message} />
         </View>

@@ -13,7 +13,11 @@ export function Reference({ reference, from, isOwn }) {
                 <Byline parts={[from, formatMonth(reference.createdAt)]} />
             </View>
             {!isOwn && (
-                <ReportButton as={IconButton} variant="plain" report={{ targetType: "reference", targetId: reference.id }} />
+                <ReportButton
+                    as={IconButton}
+                    variant="plain"
+                    report={{ targetType: "reference", targetId: reference.id }}
+                />
             )}
         </View>
     );

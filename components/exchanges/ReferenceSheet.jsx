@@ -1,4 +1,9 @@
-import { referenceSchema, referencesCloseAt, SENTENCE_LENGTH, whyNotWriteReference } from "@goodturn/rules/references";
+import {
+    referenceSchema,
+    referencesCloseAt,
+    SENTENCE_LENGTH,
+    whyNotWriteReference,
+} from "@goodturn/rules/references";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
@@ -19,7 +24,10 @@ function ReferenceForm({ scene, exchange: { ownReference, completedAt }, onClose
     const disabledReason = useWhyNotWrite("leave a reference");
     const form = useDraftForm({
         name: `reference/${scene.response.id}`,
-        startValues: { wouldDealAgain: ownReference?.wouldDealAgain ?? null, sentence: ownReference?.sentence ?? "" },
+        startValues: {
+            wouldDealAgain: ownReference?.wouldDealAgain ?? null,
+            sentence: ownReference?.sentence ?? "",
+        },
         incidental: ["wouldDealAgain"],
         resolver: zodResolver(referenceSchema),
         write: (send, words) => send("PUT", `/responses/${scene.response.id}/reference`, words),
@@ -34,8 +42,21 @@ function ReferenceForm({ scene, exchange: { ownReference, completedAt }, onClose
             <Text variant="small" tone="muted">
                 {`It goes on their business page, with your name, once ${other} has written one too or on ${formatDate(referencesCloseAt(completedAt), scene.now)}. Until then only you can read it.`}
             </Text>
-            <FormField as={ChoicePills} control={form.control} name="wouldDealAgain" label="Would you deal with them again?" options={ANSWERS} />
-            <FormTextField control={form.control} name="sentence" label="In a sentence (optional)" placeholder="What should a neighbour know?" max={SENTENCE_LENGTH.max} multiline />
+            <FormField
+                as={ChoicePills}
+                control={form.control}
+                name="wouldDealAgain"
+                label="Would you deal with them again?"
+                options={ANSWERS}
+            />
+            <FormTextField
+                control={form.control}
+                name="sentence"
+                label="In a sentence (optional)"
+                placeholder="What should a neighbour know?"
+                max={SENTENCE_LENGTH.max}
+                multiline
+            />
             <SubmitDraft form={form} label="Save reference" disabledReason={disabledReason} />
         </>
     );

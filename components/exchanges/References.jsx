@@ -10,7 +10,12 @@ export function References({ business }) {
         <Section title="References">
             {list.isLoading && <LoadingState count={1} isCompact />}
             {list.items.map((reference) => (
-                <Reference key={reference.id} reference={reference} from={reference.author.businessName} isOwn={reference.authorId === member.id} />
+                <Reference
+                    key={reference.id}
+                    reference={reference}
+                    from={reference.author.businessName}
+                    isOwn={reference.authorId === member.id}
+                />
             ))}
             {list.items.length === 0 && !list.isLoading && !list.error && (
                 <Text variant="small" tone="muted">
@@ -18,7 +23,15 @@ export function References({ business }) {
                 </Text>
             )}
             <Notice tone="grey" message={list.error?.message} onAction={list.refresh} />
-            {list.hasMore && <Button variant="secondary" isCompact label="More references" isBusy={list.isLoadingMore} onPress={list.loadMore} />}
+            {list.hasMore && (
+                <Button
+                    variant="secondary"
+                    isCompact
+                    label="More references"
+                    isBusy={list.isLoadingMore}
+                    onPress={list.loadMore}
+                />
+            )}
         </Section>
     );
 }

@@ -23,7 +23,9 @@ export function TrackRecord({ memberId }) {
     return (
         <View className="gap-1">
             <Fact icon="checkmark-done">{`${formatCount(exchangeCount, "exchange")} completed${partners}`}</Fact>
-            {referenceCount > 0 && <Fact icon="ribbon">{`${wouldDealAgainCount} of ${referenceCount} would deal again`}</Fact>}
+            {referenceCount > 0 && (
+                <Fact icon="ribbon">{`${wouldDealAgainCount} of ${referenceCount} would deal again`}</Fact>
+            )}
         </View>
     );
 }

@@ -17,8 +17,10 @@ const LABELS = { given: "What you give", received: "What you receive" };
 
 function describeValuation(scene, valuation) {
     const other = otherPartyOf(scene);
-    if (!valuation) return `What would each side usually cost? Once ${other} agrees, it goes in both your records. No money changes hands.`;
-    if (valuation.confirmedAt) return "You have both agreed this. It goes in My exchanges when the swap is completed.";
+    if (!valuation)
+        return `What would each side usually cost? Once ${other} agrees, it goes in both your records. No money changes hands.`;
+    if (valuation.confirmedAt)
+        return "You have both agreed this. It goes in My exchanges when the swap is completed.";
     return awaitsAnswerFrom(scene.member, valuation)
         ? `${other} proposes this for both your records. No money changes hands.`
         : `Waiting for ${other} to agree.`;
@@ -39,7 +41,10 @@ export function ValueSheet({ scene, exchange, onClose }) {
     const typed = (side) => [side, valuation ? toDecimal(valuation[side], valuation.currency) : ""];
     const form = useDraftForm({
         name: `valuation/${scene.response.id}`,
-        startValues: { currency: valuation?.currency ?? location.currency() ?? "", ...Object.fromEntries(sides.map(typed)) },
+        startValues: {
+            currency: valuation?.currency ?? location.currency() ?? "",
+            ...Object.fromEntries(sides.map(typed)),
+        },
         resolver: resolveValuation,
         write: (send, values) => send("PUT", path, values),
         onDone: () => finish("Value proposed"),
@@ -57,22 +62,54 @@ export function ValueSheet({ scene, exchange, onClose }) {
             </Text>
             {valuation &&
                 sides.map((side) => (
-                    <Side key={side} side={side} label={LABELS[side]} what={exchange[side].what} amount={valuation[side]} currency={valuation.currency} />
+                    <Side
+                        key={side}
+                        side={side}
+                        label={LABELS[side]}
+                        what={exchange[side].what}
+                        amount={valuation[side]}
+                        currency={valuation.currency}
+                    />
                 ))}
             <Notice tone="red" message={agree.error?.message} />
             {awaitsAnswerFrom(scene.member, valuation) && (
-                <Button label="Agree" icon="checkmark" isBusy={agree.isBusy} disabledReason={disabledReason} onPress={() => agree.run(valuation.id)} />
+                <Button
+                    label="Agree"
+                    icon="checkmark"
+                    isBusy={agree.isBusy}
+                    disabledReason={disabledReason}
+                    onPress={() => agree.run(valuation.id)}
+                />
             )}
             {isEditing ? (
                 <>
                     {sides.map((side) => (
-                        <FormTextField key={side} control={form.control} name={side} label={LABELS[side]} hint={exchange[side].what} placeholder="Its usual price" inputMode="decimal" />
+                        <FormTextField
+                            key={side}
+                            control={form.control}
+                            name={side}
+                            label={LABELS[side]}
+                            hint={exchange[side].what}
+                            placeholder="Its usual price"
+                            inputMode="decimal"
+                        />
                     ))}
-                    <FormTextField control={form.control} name="currency" label="Currency" placeholder="e.g. GBP" autoCapitalize="characters" autoCorrect={false} />
+                    <FormTextField
+                        control={form.control}
+                        name="currency"
+                        label="Currency"
+                        placeholder="e.g. GBP"
+                        autoCapitalize="characters"
+                        autoCorrect={false}
+                    />
                     <SubmitDraft form={form} label="Propose value" disabledReason={disabledReason} />
                 </>
             ) : (
-                <Button variant="secondary" label="Propose another value" onPress={() => setIsEditing(true)} />
+                <Button
+                    variant="secondary"
+                    label="Propose another value"
+                    onPress={() => setIsEditing(true)}
+                />
             )}
         </Sheet>
     );

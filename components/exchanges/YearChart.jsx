@@ -17,7 +17,10 @@ function BarPair({ title, figures, format }) {
                         <Text variant="smallStrong">{format(figures[side])}</Text>
                     </View>
                     <View className="h-2 overflow-hidden rounded-full bg-track">
-                        <View className={`h-2 rounded-full bg-${tone}-fill`} style={{ width: `${(100 * figures[side]) / longest}%` }} />
+                        <View
+                            className={`h-2 rounded-full bg-${tone}-fill`}
+                            style={{ width: `${(100 * figures[side]) / longest}%` }}
+                        />
                     </View>
                 </View>
             ))}
@@ -31,7 +34,12 @@ export function YearChart({ summary: { year, counts, totals } }) {
         <Card tone="green" className="gap-5">
             <BarPair title={`Good turns in ${year}`} figures={counts} format={String} />
             {totals.map(({ currency, ...figures }) => (
-                <BarPair key={currency} title={`Agreed value in ${currency}`} figures={figures} format={(amount) => formatMoney(amount, currency)} />
+                <BarPair
+                    key={currency}
+                    title={`Agreed value in ${currency}`}
+                    figures={figures}
+                    format={(amount) => formatMoney(amount, currency)}
+                />
             ))}
         </Card>
     );

@@ -1,6 +1,7 @@
 import { CATEGORY_LABELS } from "@goodturn/rules/members";
 import { View } from "react-native";
 import { formatMonth } from "../../utils/format";
+import { TrackRecord } from "../exchanges/TrackRecord";
 import { Byline, Card, Icon, Text } from "../kit";
 import { MemberLine } from "./MemberLine";
 
@@ -16,6 +17,7 @@ export function BusinessCard({ member, children, ...card }) {
                 {card.onPress && <Icon name="chevron-forward" tone="muted" />}
             </MemberLine>
             {member.servicesOffered ? <Text variant="small">{member.servicesOffered}</Text> : null}
+            <TrackRecord memberId={member.id} />
             <View className="border-t border-line pt-3">
                 <Byline parts={[member.areaLabel, `Member since ${formatMonth(member.createdAt)}`]} />
             </View>

@@ -1,6 +1,7 @@
 import { useBlock } from "../../hooks/useBlocking";
 import { useMember } from "../../hooks/useMember";
 import { describeDistance } from "../../utils/postWording";
+import { References } from "../exchanges/References";
 import { InnerScreen, Section, SettingsRow } from "../kit";
 import { ReportButton } from "../safety/ReportButton";
 import { BusinessCard } from "./BusinessCard";
@@ -37,6 +38,7 @@ export function BusinessPage({ business }) {
             title={isOwn ? "Your business" : "Your neighbour"}
         >
             <BusinessCard member={business} />
+            <References business={business} />
             {!isOwn && <SafetyRows business={business} />}
         </InnerScreen>
     );

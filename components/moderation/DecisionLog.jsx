@@ -6,6 +6,7 @@ import { EmptyState, IconTile, LoadingState, PagedList, Text } from "../kit";
 const ACTIONS = {
     auto_hide: { actor: "Reports", words: "hid a post by", icon: "flag", tone: "amber" },
     hide: { words: "hid a post by", icon: "eye-off", tone: "red" },
+    hide_reference: { words: "hid a reference by", icon: "eye-off", tone: "red" },
     unhide: { words: "restored a post by", icon: "eye", tone: "green" },
     dismiss: { words: "dismissed reports about", icon: "checkmark-done", tone: "grey" },
     suspend: { words: "suspended", icon: "pause-circle", tone: "red" },

@@ -1,5 +1,6 @@
 import { CATEGORY_LABELS } from "@goodturn/rules/members";
 import { View } from "react-native";
+import { verdictOf } from "../../utils/exchangeWording";
 import { termsOf } from "../../utils/postWording";
 import { Text } from "../kit";
 import { Thumbnails } from "../photos/Thumbnails";
@@ -11,6 +12,7 @@ const READINGS = {
         post.description,
         ...termsOf(post, now).map(({ label, value }) => `${label}: ${value}`),
     ],
+    reference: (reference) => [verdictOf(reference).label, reference.sentence],
     member: (card) => [
         card.businessName,
         `${card.displayName} · ${CATEGORY_LABELS[card.category]}`,

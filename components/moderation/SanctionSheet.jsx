@@ -8,7 +8,10 @@ import { SubmitDraft } from "../posts/form/SubmitDraft";
 const WORDING = {
     hide: ({ targetType }) => ({
         title: `Hide this ${targetType}?`,
-        effect: "It stays hidden until a moderator unhides it.",
+        effect:
+            targetType === "reference"
+                ? "It leaves the business page and its score. This can't be undone."
+                : "It stays hidden until a moderator unhides it.",
         submitLabel: "Hide",
         done: "Hidden",
     }),

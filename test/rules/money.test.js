@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MAX_AMOUNT, parseAmount, toDecimal } from "@goodturn/rules/money";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 test("an amount is read with a comma or a point, in its currency's own decimals", () => {
     const amounts = {

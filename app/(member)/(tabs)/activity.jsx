@@ -2,7 +2,16 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 import { MyPostRow } from "../../../components/activity/MyPostRow";
 import { MyResponseRow } from "../../../components/activity/MyResponseRow";
-import { Button, EmptyState, Heading, List, Section, SegmentedControl } from "../../../components/kit";
+import { WaitingForYou } from "../../../components/activity/WaitingForYou";
+import {
+    Button,
+    EmptyState,
+    Heading,
+    List,
+    Section,
+    SegmentedControl,
+    SettingsRow,
+} from "../../../components/kit";
 import { useActivity } from "../../../hooks/useActivity";
 import { useTabList } from "../../../hooks/useTabList";
 import { optionsOf } from "../../../utils/postKinds";
@@ -55,6 +64,14 @@ export default function MyActivity() {
             header={
                 <>
                     <Heading label="Given and received" title="My activity" />
+                    <WaitingForYou />
+                    <SettingsRow
+                        icon="receipt"
+                        tone="green"
+                        label="My exchanges"
+                        detail="Totals and a record for your books"
+                        onPress={() => router.push("/screens/exchanges")}
+                    />
                     <SegmentedControl options={optionsOf(VIEWS)} value={view} onChange={setView} />
                 </>
             }

@@ -29,6 +29,7 @@ export default function CreatePost() {
             title={TITLE}
             submitLabel="Publish"
             disabledReason={disabledReason}
+            original={original}
             name={postDraftName(original)}
             startValues={original ? valuesToRepeat(original, member) : blankValues(type)}
             write={(send, fields, keys) => publishOnce(send, member, fields, keys)}

@@ -1,7 +1,16 @@
 import { useState } from "react";
 import { ExchangeRow } from "../../../components/exchanges/ExchangeRow";
 import { YearChart } from "../../../components/exchanges/YearChart";
-import { Button, ChoicePills, EmptyState, InnerHeader, List, Notice, Screen, Text } from "../../../components/kit";
+import {
+    Button,
+    ChoicePills,
+    EmptyState,
+    InnerHeader,
+    List,
+    Notice,
+    Screen,
+    Text,
+} from "../../../components/kit";
 import { useDownload } from "../../../hooks/useDownload";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { usePagedList } from "../../../hooks/usePagedList";
@@ -14,7 +23,11 @@ const renderRow = ({ item }) => <ExchangeRow exchange={item} />;
 function ExportButton({ year }) {
     const download = useDownload();
     const isOffline = useIsOffline();
-    const file = { path: `${PATH}.csv?year=${year}`, name: `goodturn-exchanges-${year}.csv`, type: "text/csv" };
+    const file = {
+        path: `${PATH}.csv?year=${year}`,
+        name: `goodturn-exchanges-${year}.csv`,
+        type: "text/csv",
+    };
     return (
         <>
             <Notice tone="red" message={download.error?.message} />
@@ -51,7 +64,12 @@ export default function MyExchanges() {
                     summary && (
                         <>
                             {years.length > 1 && (
-                                <ChoicePills label="Year" options={years.map(({ year }) => ({ value: year, label: String(year) }))} value={summary.year} onChange={setChosenYear} />
+                                <ChoicePills
+                                    label="Year"
+                                    options={years.map(({ year }) => ({ value: year, label: String(year) }))}
+                                    value={summary.year}
+                                    onChange={setChosenYear}
+                                />
                             )}
                             <YearChart summary={summary} />
                             <Text variant="small" tone="muted">
@@ -61,7 +79,12 @@ export default function MyExchanges() {
                     )
                 }
                 empty={
-                    <EmptyState icon="receipt-outline" tone="green" message="No completed exchanges yet." detail="Once you have both marked one completed, it is kept here for your books." />
+                    <EmptyState
+                        icon="receipt-outline"
+                        tone="green"
+                        message="No completed exchanges yet."
+                        detail="Once you have both marked one completed, it is kept here for your books."
+                    />
                 }
             />
         </Screen>

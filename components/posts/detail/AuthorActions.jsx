@@ -1,9 +1,13 @@
+import { whyNotPostRemainder } from "@goodturn/rules/exchanges";
 import { isLive, whyNotClose, whyNotEdit, whyNotReopen } from "@goodturn/rules/postLife";
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { View } from "react-native";
 import { useIsOffline } from "../../../hooks/useIsOffline";
 import { usePostChange } from "../../../hooks/usePostChange";
+import { RemainderSheet } from "../../exchanges/RemainderSheet";
 import { Button, Notice } from "../../kit";
+import { PostAgainButton } from "../PostAgainButton";
 
 function Action(props) {
     return <Button isCompact className="grow" {...props} />;
@@ -13,6 +17,7 @@ export function AuthorActions({ member, post, now }) {
     const router = useRouter();
     const isOffline = useIsOffline();
     const { change, busyAction, error } = usePostChange(post);
+    const [isPostingRest, setIsPostingRest] = useState(false);
 
     const allows = (whyNot) => !whyNot(member, post, now);
     const changing = (action) => ({
@@ -28,19 +33,17 @@ export function AuthorActions({ member, post, now }) {
                 {allows(whyNotEdit) && (
                     <Action label="Edit" onPress={() => router.push(`/post/${post.id}/edit`)} />
                 )}
+                {allows(whyNotPostRemainder) && (
+                    <Action label="Some left?" onPress={() => setIsPostingRest(true)} />
+                )}
                 {allows(whyNotReopen) && (
                     <Action label="Reopen" variant="secondary" {...changing("reopen")} />
                 )}
                 {allows(whyNotClose) && <Action label="Close" variant="secondary" {...changing("close")} />}
-                {!isLive(post, now) && (
-                    <Action
-                        label="Post again"
-                        icon="repeat"
-                        onPress={() => router.push(`/post/new?from=${post.id}`)}
-                    />
-                )}
+                {!isLive(post, now) && <PostAgainButton post={post} className="grow" />}
                 <Action label="Delete" variant="danger" {...changing("delete")} />
             </View>
+            {isPostingRest && <RemainderSheet scene={{ post }} onClose={() => setIsPostingRest(false)} />}
         </>
     );
 }

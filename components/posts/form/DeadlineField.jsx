@@ -5,6 +5,8 @@ import { useNow } from "../../../hooks/useNow";
 import {
     bestBeforeAt,
     bestBeforeChoices,
+    lastSafeDayChoices,
+    lastSafeDayOn,
     latestDeadline,
     neededByChoices,
     neededByOn,
@@ -18,10 +20,16 @@ const DEADLINES = {
         toInstant: bestBeforeAt,
         choicesAt: bestBeforeChoices,
     },
+    useBy: {
+        label: "Use by (optional)",
+        mode: "date",
+        toInstant: lastSafeDayOn,
+        choicesAt: lastSafeDayChoices,
+    },
     neededBy: { label: "Needed by", mode: "date", toInstant: neededByOn, choicesAt: neededByChoices },
 };
 
-/** `bestBefore` or `neededBy` as an ISO instant, from the picker or in one tap. */
+/** `bestBefore`, `useBy` or `neededBy` as an ISO instant, from the picker or in one tap. */
 export function DeadlineField({ deadline, value, onChange, error }) {
     const { label, mode, toInstant, choicesAt } = DEADLINES[deadline];
     const now = useNow();
@@ -46,7 +54,11 @@ export function DeadlineField({ deadline, value, onChange, error }) {
                 maximumDate={latestDeadline(deadline, now)}
                 error={error}
             />
-            <View role="radiogroup" aria-label="Quick choices" className="flex-row flex-wrap gap-2">
+            <View
+                role="radiogroup"
+                aria-label={`Quick choices: ${label}`}
+                className="flex-row flex-wrap gap-2"
+            >
                 {choicesAt(now).map((choice) => (
                     <Pill
                         key={choice.label}

@@ -3,8 +3,9 @@ import { useRef } from "react";
 import { useDialog } from "../../../context/DialogContext";
 import { useAccount } from "../../../context/StoresContext";
 import { useDraftForm } from "../../../hooks/useDraftForm";
-import { resolvePost } from "../../../utils/postForm";
+import { resolvePost, withoutDatesOf } from "../../../utils/postForm";
 import { Button, InnerScreen, Notice } from "../../kit";
+import { FoodCheck } from "./FoodCheck";
 import { PostFields } from "./PostFields";
 import { SubmitDraft } from "./SubmitDraft";
 
@@ -17,8 +18,16 @@ const DISCARD_QUESTION = {
     isDanger: true,
 };
 
-/** The page on which a post is written or edited. The props not named here go to `useDraftForm`. */
-export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed = false, write, ...draft }) {
+/** The page on which a post is written, edited, or made from an `original`. Other props go to `useDraftForm`. */
+export function PostComposer({
+    title,
+    submitLabel,
+    disabledReason,
+    isTypeFixed = false,
+    original,
+    write,
+    ...draft
+}) {
     const { confirm } = useDialog();
     const { uploads } = useAccount().photos;
     const form = useDraftForm({
@@ -26,6 +35,7 @@ export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed =
         write: (send, fields, keys) =>
             uploads.withUrls(fields.photoUrls, (photoUrls) => write(send, { ...fields, photoUrls }, keys)),
         incidental: ["type"],
+        restore: original && withoutDatesOf(original),
         resolver: resolvePost,
     });
     const body = useRef(null);
@@ -45,12 +55,15 @@ export function PostComposer({ title, submitLabel, disabledReason, isTypeFixed =
             label={form.hasDraft ? "Draft saved" : "For your neighbours"}
             title={title}
             footer={
-                <SubmitDraft
-                    form={form}
-                    label={submitLabel}
-                    disabledReason={disabledReason}
-                    onInvalid={handleInvalid}
-                />
+                <>
+                    {original?.bestBefore && <FoodCheck control={form.control} original={original} />}
+                    <SubmitDraft
+                        form={form}
+                        label={submitLabel}
+                        disabledReason={disabledReason}
+                        onInvalid={handleInvalid}
+                    />
+                </>
             }
         >
             <Notice

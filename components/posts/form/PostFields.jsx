@@ -4,6 +4,7 @@ import { ITEM_KIND_LOOKS, optionsOf, POST_KINDS, URGENCY_LOOKS } from "../../../
 import { ChoicePills, FormField, FormTextField, SegmentedControl } from "../../kit";
 import { PostPhotosField } from "../../photos/PostPhotosField";
 import { DeadlineField } from "./DeadlineField";
+import { FoodFields } from "./FoodFields";
 import { PostPlaceField } from "./PostPlaceField";
 
 function PostText({ name, ...props }) {
@@ -48,9 +49,7 @@ function ShareFields({ control }) {
                 label="Quantity"
                 placeholder="How many, or how much"
             />
-            {isFood && (
-                <FormField as={DeadlineField} control={control} name="bestBefore" deadline="bestBefore" />
-            )}
+            {isFood && <FoodFields control={control} />}
         </>
     );
 }

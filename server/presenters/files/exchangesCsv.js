@@ -44,7 +44,8 @@ export const exchangesCsv = (year, rows) => ({
         escape_formulas: true,
         record_delimiter: "windows",
         cast: {
-            string: (value, { index }) => (MEMBERS_COLUMNS.includes(COLUMNS[index]) ? asText(value) : value),
+            string: (value, { header, index }) =>
+                !header && MEMBERS_COLUMNS.includes(COLUMNS[index]) ? asText(value) : value,
         },
     }),
 });

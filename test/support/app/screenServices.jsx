@@ -19,6 +19,7 @@ export const createScreenServices = () => ({
     location: {
         locate: jest.fn(async () => ({ lat: PROFILE.lat, lng: PROFILE.lng, isApproximate: false })),
         country: () => "GB",
+        currency: () => "GBP",
         openSettings: jest.fn(),
     },
 });

@@ -18,5 +18,10 @@ export const exchangeRoutes = {
     "GET /members/me/handovers": emptyList,
     "GET /members/me/exchanges/summary": () => ({ years: [] }),
     "GET /members/:id/references": emptyList,
-    "GET /members/:id/track-record": () => ({ exchangeCount: 0, partnerCount: 0, referenceCount: 0, wouldDealAgainCount: 0 }),
+    "GET /members/:id/track-record": () => ({
+        exchangeCount: 0,
+        partnerCount: 0,
+        referenceCount: 0,
+        wouldDealAgainCount: 0,
+    }),
 };

@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accountRoutes";
 import { chatRoutes } from "./chatRoutes";
+import { exchangeRoutes } from "./exchangeRoutes";
 import { addNeighbour } from "./neighbours";
 import { photoRoutes } from "./photoRoutes";
 import { postRoutes } from "./postRoutes";
@@ -14,6 +15,7 @@ const ROUTES = {
     ...photoRoutes,
     ...postRoutes,
     ...responseRoutes,
+    ...exchangeRoutes,
     ...chatRoutes,
     ...safetyRoutes,
 };
