@@ -20,7 +20,7 @@ function describeValuation(scene, valuation) {
     if (!valuation)
         return `What would each side usually cost? Once ${other} agrees, it goes in both your records. No money changes hands.`;
     if (valuation.confirmedAt)
-        return "You have both agreed this. It goes in My exchanges when the swap is completed.";
+        return "You have both agreed this value. My exchanges keeps it with the completed swap.";
     return awaitsAnswerFrom(scene.member, valuation)
         ? `${other} proposes this for both your records. No money changes hands.`
         : `Waiting for ${other} to agree.`;

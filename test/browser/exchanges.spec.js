@@ -108,7 +108,7 @@ test("a valued swap ends in a reference and a row of the CSV", async ({ server, 
     await expect(shown(otherPage, "1 of 1 would deal again")).toBeVisible();
 
     await button(page, "Back").click();
-    await pressTab(page, "My activity");
+    await pressTab(page, "Activity");
     await button(page, "My exchanges").click();
     expect(await download(page, `Export ${clock.now().getUTCFullYear()} as CSV`)).toBe(
         "\uFEFFDate,Other business,Given,Received,Value given,Value received,Currency\r\n" +

@@ -1,4 +1,4 @@
-import { HOUR, later } from "@goodturn/rules/time";
+import { later } from "@goodturn/rules/time";
 import { confirmHandover, proposeHandover } from "../../../server/actions/exchanges/handovers.js";
 import { writeReference } from "../../../server/actions/exchanges/references.js";
 import { confirmValuation, proposeValuation } from "../../../server/actions/exchanges/valuations.js";
@@ -13,7 +13,7 @@ const deed =
     };
 
 const proposesTime = deed(proposeHandover, ([span, place], _exchange, now) => ({
-    startsAt: later(now, spanOf(span) - (now % HOUR)).toISOString(),
+    startsAt: new Date(later(now, spanOf(span)).setHours(15, 0, 0, 0)).toISOString(),
     place,
 }));
 const confirmsTime = deed(confirmHandover, (_detail, { handover }) => ({ proposalId: handover.id }));
@@ -72,7 +72,7 @@ export const EXCHANGE_STORIES = [
         })],
         ["4d", "leon", "responds", "I'll have the lot for my allotment."],
         ["3d 22h", "maya", "accepts"],
-        ["3d 21h", "maya", proposesTime, ["3d", "Our side door"]],
+        ["3d 21h", "maya", proposesTime, ["2d", "Our side door"]],
         ["3d 18h", "leon", confirmsTime],
     ],
 ];
