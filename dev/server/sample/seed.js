@@ -7,6 +7,7 @@ import { setRole } from "../../../server/actions/members/roles.js";
 import { addressOf, BUSINESSES, MODERATOR } from "./businesses.js";
 import { CAFE_STORIES } from "./cafeStories.js";
 import { DEEDS } from "./deeds.js";
+import { EXCHANGE_STORIES } from "./exchangeStories.js";
 import { MATCH_STORIES } from "./matchStories.js";
 import { MODERATION_STORIES } from "./moderationStories.js";
 import { OPEN_POSTS } from "./openPosts.js";
@@ -24,6 +25,7 @@ const STORIES = [
     ...STREET_STORIES,
     ...OPEN_POSTS,
     ...MATCH_STORIES,
+    ...EXCHANGE_STORIES,
     ...SEARCH_STORIES,
     ...MODERATION_STORIES,
 ];
