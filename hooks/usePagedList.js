@@ -70,6 +70,7 @@ export function usePagedList(path) {
         items: list?.items ?? NO_ITEMS,
         error: error ?? (paging.list === list ? paging.error : undefined),
         hasMore: Boolean(list?.nextCursor),
+        isApproximate: Boolean(list?.isApproximate),
         isLoading,
         isRefreshing,
         isLoadingMore: Boolean(paging.isBusy),

@@ -10,7 +10,7 @@ export const FEED = "feed";
 
 const FILTERS = ["all", ...POST_TYPES];
 
-const pathFor = (filter, area) =>
+export const feedPath = (filter, area) =>
     withQuery("/posts", {
         geohash: coverCircle(area, area.radiusKm).join(","),
         type: filter === "all" ? null : filter,
@@ -55,10 +55,10 @@ export function createFeedStore({ api, reads }) {
         ...store,
         /** Brings every loaded post up to date, quietly. `area` is `{lat, lng, radiusKm}`. */
         revalidate: (filter, area) =>
-            load(filter, "revalidating", readList(api, pathFor(filter, area), shown(filter))),
+            load(filter, "revalidating", readList(api, feedPath(filter, area), shown(filter))),
         /** Starts again from the first page. */
         refresh: (filter, area) =>
-            load(filter, "refreshing", readList(api, pathFor(filter, area), shown(filter), 0)),
+            load(filter, "refreshing", readList(api, feedPath(filter, area), shown(filter), 0)),
         async loadMore(filter) {
             if (store.getState()[filter].activity === "revalidating") await latestLoads.get(filter);
             const { list, activity } = store.getState()[filter];

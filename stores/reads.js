@@ -14,10 +14,13 @@ const RECORDS_IN_ROWS = [
     [/^\/conversations(\?|$)/, conversation],
     [/^\/members\/me\/matches/, (row) => [...post(row.post), ...row.matches.flatMap(match)]],
     [/\/matches(\?|$)/, match],
+    [/^\/businesses/, (card) => [[`/members/${card.id}`, card]]],
     [/\/rings(\?|$)/, (ring) => [[`/rings/${ring.id}`, ring]]],
 ];
 
 const recordsInRow = (listPath, row) => RECORDS_IN_ROWS.find(([kind]) => kind.test(listPath))?.[1](row) ?? [];
+
+const isSearch = (path) => /[?&]q=/.test(path);
 
 const isList = (data) => Boolean(data?.path && data.items);
 
@@ -67,7 +70,8 @@ export function createReads(copies) {
 
         saveList(key, list) {
             glimpse(list);
-            copies.save(key, headOf(list));
+            // A copy for each keystroke would push the feed and the chats off the phone.
+            if (!isSearch(key)) copies.save(key, headOf(list));
             events.emit("listed", list);
         },
 

@@ -35,6 +35,9 @@ export async function liveAFullLife(server) {
 
     const fields = swapPost({ title: `Swap ${mark}`, photoUrls: [await photo()] });
     const post = await member.post("/posts", fields, { "Idempotency-Key": mark });
+    await member.post("/saved-searches", { q: mark });
+    await member.post(`/posts/${post.id}/invitations`, { memberId: neighbour.id });
+    await ben.post(`/posts/${ben.swap.id}/invitations`, { memberId: member.id });
     await neighbour.respond(post, theirMark);
     const response = await member.respond(await neighbour.publish(), mark);
     await neighbour.act(response, "accept");

@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { Screen } from "../../../components/kit";
 import { UpdatesBell } from "../../../components/notices/UpdatesBell";
+import { SearchTile } from "../../../components/search/SearchTile";
 import { FloatingTabBar, TAB_BAR_COVER } from "../../../components/shell/FloatingTabBar";
 import { Masthead } from "../../../components/shell/Masthead";
 import { BottomRoomProvider } from "../../../context/BottomRoomContext";
@@ -11,6 +12,7 @@ export default function MemberTabs() {
     return (
         <Screen>
             <Masthead>
+                <SearchTile />
                 <UpdatesBell />
             </Masthead>
             <BottomRoomProvider covered={TAB_BAR_COVER}>

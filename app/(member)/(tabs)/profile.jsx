@@ -1,6 +1,7 @@
 import { TOWNS_CREDIT } from "@goodturn/rules/places";
 import { useRouter } from "expo-router";
 import { AccountSettings } from "../../../components/account/AccountSettings";
+import { DirectorySwitch } from "../../../components/directory/DirectorySwitch";
 import { Heading, ScrollBody, Section, SettingsRow, Text } from "../../../components/kit";
 import { OwnBusinessCard } from "../../../components/profile/OwnBusinessCard";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
@@ -42,6 +43,7 @@ export default function Profile() {
                     detail="What we tell you about"
                     onPress={open("notifications")}
                 />
+                <DirectorySwitch />
             </Section>
             <SafetySettings />
             <AccountSettings />

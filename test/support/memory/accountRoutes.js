@@ -44,7 +44,7 @@ export const accountRoutes = {
     "PUT /members/me": ({ db, member, email, body, now }) => {
         const { acceptsRules, ...fields } = parse(profileSchema, body);
         if (fields.photoUrl) claimPhotos({ db, email }, "photoUrl", [fields.photoUrl]);
-        const saved = member ?? newMember(email, now);
+        const saved = member ?? { ...newMember(email, now), inDirectory: !fields.atHome };
         if (!member) db.members.push(saved);
         const notifyPrefs = { ...saved.notifyPrefs, ...fields.notifyPrefs };
         return Object.assign(saved, fields, { notifyPrefs, geohash: geohashOf(fields) });

@@ -77,6 +77,13 @@ export const postRoutes = {
         return pageOf(own, query, (post) => postView(db, post));
     },
 
+    "GET /members/:id/posts": ({ db, member, params, query, now }) => {
+        const open = existing(db, member).filter(
+            (post) => post.authorId === params.id && isListed(post, now),
+        );
+        return pageOf(open, query, (post) => feedPostView(db, post));
+    },
+
     "POST /posts": ({ db, member, email, body, now }) => {
         refuseIf(whyNotContribute(member));
         claimPhotos({ db, email }, "photoUrls", body.photoUrls ?? []);

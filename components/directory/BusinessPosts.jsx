@@ -1,0 +1,29 @@
+import { formatAge } from "../../utils/format";
+import { ActivityRow } from "../activity/ActivityRow";
+import { Section, Text } from "../kit";
+import { OpenPosts } from "./OpenPosts";
+
+const renderPost = (post, now) => (
+    <ActivityRow
+        key={post.id}
+        post={post}
+        details={[formatAge(post.createdAt, now)]}
+        href={`/post/${post.id}`}
+    />
+);
+
+export function BusinessPosts({ business }) {
+    return (
+        <Section title="Open posts">
+            <OpenPosts
+                path={`/members/${business.id}/posts`}
+                renderPost={renderPost}
+                empty={
+                    <Text variant="small" tone="muted">
+                        Nothing is open just now.
+                    </Text>
+                }
+            />
+        </Section>
+    );
+}

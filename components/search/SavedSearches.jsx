@@ -1,0 +1,65 @@
+import { Pressable, View } from "react-native";
+import { useSavedSearches } from "../../hooks/useSavedSearches";
+import { POST_KINDS } from "../../utils/postKinds";
+import { IconButton, IconTile, LoadingState, Notice, Section, Text } from "../kit";
+
+function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
+    const kind = POST_KINDS[search.type];
+    const scope = kind ? `${kind.label} posts` : "All posts";
+    return (
+        <View className="flex-row items-center rounded-[20px] border-2 border-line bg-panel pr-1">
+            <Pressable
+                role="button"
+                aria-label={`${search.q}, ${scope}`}
+                onPress={onOpen}
+                className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
+            >
+                <IconTile icon="bookmark" tone={kind?.tone ?? "purple"} />
+                <View className="flex-1">
+                    <Text variant="strong">{search.q}</Text>
+                    <Text variant="small" tone="muted">
+                        {scope}
+                    </Text>
+                </View>
+            </Pressable>
+            <IconButton
+                icon="close"
+                label={`Remove ${search.q}`}
+                variant="plain"
+                isDisabled={isBusy}
+                onPress={onRemove}
+            />
+        </View>
+    );
+}
+
+export function SavedSearches({ onOpen }) {
+    const { items, isLoading, error, refresh, remove } = useSavedSearches();
+
+    function renderState() {
+        if (isLoading) return <LoadingState count={1} isCompact />;
+        if (error) return <Notice tone="grey" message={error.message} onAction={refresh} />;
+        return (
+            <Text variant="small" tone="muted">
+                Waiting for something? Search for it and save the search, and we&apos;ll tell you when a
+                neighbour posts it.
+            </Text>
+        );
+    }
+
+    return (
+        <Section title="Saved searches">
+            <Notice tone="red" message={remove.error?.message} />
+            {items.map((search) => (
+                <SavedSearchRow
+                    key={search.id}
+                    search={search}
+                    isBusy={remove.isBusy}
+                    onOpen={() => onOpen(search)}
+                    onRemove={() => remove.run(search)}
+                />
+            ))}
+            {items.length === 0 && renderState()}
+        </Section>
+    );
+}

@@ -1,0 +1,70 @@
+import { useRouter } from "expo-router";
+import { useMember } from "../../hooks/useMember";
+import { useBusinesses, usePostSearch } from "../../hooks/useSearch";
+import { withQuery } from "../../utils/paths";
+import { BusinessRow } from "../directory/BusinessRow";
+import { Button, EmptyState, Section } from "../kit";
+import { FeedCard } from "../posts/FeedCard";
+import { FeedFilter } from "../posts/FeedFilter";
+import { NearSpellings, ResultList } from "./ResultList";
+import { SaveSearchButton } from "./SaveSearchButton";
+
+const BUSINESSES_SHOWN = 2;
+
+function NearestBusinesses({ q, businesses }) {
+    const router = useRouter();
+    return (
+        <Section title="Businesses">
+            {businesses.slice(0, BUSINESSES_SHOWN).map((business) => (
+                <BusinessRow key={business.id} business={business} isBrief />
+            ))}
+            {businesses.length > BUSINESSES_SHOWN && (
+                <Button
+                    isCompact
+                    variant="quiet"
+                    label="More businesses"
+                    onPress={() => router.push(withQuery("/screens/businesses", { q }))}
+                />
+            )}
+        </Section>
+    );
+}
+
+export function SearchResults({ q, filter, onFilter }) {
+    const router = useRouter();
+    const { radiusKm } = useMember();
+    const { isApproximate, ...posts } = usePostSearch(q, filter);
+    const businesses = useBusinesses({ q });
+    // A business with a near spelling must not stand above posts that fit exactly.
+    const isOutranked = businesses.isApproximate && posts.items.length > 0 && !isApproximate;
+    const hasBusinesses = businesses.items.length > 0 && !isOutranked;
+    const isAllApproximate = hasBusinesses && businesses.isApproximate;
+
+    return (
+        <ResultList
+            {...posts}
+            asked={q}
+            renderItem={({ item }) => <FeedCard post={item} />}
+            header={
+                <>
+                    {isAllApproximate && <NearSpellings q={q} />}
+                    {hasBusinesses && <NearestBusinesses q={q} businesses={businesses.items} />}
+                    <Section title="Posts">
+                        <FeedFilter value={filter} onChange={onFilter} />
+                        <SaveSearchButton search={{ q, type: filter === "all" ? null : filter }} />
+                        {isApproximate && !isAllApproximate && <NearSpellings q={q} />}
+                    </Section>
+                </>
+            }
+            empty={
+                <EmptyState
+                    icon="search"
+                    message={`No posts for “${q}” within ${radiusKm} km.`}
+                    detail="Save the search to hear when one appears, or ask your neighbours."
+                >
+                    <Button icon="add" label="Write a post" onPress={() => router.push("/post/new")} />
+                </EmptyState>
+            }
+        />
+    );
+}
