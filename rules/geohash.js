@@ -8,6 +8,9 @@ export const GEOHASH_ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz";
 // About 10 cm, so that rounding cannot drop a point that lies on the circle and on a cell's edge.
 const MARGIN_DEGREES = 1e-6;
 
+// Cells narrow towards the poles, where one circle would touch tens of thousands. No town lies beyond 83°.
+const HIGHEST_COVERED_LATITUDE = 85;
+
 export const geohashOf = ({ lat, lng }, length = GEOHASH_LENGTH.stored) => ngeohash.encode(lat, lng, length);
 
 /** The point that neighbours may know: premises exactly, and a home as the centre of its cell. */
@@ -29,10 +32,8 @@ export function cellsAround(centre, radiusKm, length = GEOHASH_LENGTH.indexed) {
     const [south, west, north, east] = ngeohash.decode_bbox(geohashOf(centre, length));
     const angle = radiusKm / EARTH_RADIUS_KM;
     const latReach = toDegrees(angle);
-    const holdsPole = Math.abs(centre.lat) + latReach >= 90;
-    const lngReach = holdsPole
-        ? 180
-        : toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(centre.lat))));
+    const latitude = Math.min(Math.abs(centre.lat), HIGHEST_COVERED_LATITUDE);
+    const lngReach = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(latitude))));
 
     const rows = cellCentres(centre.lat - latReach, centre.lat + latReach, north - south);
     const columns = cellCentres(centre.lng - lngReach, centre.lng + lngReach, east - west);
@@ -42,11 +43,11 @@ export function cellsAround(centre, radiusKm, length = GEOHASH_LENGTH.indexed) {
     return [...new Set(cells)];
 }
 
-/** The prefixes that one feed request names. They cover the circle up to latitude 85°. */
+/** The prefixes that one feed request names. */
 export function coverCircle(centre, radiusKm) {
     const fine = cellsAround(centre, radiusKm);
     if (fine.length <= MAX_PREFIXES) return fine;
-    return cellsAround(centre, radiusKm, GEOHASH_LENGTH.coarsest).slice(0, MAX_PREFIXES);
+    return cellsAround(centre, radiusKm, GEOHASH_LENGTH.coarsest);
 }
 
 /** The indexed cells that hold everything under these prefixes. */

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { distanceKm } from "@goodturn/rules/distance";
-import { coverCircle, geohashOf, publicPoint } from "@goodturn/rules/geohash";
+import { cellsAround, coverCircle, geohashOf, publicPoint } from "@goodturn/rules/geohash";
 import * as fc from "fast-check";
 import { anyBearing, anyCentre, anyRadius, travel } from "../support/geometry.js";
 
@@ -37,4 +37,14 @@ test("a home's stand-in is within 700 m, and is its own stand-in", () => {
         }),
         RUNS,
     );
+});
+
+test("at a pole, a search takes in the member's own cell and no more cells than at 85°", () => {
+    const mostCells = cellsAround({ lat: 85, lng: 10 }, 10).length * 1.25;
+    for (const lat of [89.5, 89.99, 90, -90]) {
+        const centre = { lat, lng: 10 };
+        const cover = coverCircle(centre, 10);
+        assert.ok(cellsAround(centre, 10).length <= mostCells);
+        assert.ok(cover.length <= 32 && cover.some((prefix) => geohashOf(centre).startsWith(prefix)));
+    }
 });
