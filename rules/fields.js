@@ -26,11 +26,16 @@ export const queryFlag = z.stringbool("Use true or false.");
 
 export const id = z.guid("That is not a valid id.").toLowerCase();
 
+/** ISO 8601 with an offset, with or without its seconds. */
 export const instant = (message = "Choose a date and time.") =>
-    z.iso.datetime({
-        offset: true,
-        error: ({ input }) => (input ? "Give a date and time with its offset from UTC." : message),
-    });
+    z.union(
+        [{}, { precision: z.TimePrecision.Minute }].map((form) =>
+            z.iso.datetime({ ...form, offset: true, abort: true }),
+        ),
+        {
+            error: ({ input }) => (input ? "Give a date and time with its offset from UTC." : message),
+        },
+    );
 
 const coordinate = (bound) => {
     const outOfRange = `Use a number from -${bound} to ${bound}.`;

@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { choice, text } from "./fields.js";
-import { POST_TYPES } from "./postFields.js";
+import { text } from "./fields.js";
+import { typeFilter } from "./postFields.js";
 import { rateLimit } from "./rateLimits.js";
 import { MINUTE } from "./time.js";
 
@@ -27,4 +27,4 @@ export const lookupSchema = z.object({
         .nullish(),
 });
 
-export const pinsQuerySchema = z.object({ type: choice(POST_TYPES).optional() });
+export const pinsQuerySchema = z.object({ type: typeFilter });

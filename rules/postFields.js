@@ -16,8 +16,7 @@ import { GEOHASH_ALPHABET, GEOHASH_LENGTH, MAX_PREFIXES } from "./geohash.js";
 import { DAY, hasPassed, later } from "./time.js";
 
 export const POST_TYPES = ["swap", "share", "help"];
-export const ITEM_KINDS = ["item", "food"];
-export const URGENCIES = ["low", "normal", "urgent"];
+const URGENCIES = ["low", "normal", "urgent"];
 export const MAX_POST_PHOTOS = 5;
 export const MAX_DAYS_AHEAD = { bestBefore: 7, neededBy: 30, useBy: 365 };
 
@@ -108,6 +107,11 @@ export const postChangeSchema = z.looseObject({
 
 export const postDeletionQuerySchema = z.object({ confirm: queryFlag.default(false) });
 
+/** In a query, `type=` with no value means every type. */
+export const typeFilter = choice([...POST_TYPES, ""], TYPE_MESSAGE)
+    .transform((type) => type || undefined)
+    .optional();
+
 const PREFIX = `[${GEOHASH_ALPHABET}]{${GEOHASH_LENGTH.coarsest},${GEOHASH_LENGTH.stored}}`;
 
 export const feedQuerySchema = pageQuerySchema.extend({
@@ -116,7 +120,7 @@ export const feedQuerySchema = pageQuerySchema.extend({
         .toLowerCase()
         .regex(new RegExp(`^${PREFIX}(,${PREFIX}){0,${MAX_PREFIXES - 1}}$`))
         .transform((list) => list.split(",")),
-    type: choice(POST_TYPES, TYPE_MESSAGE).optional(),
+    type: typeFilter,
     q: searchText.optional(),
     withinRadius: queryFlag.default(false),
 });

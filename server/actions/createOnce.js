@@ -7,16 +7,19 @@ import { plainHash } from "./hashes.js";
 // As long as a post lives, since a draft can wait on a phone for weeks with its key.
 const KEY_LIFETIME = 60 * DAY;
 
+const identityOf = ({ accountId, scope, key }) => ({ accountId, scope, key });
+
 /** Takes the key for `recordId`, or returns the id that an earlier request with the same input made. */
-async function claimKey({ db, clock }, { input, ...identity }, recordId, transaction) {
-    const inputHash = plainHash(JSON.stringify(input));
+async function claimKey({ db, clock }, attempt, recordId, transaction) {
+    const where = identityOf(attempt);
+    const inputHash = plainHash(JSON.stringify(attempt.input));
     const expiresAt = later(clock.now(), KEY_LIFETIME);
     // The insert waits for a twin that is still in flight, so the read after it sees the winner.
-    await db.IdempotencyKey.bulkCreate([{ ...identity, inputHash, recordId, expiresAt }], {
+    await db.IdempotencyKey.bulkCreate([{ ...where, inputHash, recordId, expiresAt }], {
         ignoreDuplicates: true,
         transaction,
     });
-    const claim = await db.IdempotencyKey.findOne({ where: identity, transaction });
+    const claim = await db.IdempotencyKey.findOne({ where, transaction });
     if (claim.inputHash === inputHash) return claim.recordId;
     throw new Refusal({
         ...wrongState("An earlier version of this was already saved."),
@@ -27,11 +30,17 @@ async function claimKey({ db, clock }, { input, ...identity }, recordId, transac
 /**
  * Runs `create(id, transaction)` unless this attempt repeats an earlier one, and returns the record's id.
  * `attempt` is `{accountId, scope, key, input}`, or null for a request with no Idempotency-Key.
+ * `create` makes a record with that id, or returns the id of one that already serves.
  */
 export const createOnce = (context, attempt, create) =>
     context.db.transaction(async (transaction) => {
         const newId = randomUUID();
-        const id = attempt ? await claimKey(context, attempt, newId, transaction) : newId;
-        if (id === newId) await create(id, transaction);
-        return id;
+        const claimedId = attempt ? await claimKey(context, attempt, newId, transaction) : newId;
+        if (claimedId !== newId) return claimedId;
+
+        const recordId = (await create(newId, transaction)) ?? newId;
+        if (attempt && recordId !== newId) {
+            await context.db.IdempotencyKey.update({ recordId }, { where: identityOf(attempt), transaction });
+        }
+        return recordId;
     });

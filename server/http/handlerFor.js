@@ -6,6 +6,7 @@ import { spendAllowance } from "../actions/allowances.js";
 import { keyedHash } from "../actions/hashes.js";
 import { notFound, parseInput } from "../errors.js";
 import { GUARDS } from "./access.js";
+import { networkOf } from "./networkOf.js";
 
 // Whatever its label, a body is read as JSON. Skipping it would pass it off as an empty one.
 const readJson = promisify(express.json({ limit: "64kb", type: () => true }));
@@ -38,7 +39,8 @@ export function handlerFor(context, route) {
 
     return async (request, response) => {
         if (route.networkLimit) {
-            await spendAllowance(context, route.networkLimit, keyedHash(context, "network", request.ip));
+            const network = keyedHash(context, "network", networkOf(request.ip));
+            await spendAllowance(context, route.networkLimit, network);
         }
         const { session, member } = await guard(context, request);
         const params = Object.fromEntries(Object.entries(request.params).map(parseParameter));

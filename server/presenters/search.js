@@ -2,4 +2,4 @@ import { pick } from "./pick.js";
 
 export const presentSavedSearch = (search) => pick(search, ["id", "q", "type", "createdAt"]);
 
-export const presentInvitation = (invitation) => pick(invitation, ["postId", "memberId", "createdAt"]);
+export const presentInvitation = (invitation) => pick(invitation, ["id", "postId", "memberId", "createdAt"]);

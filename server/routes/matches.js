@@ -34,7 +34,8 @@ export const matchRoutes = [
         access: "contributor",
         body: ringProposalSchema,
         status: 201,
-        handle: (context, { member, params, body }) => proposeRing(context, member, params.id, body),
+        handle: (context, { member, params, body, attempt }) =>
+            proposeRing(context, member, params.id, body, attempt),
     },
     {
         method: "GET",

@@ -14,7 +14,11 @@ export const memberRoutes = [
         path: "/members/me",
         access: "session",
         body: profileSchema,
-        handle: (context, { session, body }) => saveProfile(context, session, body),
+        handle: async (context, { session, member, body }) => ({
+            status: member ? 200 : 201,
+            profile: await saveProfile(context, session, body),
+        }),
+        reply: (response, { status, profile }) => response.status(status).json(profile),
     },
     {
         method: "GET",

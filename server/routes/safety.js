@@ -18,7 +18,7 @@ export const safetyRoutes = [
         access: "member",
         body: blockSchema,
         status: 201,
-        handle: (context, { member, body }) => blockMember(context, member, body.memberId),
+        handle: (context, { member, body, attempt }) => blockMember(context, member, body.memberId, attempt),
     },
     {
         method: "DELETE",

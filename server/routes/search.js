@@ -33,7 +33,8 @@ export const searchRoutes = [
         access: "contributor",
         body: invitationSchema,
         status: 201,
-        handle: (context, { member, params, body }) => invite(context, member, params.id, body),
+        handle: (context, { member, params, body, attempt }) =>
+            invite(context, member, params.id, body, attempt),
     },
     {
         method: "GET",
@@ -48,7 +49,7 @@ export const searchRoutes = [
         access: "member",
         body: savedSearchSchema,
         status: 201,
-        handle: (context, { member, body }) => saveSearch(context, member, body),
+        handle: (context, { member, body, attempt }) => saveSearch(context, member, body, attempt),
     },
     {
         method: "DELETE",

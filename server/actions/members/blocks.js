@@ -4,10 +4,11 @@ import { notFound, refuseIf } from "../../errors.js";
 import { presentBlock } from "../../presenters/blocks.js";
 import { hasLeft } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
+import { createOnce } from "../createOnce.js";
 import { endLiveResponses } from "../responses/endLiveResponses.js";
 import { lapseRingsBetween } from "../rings/follow.js";
 
-/** Holds both rows, so that neither can respond to the other meanwhile. Returns the other's. */
+/** Holds both rows, so that neither can respond to the other meanwhile. */
 async function lockPair({ db }, member, otherId, transaction) {
     const pair = await db.Member.findAll({
         where: { id: [member.id, otherId] },
@@ -15,29 +16,31 @@ async function lockPair({ db }, member, otherId, transaction) {
         lock: transaction.LOCK.NO_KEY_UPDATE,
         transaction,
     });
-    const other = pair.find(({ id }) => id === otherId);
-    if (hasLeft(other)) throw notFound("member");
-    return other;
+    if (hasLeft(pair.find(({ id }) => id === otherId))) throw notFound("member");
 }
 
 /** Blocking someone again returns the first block. */
-export const blockMember = (context, member, otherId) =>
-    context.db.transaction(async (transaction) => {
-        const { db, clock, events } = context;
-        refuseIf(whyNotBlock(member, otherId));
-        const other = await lockPair(context, member, otherId, transaction);
+export async function blockMember(context, member, otherId, attempt) {
+    const { db, clock, events } = context;
+    refuseIf(whyNotBlock(member, otherId));
+
+    const blockId = await createOnce(context, attempt, async (id, transaction) => {
+        await lockPair(context, member, otherId, transaction);
         const pair = { blockerId: member.id, blockedId: otherId };
         const earlier = await db.Block.findOne({ where: pair, transaction });
-        if (earlier) return presentBlock(earlier, other);
+        if (earlier) return earlier.id;
 
         await spendAllowance(context, BLOCKS_A_DAY, member.id, transaction);
         // First, because a deal leaves out the responses across a block.
         await endLiveResponses(context, member, { otherId }, transaction);
         await lapseRingsBetween(context, member.id, otherId, transaction);
-        const block = await db.Block.create({ ...pair, createdAt: clock.now() }, { transaction });
+        await db.Block.create({ ...pair, id, createdAt: clock.now() }, { transaction });
         events.send([member.id, otherId], { type: "member" }, transaction);
-        return presentBlock(block, other);
     });
+    const block = await db.Block.findByPk(blockId, { include: "blocked" });
+    if (!block) throw notFound("block");
+    return presentBlock(block, block.blocked);
+}
 
 export async function unblockMember({ db, events }, member, otherId) {
     const removed = await db.Block.destroy({ where: { blockerId: member.id, blockedId: otherId } });

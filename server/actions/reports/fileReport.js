@@ -34,7 +34,7 @@ export async function fileReport(context, reporter, input, attempt) {
     const { subjectField, refuseUnseen, isSettledBy } = TARGETS[targetType];
     refuseIf(whyNotReport(reporter, input));
 
-    await createOnce(context, attempt, async (id, transaction) => {
+    const reportId = await createOnce(context, attempt, async (id, transaction) => {
         const target = await lockTarget(context, input, transaction);
         if (!target) throw notFound(targetType);
         const earlier = await findLatestReport(context, reporter, input, transaction);
@@ -43,7 +43,10 @@ export async function fileReport(context, reporter, input, attempt) {
         if (!isRepeat) await refuseUnseen(context, reporter, target, transaction);
 
         const messages = await copyMessages(context, reporter, target[subjectField], messageIds, transaction);
-        if (isRepeat) return addEvidence(context, earlier, messages, transaction);
+        if (isRepeat) {
+            await addEvidence(context, earlier, messages, transaction);
+            return earlier.id;
+        }
 
         await spendAllowance(context, REPORTS_A_DAY, reporter.id, transaction);
         const isCounted = countsTowardsHiding(reporter, target[subjectField]);
@@ -59,5 +62,8 @@ export async function fileReport(context, reporter, input, attempt) {
         await queueReport(context, target, fields, transaction);
         await hideIfReportedEnough(context, input, transaction);
     });
-    return presentReport(await findLatestReport(context, reporter, input));
+    const report = await context.db.Report.findByPk(reportId);
+    // A retry can come after the report has been purged with its subject.
+    if (!report) throw notFound(targetType);
+    return presentReport(report);
 }

@@ -14,13 +14,7 @@ async function agree(context, { ring, seat, locked }, transaction) {
     // First, because each post that becomes matched lapses the proposals that it is still in.
     await setState(context, ring, "agreed", transaction);
     await acceptLegs(context, ring, locked, transaction);
-    await tellOthers(
-        context,
-        ring,
-        seat.memberId,
-        { kind: "ring_agreed", actorId: seat.memberId },
-        transaction,
-    );
+    await tellOthers(context, ring, { kind: "ring_agreed", actorId: seat.memberId }, transaction);
 }
 
 async function decline(context, { ring, seat }, transaction) {
@@ -35,13 +29,7 @@ async function decline(context, { ring, seat }, transaction) {
         supplierPostId: seatAfter(ring.seats, place + 1).postId,
     }));
     await context.db.Dismissal.bulkCreate(dismissals, { ignoreDuplicates: true, transaction });
-    await tellOthers(
-        context,
-        ring,
-        seat.memberId,
-        { kind: "ring_declined", actorId: seat.memberId },
-        transaction,
-    );
+    await tellOthers(context, ring, { kind: "ring_declined", actorId: seat.memberId }, transaction);
 }
 
 const ANSWERS = { agree: { give: agree, stored: "agreed" }, decline: { give: decline, stored: "declined" } };

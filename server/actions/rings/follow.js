@@ -11,11 +11,11 @@ export function announceRing({ events }, { id, seats }, transaction) {
     );
 }
 
-/** Sends a notice to the ring's members other than the one who caused it. */
-export function tellOthers(context, { id, seats }, causerId, notice, transaction) {
+/** Sends a notice to the ring's members other than the one who caused it. It names them only as `actorId`. */
+export function tellOthers(context, { id, seats }, { kind, actorId, causerId = actorId }, transaction) {
     const notices = seats
         .filter(({ memberId }) => memberId !== causerId)
-        .map(({ memberId }) => ({ ...notice, memberId, details: { ringId: id } }));
+        .map(({ memberId }) => ({ kind, actorId, memberId, details: { ringId: id } }));
     return recordNotices(context, notices, transaction);
 }
 
@@ -61,7 +61,7 @@ async function followLeg(context, leg, transaction) {
     announceRing(context, ring, transaction);
     // The notice names no one, so it reaches both sides of a block and gives none away.
     if (hasFallenThrough(leg.state))
-        await tellOthers(context, ring, enderOf(leg), { kind: "ring_broken" }, transaction);
+        await tellOthers(context, ring, { kind: "ring_broken", causerId: enderOf(leg) }, transaction);
 }
 
 /** Carries an outcome of the state table through to the rings that its post is in. */

@@ -4,6 +4,7 @@ import { PROPOSAL_LIFETIME, RINGS_A_DAY } from "@goodturn/rules/rings";
 import { later } from "@goodturn/rules/time";
 import { refuseIf } from "../../errors.js";
 import { spendAllowance } from "../allowances.js";
+import { createOnce } from "../createOnce.js";
 import { findMatches, isMatchNamed } from "../matches/find.js";
 import { findVisiblePost } from "../posts/read.js";
 import { giveAnswer } from "./answer.js";
@@ -24,7 +25,7 @@ async function seatsFor(context, { post, author }, postIds, transaction) {
     }));
 }
 
-async function createRing(context, { proposer, places, locked }, transaction) {
+async function createRing(context, { id, proposer, places, locked }, transaction) {
     const seats = places.map((seat) => ({
         ...seat,
         gives: locked.deals.get(seat.postId).post.offerText,
@@ -36,7 +37,7 @@ async function createRing(context, { proposer, places, locked }, transaction) {
 
     const createdAt = context.clock.now();
     const expiresAt = later(createdAt, PROPOSAL_LIFETIME);
-    const { id } = await context.db.Ring.create({ createdAt, expiresAt }, { transaction });
+    await context.db.Ring.create({ id, createdAt, expiresAt }, { transaction });
     await context.db.RingSeat.bulkCreate(
         seats.map((seat) => ({ ...seat, ringId: id })),
         { transaction },
@@ -44,19 +45,12 @@ async function createRing(context, { proposer, places, locked }, transaction) {
 
     const ring = { id, seats };
     announceRing(context, ring, transaction);
-    await tellOthers(
-        context,
-        ring,
-        proposer.id,
-        { kind: "ring_proposed", actorId: proposer.id },
-        transaction,
-    );
-    return ring;
+    await tellOthers(context, ring, { kind: "ring_proposed", actorId: proposer.id }, transaction);
 }
 
 /** Proposing a ring that is already proposed agrees to it, so two members who think alike share one ring. */
-export async function proposeRing(context, member, postId, { postIds }) {
-    const { id } = await context.db.transaction(async (transaction) => {
+export async function proposeRing(context, member, postId, { postIds }, attempt) {
+    const ringId = await createOnce(context, attempt, async (id, transaction) => {
         const post = await findVisiblePost(context, member, postId, transaction);
         refuseIf(whyNotManage(member, post));
 
@@ -64,20 +58,15 @@ export async function proposeRing(context, member, postId, { postIds }) {
         const places = await seatsFor(context, { post, author: member }, postIds, transaction);
         const locked = await lockSeats(context, places, transaction);
         const proposer = locked.members.get(member.id);
-        await seatsFor(
-            context,
-            { post: locked.deals.get(postId).post, author: proposer },
-            postIds,
-            transaction,
-        );
+        const asLocked = { post: locked.deals.get(postId).post, author: proposer };
+        await seatsFor(context, asLocked, postIds, transaction);
 
         const order = places.map((seat) => seat.postId);
-        const ring = (await findProposals(context, postId, transaction)).find((other) =>
-            isRingOf(other, order),
-        );
-        if (!ring) return createRing(context, { proposer, places, locked }, transaction);
-        await giveAnswer(context, { memberId: member.id, ring, locked }, "agree", transaction);
-        return ring;
+        const proposals = await findProposals(context, postId, transaction);
+        const ring = proposals.find((other) => isRingOf(other, order));
+        if (ring) await giveAnswer(context, { memberId: member.id, ring, locked }, "agree", transaction);
+        else await createRing(context, { id, proposer, places, locked }, transaction);
+        return ring?.id;
     });
-    return readRing(context, member, id);
+    return readRing(context, member, ringId);
 }

@@ -4,6 +4,7 @@ import { findPage } from "../../db/paging.js";
 import { SEARCHERS_TO_TELL } from "../../db/queries/search.js";
 import { notFound, refuseIf } from "../../errors.js";
 import { presentSavedSearch } from "../../presenters/search.js";
+import { createOnce } from "../createOnce.js";
 import { readingOf, SAVED_SEARCH_READING } from "../matches/readings.js";
 import { lockMember } from "../members/lockMember.js";
 import { tellNeighbours } from "../notices/broadcasts.js";
@@ -14,19 +15,23 @@ export const listSavedSearches = ({ db }, member, page) =>
     findPage(db.SavedSearch, { where: { memberId: member.id } }, page, presentSavedSearch);
 
 /** Saving the same search again returns the first. */
-export const saveSearch = (context, member, search) =>
-    context.db.transaction(async (transaction) => {
-        const { SavedSearch } = context.db;
+export async function saveSearch(context, member, search, attempt) {
+    const { SavedSearch } = context.db;
+    const searchId = await createOnce(context, attempt, async (id, transaction) => {
         const { id: memberId } = await lockMember(context, member, transaction);
         const saved = await SavedSearch.findAll({ where: { memberId }, transaction });
         const twin = saved.find((other) => isSameSearch(search, other));
-        if (twin) return presentSavedSearch(twin);
+        if (twin) return twin.id;
 
         refuseIf(whyNotSaveSearch(saved));
         const reading = readingOf(SAVED_SEARCH_READING, search);
-        const fields = { ...search, ...reading, memberId, createdAt: context.clock.now() };
-        return presentSavedSearch(await SavedSearch.create(fields, { transaction }));
+        const fields = { ...search, ...reading, id, memberId, createdAt: context.clock.now() };
+        await SavedSearch.create(fields, { transaction });
     });
+    const savedSearch = await SavedSearch.findByPk(searchId);
+    if (!savedSearch) throw notFound("saved search");
+    return presentSavedSearch(savedSearch);
+}
 
 export async function removeSavedSearch({ db }, member, id) {
     const removed = await db.SavedSearch.destroy({ where: { id, memberId: member.id } });

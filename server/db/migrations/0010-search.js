@@ -32,10 +32,11 @@ export const up = ({ sql }) =>
     CREATE INDEX saved_searches_by_vocabulary ON saved_searches (vocabulary_version);
 
     CREATE TABLE invitations (
+            id uuid PRIMARY KEY,
         post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
         member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
         created_at timestamptz NOT NULL,
-        PRIMARY KEY (post_id, member_id)
+        UNIQUE (post_id, member_id)
     );
     CREATE INDEX invitations_by_member ON invitations (member_id);
 `);

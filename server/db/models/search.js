@@ -15,9 +15,10 @@ export function defineSearch(sequelize) {
     });
 
     const Invitation = sequelize.define("Invitation", {
-        postId: { type: UUID, primaryKey: true },
+        id: primaryId(),
+        postId: UUID,
         // Who was invited. The post's author did the inviting.
-        memberId: { type: UUID, primaryKey: true },
+        memberId: UUID,
         createdAt: DATE,
     });
     Invitation.belongsTo(sequelize.models.Post, { as: "post", foreignKey: "postId" });
