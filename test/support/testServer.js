@@ -6,6 +6,7 @@ import { startMailCatcher } from "../../dev/server/mailCatcher.js";
 import { JOBS } from "../../server/jobs/index.js";
 import { startServer } from "../../server/startServer.js";
 import { createMovableClock } from "./movableClock.js";
+import { keepTransactionsToOneConnection } from "./oneConnection.js";
 
 /** The real server on a database and an SMTP listener of its own. Jobs run only when a test asks. */
 export async function startTestServer({ settings, ...parts } = {}) {
@@ -19,6 +20,7 @@ export async function startTestServer({ settings, ...parts } = {}) {
     async function startTwin(overrides = { PORT: 0 }) {
         const local = localParts({ databaseUrl, smtpPort, settings: { ...settings, ...overrides } });
         const twin = await startServer({ ...local, clock, ...parts });
+        keepTransactionsToOneConnection(twin.context.db);
         return { ...twin, url: `http://127.0.0.1:${twin.port}`, mails };
     }
     let running = await startTwin({});
