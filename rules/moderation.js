@@ -21,6 +21,8 @@ export const decisionSchema = z.object({
 export const whyNotModerate = (member) =>
     member.role === "moderator" ? whyNotContribute(member) : notAllowed("Only moderators can do that.");
 
+export const isModerating = (member) => !whyNotModerate(member);
+
 export const whyNotJudge = (moderator, subjectId) =>
     moderator.id === subjectId
         ? notAllowed("Another moderator has to decide this, as it is about you.")

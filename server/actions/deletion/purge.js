@@ -3,6 +3,7 @@ import { DAY, earlier } from "@goodturn/rules/time";
 import { DUE_DELETIONS, TAKE_TURNS } from "../../db/queries/purge.js";
 import { lockAccount } from "../accounts/lockAccount.js";
 import { hashOfEmail } from "../hashes.js";
+import { releasePostsReportedBy } from "../moderation/hiding.js";
 import { PERSONAL_DATA } from "../personalData/tables.js";
 import { removeOwnerlessPhotos } from "../photos/sweep.js";
 import { rememberRestrictions } from "./restrictions.js";
@@ -18,6 +19,7 @@ const purgeAccount = (context, memberId) =>
         const account = await lockAccount(context, memberId, transaction);
         if (account) {
             await rememberRestrictions(context, account, transaction);
+            await releasePostsReportedBy(context, memberId, transaction);
             const leaver = { memberId, emailHash: hashOfEmail(context, account.email) };
             for (const statement of STATEMENTS) await db.run(statement, leaver, transaction);
             await account.destroy({ transaction });

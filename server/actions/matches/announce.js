@@ -34,6 +34,11 @@ function noticesOf(match, own) {
     return kind === "two-way" && isWithinRadius(supplier, own) ? noticeTo(supplier) : [];
 }
 
+/** An edit finds the same matches again, and those must not use up their recipients' notices for the day. */
+async function isNews({ db }, { memberId, kind, onceKey }, transaction) {
+    return (await db.Notice.count({ where: { memberId, kind, onceKey }, transaction })) === 0;
+}
+
 /** Tells each neighbour of the best match that a swap gives them. Its author sees theirs on the post. */
 export async function noticeMatches(context, { postId }) {
     const post = await context.db.Post.findByPk(postId, { include: "author" });
@@ -54,6 +59,7 @@ export async function noticeMatches(context, { postId }) {
         for (const memberId of [...bestByMember.keys()].sort()) {
             const notice = bestByMember.get(memberId);
             context.events.send([memberId], { type: "match", postId: notice.details.ownPostId }, transaction);
+            if (!(await isNews(context, notice, transaction))) continue;
             if (await tryToSpend(context, MATCH_NOTICES_A_DAY, memberId, transaction)) notices.push(notice);
         }
         await recordNotices(context, notices, transaction);

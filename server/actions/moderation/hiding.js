@@ -34,6 +34,16 @@ export async function liftAutoHide(context, id, { moderator }, transaction) {
     await changeHiding(context, deal, { action: "unhide", moderator }, transaction);
 }
 
+/** A leaver's reports go with them. A post that no other report holds in the queue would stay hidden for good. */
+export async function releasePostsReportedBy(context, reporterId, transaction) {
+    const { Report } = context.db;
+    const where = { reporterId, targetType: "post", state: "open" };
+    for (const { targetId } of await Report.findAll({ where, order: ["targetId"], transaction })) {
+        const isLast = (await Report.count({ where: { targetId, state: "open" }, transaction })) === 1;
+        if (isLast) await liftAutoHide(context, targetId, {}, transaction);
+    }
+}
+
 export const unhidePost = (context, moderator, id) =>
     context.db.transaction(async (transaction) => {
         const deal = await lockDeal(context, id, transaction);

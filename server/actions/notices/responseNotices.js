@@ -1,3 +1,4 @@
+import { LIVE_STATES } from "@goodturn/rules/responses";
 import { recordNotices } from "./record.js";
 
 const about = ({ id, postId }) => ({ responseId: id, postId });
@@ -43,3 +44,13 @@ export const noticeNewResponse = (context, response, transaction) =>
 /** Tells the party who did not cause each of the state table's updates. */
 export const noticeResponseUpdates = (context, updates, transaction) =>
     recordNotices(context, updates.flatMap(noticesOf), transaction);
+
+/** Tells those with a live response. A run of edits leaves each of them one notice, the latest. */
+export async function noticeEdit(context, { post, responses }, transaction) {
+    const kind = "post_edited";
+    const live = responses.filter(({ state }) => LIVE_STATES.includes(state));
+    // With no response named, the notice goes when the post that it leads to is deleted.
+    const notices = live.map((response) => ({ ...toResponder(kind, response), responseId: null }));
+    await context.db.Notice.destroy({ where: { kind, postId: post.id }, transaction });
+    await recordNotices(context, notices, transaction);
+}

@@ -1,3 +1,4 @@
+import { isModerating } from "@goodturn/rules/moderation";
 import { literal, Op } from "sequelize";
 import { findPage } from "../../db/paging.js";
 import { COUNT_UNREAD_NOTICES, isShown } from "../../db/queries/notices.js";
@@ -7,7 +8,7 @@ import { NOTICE_KINDS } from "./kinds/index.js";
 
 const viewOf = ({ clock }, member) => ({
     memberId: member.id,
-    isModerator: member.role === "moderator",
+    isModerator: isModerating(member),
     now: clock.now(),
 });
 

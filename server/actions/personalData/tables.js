@@ -25,7 +25,10 @@ export const PERSONAL_DATA = {
     idempotency_keys: { purge: BY_FOREIGN_KEYS, read: null },
     posts: { purge: BY_FOREIGN_KEYS, read: own.posts },
     responses: { purge: BY_FOREIGN_KEYS, read: own.responses },
-    conversations: { purge: [purge.DELETE_DESERTED_CHATS, purge.BLANK_PREVIEWS], read: own.conversations },
+    conversations: {
+        purge: [purge.DELETE_DESERTED_CHATS, purge.BLANK_PREVIEWS, purge.CLEAR_UNREAD],
+        read: own.conversations,
+    },
     messages: { purge: [purge.BLANK_MESSAGES], read: own.messages },
     // The rows lose their owner, and go with their files after the commit.
     photos: { purge: BY_FOREIGN_KEYS, read: own.photos },

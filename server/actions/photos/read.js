@@ -1,4 +1,4 @@
-import { whyNotModerate } from "@goodturn/rules/moderation";
+import { isModerating } from "@goodturn/rules/moderation";
 import { VISIBLE_PHOTO } from "../../db/queries/photos.js";
 import { notFound } from "../../errors.js";
 import { readFile } from "./files.js";
@@ -9,7 +9,7 @@ export async function readPhoto(context, { session, member }, { id, size }) {
         id,
         viewerId: session.accountId,
         hasProfile: Boolean(member),
-        isModerator: Boolean(member) && !whyNotModerate(member),
+        isModerator: Boolean(member) && isModerating(member),
     });
     if (!photo) throw notFound("photo");
 

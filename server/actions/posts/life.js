@@ -19,7 +19,9 @@ export async function actOnPost(context, member, id, action) {
     return readPost(context, member, id);
 }
 
-/** The row stays, without its description and photos, so that its chats can still say what they were about. */
+// The row stays, so that its chats can still say what they were about.
+const AS_DELETED = { isDeleted: true, description: "", pickupNote: null, photoUrls: [], searchTerms: "" };
+
 export const deletePost = (context, member, id, { confirm }) =>
     context.db.transaction(async (transaction) => {
         const deal = await lockVisibleDeal(context, member, id, transaction);
@@ -27,9 +29,6 @@ export const deletePost = (context, member, id, { confirm }) =>
         if (!confirm) refuseIf(whyConfirmDeletion(deal.post));
 
         await settleDeal(context, deal, deleting(deal), transaction);
-        await deal.post.update(
-            { isDeleted: true, description: "", searchTerms: "", photoUrls: [] },
-            { transaction },
-        );
+        await deal.post.update(AS_DELETED, { transaction });
         announcePost(context, deal, "deleted", transaction);
     });

@@ -1,3 +1,4 @@
+import { isModerating } from "@goodturn/rules/moderation";
 import { whereNotBlocked } from "../../db/conditions.js";
 import { findPage } from "../../db/paging.js";
 import { notFound } from "../../errors.js";
@@ -7,7 +8,7 @@ import { presentPost } from "../../presenters/posts.js";
 async function maySee({ db }, member, post, transaction) {
     if (hasLeft(post.author)) return false;
     const isWithheld = post.isHidden || post.author.status === "suspended";
-    if (!isWithheld || member.id === post.authorId || member.role === "moderator") return true;
+    if (!isWithheld || member.id === post.authorId || isModerating(member)) return true;
     return (await db.Response.count({ where: { postId: post.id, responderId: member.id }, transaction })) > 0;
 }
 

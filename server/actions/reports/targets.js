@@ -33,8 +33,9 @@ export const TARGETS = {
         model: "Reference",
         subjectField: "authorId",
         evidenceFields: ["wouldDealAgain", "sentence"],
-        refuseUnseen({ clock }, _reporter, { isHidden, shownAt }) {
-            if (isHidden || !hasPassed(shownAt, clock.now())) throw notFound("reference");
+        async refuseUnseen({ clock }, _reporter, reference, transaction) {
+            const isShown = !reference.isHidden && hasPassed(reference.shownAt, clock.now());
+            if (!isShown || hasLeft(await reference.getAuthor({ transaction }))) throw notFound("reference");
         },
         // It cannot change once it is shown.
         isSettledBy: () => true,

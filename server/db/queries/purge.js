@@ -26,6 +26,11 @@ export const BLANK_PREVIEWS = statement(
     WHERE (author_id = $memberId AND is_last_from_author) OR (responder_id = $memberId AND NOT is_last_from_author)`,
 );
 
+export const CLEAR_UNREAD = statement(
+    "purge-unread",
+    "UPDATE conversations SET author_unread = 0, responder_unread = 0 WHERE author_id = $memberId OR responder_id = $memberId",
+);
+
 export const DELETE_DESERTED_CHATS = statement(
     "purge-deserted-chats",
     `DELETE FROM conversations

@@ -1,3 +1,4 @@
+import { isModerating } from "@goodturn/rules/moderation";
 import { REASON_LABELS } from "@goodturn/rules/reports";
 
 const aboutPost = (title, sentenceOf) => ({
@@ -35,7 +36,7 @@ export const moderationKinds = {
         mail: {
             action: "Review it",
             stillMatters: async ({ member, details: { reportId } }, { db }) =>
-                member.role === "moderator" &&
+                isModerating(member) &&
                 (await db.Report.count({ where: { id: reportId, state: "open" } })) > 0,
         },
     },

@@ -55,6 +55,14 @@ export const responseKinds = {
                 `${END_REASON_LABELS[details.endReason]}: your ${words.response} to ${name} has ended`,
         ),
     },
+    post_edited: {
+        symbol: "response",
+        describe: ({ actor, post }) => ({
+            title: `${actor.businessName} edited a post that you responded to`,
+            body: post.title,
+            href: `/post/${post.id}`,
+        }),
+    },
     completion_asked: {
         symbol: "completed",
         describe: inChat((name) => `${name} marked your exchange as completed`),
