@@ -1,6 +1,8 @@
 import { useBlock } from "../../hooks/useBlocking";
 import { useMember } from "../../hooks/useMember";
 import { describeDistance } from "../../utils/postWording";
+import { BusinessPosts } from "../directory/BusinessPosts";
+import { InviteToPost } from "../directory/InviteToPost";
 import { References } from "../exchanges/References";
 import { InnerScreen, Section, SettingsRow } from "../kit";
 import { ReportButton } from "../safety/ReportButton";
@@ -36,8 +38,10 @@ export function BusinessPage({ business }) {
         <InnerScreen
             label={isOwn ? "As neighbours see it" : `${describeDistance(member, business)} away`}
             title={isOwn ? "Your business" : "Your neighbour"}
+            footer={!isOwn && <InviteToPost business={business} />}
         >
             <BusinessCard member={business} />
+            <BusinessPosts business={business} />
             <References business={business} />
             {!isOwn && <SafetyRows business={business} />}
         </InnerScreen>
