@@ -17,6 +17,7 @@ export function useGatheredMatches() {
     return {
         now,
         swaps: swaps.items.filter(({ post }) => isListed(post, now)),
+        hasMoreSwaps: swaps.hasMore,
         rings: rings.items,
         isLoading: swaps.isLoading || rings.isLoading,
         error: swaps.error ?? rings.error,

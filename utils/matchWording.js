@@ -15,7 +15,7 @@ export const stillOpen = (matches, now) =>
     matches.filter(({ posts }) => posts.every((post) => isListed(post, now)));
 
 /** The line on Home, most pressing part first. It is empty when there is nothing to open. */
-export function summariseMatches({ swaps, rings, now }) {
+export function summariseMatches({ swaps, hasMoreSwaps, rings, now }) {
     const matchCount = swaps.reduce((sum, { total }) => sum + total, 0);
     const toAnswer = rings.filter((ring) => awaitsOwnAnswer(ring, now)).length;
     const underWay = rings.filter((ring) => isUnderWay(ring, now)).length;
@@ -23,6 +23,7 @@ export function summariseMatches({ swaps, rings, now }) {
         toAnswer > 0 && `${formatCount(toAnswer, "ring")} to answer`,
         toAnswer === 0 && underWay > 0 && `${formatCount(underWay, "ring")} under way`,
         matchCount > 0 && formatCount(matchCount, "match", "matches"),
+        hasMoreSwaps && "More swaps to check",
     ]
         .filter(Boolean)
         .join(" · ");

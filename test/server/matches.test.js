@@ -116,6 +116,15 @@ test("matches are gathered by open swap, with the response that is already under
     assert.equal(gathered[1].matches[0].responseId, response.id);
 });
 
+test("gathered matches come five swaps a page", async () => {
+    const { ada } = await joinPair();
+    for (let more = 0; more < 5; more++) await ada.publish(swapOf("web", "falconry"));
+
+    const { items, nextCursor } = await ada.get("/members/me/matches");
+    const rest = await ada.getAll("/members/me/matches", nextCursor);
+    assert.deepEqual([items.length, idsOf(rest), rest[0].total], [5, [ada.swap.id], 1]);
+});
+
 test("a new two-way match raises one notice, and editing either post raises no other", async () => {
     const street = newStreet();
     const ada = await joinWithSwap(server, street, "books", "photos");

@@ -10,6 +10,9 @@ import { findVisiblePost } from "../posts/read.js";
 import { findProposals, isRingOf } from "../rings/read.js";
 import { findMatches, isMatchNamed, postIdsOf } from "./find.js";
 
+// Each swap is a search of its own, and five with their matches fill several screens.
+const SWAPS_A_PAGE = 5;
+
 async function postsById({ db }, ids) {
     const [{ items }] = await db.run(POSTS_BY_ID, { ids, limit: ids.length });
     return new Map(JSON.parse(`[${items}]`).map((post) => [post.id, post]));
@@ -65,7 +68,7 @@ export async function listPostMatches(context, member, postId, { cursor = "0", l
 }
 
 /** The member's open swaps, newest first, each with its best few matches. */
-export async function gatherMatches(context, member, page) {
+export async function gatherMatches(context, member, { cursor, limit }) {
     const now = context.clock.now();
     const where = {
         authorId: member.id,
@@ -74,19 +77,17 @@ export async function gatherMatches(context, member, page) {
         isHidden: false,
         expiresAt: { [Op.gt]: now },
     };
-    const { items: posts, nextCursor } = await findPage(context.db.Post, { where }, page, (post) => post);
-
-    const items = [];
-    for (const post of posts) {
+    const page = { cursor, limit: Math.min(limit, SWAPS_A_PAGE) };
+    const { items, nextCursor } = await findPage(context.db.Post, { where }, page, async (post) => {
         const { matches, ...swap } = await matchesOf(context, member, post);
-        items.push({
+        return {
             id: post.id,
             post: presentPost(post, member, now),
             total: matches.length,
             matches: await presentMatches(context, { ...swap, matches: matches.slice(0, MATCHES_PREVIEWED) }),
-        });
-    }
-    return { items, nextCursor };
+        };
+    });
+    return { items: await Promise.all(items), nextCursor };
 }
 
 /** Dismissing what is no longer a match changes nothing, so a repeat is safe. */
