@@ -53,6 +53,7 @@ test("only those who would find the post, and still want to, are told", async ()
 for (const [q, offerText, isTold] of [
     ["someone to do my receipts", "Bookkeeping by the month", true],
     ["plumer", "Plumbing repairs", true],
+    ["chiars", "Use of our chairs", true],
     ["photog", "Product photography", true],
     ["car", "Carpet offcuts", false],
     ["Ikea", "An idea for your window", false],

@@ -1,4 +1,6 @@
+import { profileSchema } from "@goodturn/rules/members";
 import { savedSearchSchema } from "@goodturn/rules/search";
+import { readProfile, saveProfile } from "../../../server/actions/members/profile.js";
 import { invite } from "../../../server/actions/search/invitations.js";
 import { saveSearch } from "../../../server/actions/search/savedSearches.js";
 import { item } from "./script.js";
@@ -6,11 +8,17 @@ import { item } from "./script.js";
 const savesSearch = (context, { member }, _story, search) =>
     saveSearch(context, member, savedSearchSchema.parse(search));
 
+async function joinsDirectory(context, { member, session }) {
+    const profile = await readProfile(context, await context.db.Member.findByPk(member.id));
+    await saveProfile(context, session, profileSchema.parse({ ...profile, inDirectory: true }));
+}
+
 const invites = (context, { member }, story, name) =>
     invite(context, member, story.post.id, { memberId: story.cast[name].member.id });
 
 // prettier-ignore
 export const SEARCH_STORIES = [
+    [["30d", "priya", joinsDirectory]],
     [["12d", "maya", savesSearch, { q: "window cleaner" }]],
     [
         ["9d", "maya", savesSearch, { q: "chalkboard", type: "share" }],

@@ -13,7 +13,7 @@ export async function lookUp(text, cells, find) {
     const exact = { ...(await run(asTyped)), isApproximate: false };
     if (exact.items.length > 0) return exact;
 
-    const forgiving = queryOf(text, { forgivesTypos: true });
+    const forgiving = queryOf(text, { forgives: () => true });
     if (forgiving === asTyped) return exact;
     const near = await run(forgiving);
     return { ...near, isApproximate: near.items.length > 0 };

@@ -6,6 +6,9 @@ import { GRAMMAR, tokensOf } from "../words.js";
 import { isSmallWord, quoted, tradeTermsOf, wordsOf } from "./terms.js";
 import { correctionsOf, openingsNear } from "./typos.js";
 
+// Each correction costs a look in the index, and a long search could have hundreds.
+const MAX_WORDS_CORRECTED = 5;
+
 const joined = (operator) => (operands) => `(${[...new Set(operands)].join(operator)})`;
 const allOf = joined(" & ");
 const anyOf = joined(" | ");
@@ -29,34 +32,37 @@ function wordsBeyond(trades, tokens) {
 
 /**
  * The tsquery for a search, or null if it holds no word. A record fits if it has every word, or if it has the
- * search's trades and the words beyond them.
+ * search's trades and the words beyond them. `forgives(word)` says which may be mistyped.
  */
-export function queryOf(text, { isTyping = true, forgivesTypos = false } = {}) {
+export function queryOf(text, { isTyping = true, forgives = () => false } = {}) {
     const words = wordsToFind(text);
     if (words.length === 0) return null;
     const lastWord = wordsOf(text).at(-1);
 
     function formsOf(word) {
-        const whole = [word, stem(word), ...(forgivesTypos ? correctionsOf(word) : [])].map(quoted);
+        const isCorrected = words.length <= MAX_WORDS_CORRECTED && forgives(word);
+        const whole = [word, stem(word), ...(isCorrected ? correctionsOf(word) : [])].map(quoted);
         if (!isTyping || word !== lastWord) return anyOf(whole);
-        const openings = [word, ...(forgivesTypos ? openingsNear(word) : [])];
+        const openings = [word, ...(isCorrected ? openingsNear(word) : [])];
         return anyOf([...whole, ...openings.map((opening) => `${quoted(opening)}:*`)]);
     }
 
     const byWords = allOf(words.map(formsOf));
     const wanted = classify(text, "want");
     if (wanted.trades.length === 0) return byWords;
-    const beyond = wordsBeyond(wanted.trades, tokensOf(text, forgivesTypos ? respell : undefined));
+    const beyond = wordsBeyond(
+        wanted.trades,
+        tokensOf(text, (word) => (forgives(word) ? respell(word) : word)),
+    );
     return anyOf([byWords, allOf([...tradeTermsOf(wanted, "want").map(quoted), ...beyond.map(formsOf)])]);
 }
 
 /** A saved search raises notices, so it is stricter: "car" is a whole word, and does not stand for "carpet". */
-export function standingQueryOf(text) {
-    const words = wordsOf(text);
-    if (words.length === 0) return null;
-    const options = { isTyping: !isRealWord(words.at(-1)) };
-    return anyOf([text, words.map(respell).join(" ")].map((spelling) => queryOf(spelling, options)));
-}
+export const standingQueryOf = (text) =>
+    queryOf(text, {
+        isTyping: !isRealWord(wordsOf(text).at(-1)),
+        forgives: (word) => word.length > 4 && !isRealWord(word),
+    });
 
 /** The same query over an index whose terms start with their area, as `terms_in_area` writes them. */
 export const inAreas = (query, areas) =>
