@@ -20,6 +20,7 @@ export const CATEGORY_LABELS = {
 };
 
 export const RADIUS_CHOICES_KM = [1, 3, 5, 10];
+export const WIDEST_RADIUS_KM = Math.max(...RADIUS_CHOICES_KM);
 export const DEFAULT_RADIUS_KM = 3;
 
 export const DEFAULT_NOTIFY_PREFS = Object.fromEntries(

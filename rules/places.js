@@ -4,7 +4,7 @@ import { typeFilter } from "./postFields.js";
 import { rateLimit } from "./rateLimits.js";
 import { MINUTE } from "./time.js";
 
-export const ADDRESS_LENGTH = { min: 1, max: 200 };
+const ADDRESS_LENGTH = { min: 1, max: 200 };
 
 export const ADDRESS_NOT_FOUND = "We couldn't find that address.";
 

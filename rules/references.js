@@ -3,7 +3,7 @@ import { flag, text } from "./fields.js";
 import { whyNotContribute, wrongState } from "./refusals.js";
 import { DAY, hasPassed, later } from "./time.js";
 
-export const REFERENCE_DAYS = 14;
+const REFERENCE_DAYS = 14;
 export const SENTENCE_LENGTH = { max: 200 };
 
 export const referenceSchema = z.object({

@@ -19,7 +19,7 @@ export const REASON_LABELS = {
 };
 
 export const NOTE_LENGTH = { max: 500 };
-export const MAX_ATTACHED_MESSAGES = 20;
+const MAX_ATTACHED_MESSAGES = 20;
 export const REPORTERS_TO_HIDE = 3;
 
 export const REPORTS_A_DAY = rateLimit("reports", 20, DAY, "You can send 20 reports a day.");

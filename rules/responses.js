@@ -4,7 +4,7 @@ import { POST_LENGTHS } from "./postFields.js";
 import { isListed, stageAt, stateRefusal, whyNoPlace, whyNotManage } from "./postLife.js";
 import { notAllowed, refusal, whyNotContribute, wrongState } from "./refusals.js";
 
-export const MAX_RESPONSES_PER_POST = 3;
+const MAX_RESPONSES_PER_POST = 3;
 export const LIVE_STATES = ["pending", "accepted"];
 
 /** Why a response ended, by its `endReason`. A block is never named, so that it cannot be detected. */

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { distanceKm } from "./distance.js";
 import { choice, id, pageQuerySchema, searchText } from "./fields.js";
-import { CATEGORY_LABELS, RADIUS_CHOICES_KM } from "./members.js";
+import { CATEGORY_LABELS, WIDEST_RADIUS_KM } from "./members.js";
 import { POST_TYPES } from "./postFields.js";
 import { isListed, stateRefusal, whyNotManage } from "./postLife.js";
 import { rateLimit } from "./rateLimits.js";
@@ -18,8 +18,6 @@ export const INVITATIONS_TO_ONE_A_DAY = rateLimit(
     DAY,
     "You can invite the same business twice a day.",
 );
-
-const INVITATION_REACH_KM = Math.max(...RADIUS_CHOICES_KM);
 
 export const directoryQuerySchema = pageQuerySchema.extend({
     q: searchText.optional(),
@@ -42,7 +40,7 @@ export const whyNotSaveSearch = (saved) =>
         : notAllowed(`You can keep ${MAX_SAVED_SEARCHES} searches. Remove one to save another.`);
 
 const isInReach = (places, business) =>
-    places.some((place) => distanceKm(place, business) <= INVITATION_REACH_KM);
+    places.some((place) => distanceKm(place, business) <= WIDEST_RADIUS_KM);
 
 export const whyNotInvite = (member, post, business, now) =>
     whyNotManage(member, post) ??

@@ -18,12 +18,18 @@ const olderThan = ({ time, id }, field) => ({
     [Op.or]: [{ [field]: { [Op.lt]: time } }, { id: { [Op.lt]: id } }],
 });
 
+/** The first `limit` rows, with a cursor if more were found. */
+export const pageOf = (rows, limit, cursorOf) => ({
+    items: rows.slice(0, limit),
+    nextCursor: rows.length > limit ? cursorOf(rows[limit - 1]) : null,
+});
+
 /** One page of a model's rows, newest first, as `{items, nextCursor}`. */
 export async function findPage(
     Model,
     { where, newestBy = "createdAt", ...options },
     { cursor, limit },
-    present,
+    present = (row) => row,
 ) {
     const rows = await Model.findAll({
         ...options,
@@ -34,9 +40,6 @@ export async function findPage(
         ],
         limit: limit + 1,
     });
-    const last = rows[limit - 1];
-    return {
-        items: rows.slice(0, limit).map((row) => present(row)),
-        nextCursor: rows.length > limit ? cursorAt(last[newestBy], last.id) : null,
-    };
+    const { items, nextCursor } = pageOf(rows, limit, (last) => cursorAt(last[newestBy], last.id));
+    return { items: items.map((row) => present(row)), nextCursor };
 }

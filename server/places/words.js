@@ -1,6 +1,6 @@
-// The gazetteer stores keys made here. Changing how one is made means importing every file again.
+import { inPlainLetters } from "../spelling.js";
 
-const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ð: "d", þ: "th", ı: "i", ħ: "h" };
+// The gazetteer stores keys made here. Changing how one is made means importing every file again.
 
 /** Each short form, with the words that people write it for. */
 const LONG_FORMS = {
@@ -63,13 +63,7 @@ const SHORT_FORMS = new Map([
 export function wordsOf(text) {
     // Most of the million names that are loaded at the first start need none of the slow steps.
     if (/^[\w .'-]*$/.test(text)) return text.toLowerCase().match(/[a-z\d]+/g) ?? [];
-    const plain = text
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(/[\p{M}ʻʼ]/gu, "")
-        .replace(/[ßæœøłđðþıħ]/g, (letter) => PLAIN_LETTERS[letter])
-        .replaceAll("&", " and ");
-    return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+    return inPlainLetters(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 /** One spelling for a word's many: "Mühlenstraße", "Muehlenstr." and "Muhlenstrasse" agree, as do "5th" and "5". */
@@ -88,17 +82,3 @@ export const houseNumberKey = (number) =>
     wordsOf(number)
         .join("-")
         .replace(/-(?=\D)/g, "");
-
-const ALPHABET = [..."abcdefghijklmnopqrstuvwxyz"];
-
-/** Every key that is one slip away: a letter added, dropped, changed, or swapped with the next. */
-export function keysOneSlipFrom(key) {
-    const keys = new Set();
-    for (let at = 0; at <= key.length; at += 1) {
-        const [head, tail] = [key.slice(0, at), key.slice(at)];
-        keys.add(head + tail.slice(1)).add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-        for (const letter of ALPHABET) keys.add(head + letter + tail).add(head + letter + tail.slice(1));
-    }
-    keys.delete(key);
-    return keys;
-}

@@ -5,18 +5,18 @@ import { pick } from "./pick.js";
 const PROPOSAL_FIELDS = ["id", "responseId", "proposerId", "confirmedAt"];
 const SIDE_FIELDS = ["what", "amount", "currency"];
 
-export const presentHandover = (handover) => pick(handover, [...PROPOSAL_FIELDS, "startsAt", "place"]);
+const presentHandover = (handover) => pick(handover, [...PROPOSAL_FIELDS, "startsAt", "place"]);
 
 /** A valuation's two amounts from one party's side. */
 export const amountsFor = (memberId, { proposerId, given, received }) =>
     memberId === proposerId ? { given, received } : { given: received, received: given };
 
-export const presentValuation = (valuation, viewer) => ({
+const presentValuation = (valuation, viewer) => ({
     ...pick(valuation, [...PROPOSAL_FIELDS, "currency"]),
     ...amountsFor(viewer.id, valuation),
 });
 
-export const presentReference = (reference) =>
+const presentReference = (reference) =>
     pick(reference, ["id", "authorId", "wouldDealAgain", "sentence", "createdAt", "shownAt"]);
 
 export const presentPublicReference = (reference) => ({

@@ -1,6 +1,6 @@
 import { withoutAsker } from "./asker.js";
 import { describedTrades } from "./cues.js";
-import { hasMeaning, isDistinctive, isListed, respell } from "./english.js";
+import { hasMeaning, isDistinctive, isInVocabulary, respell } from "./english.js";
 import { mentionsAmong } from "./mentions.js";
 import { isActivity, subjectsOf } from "./subjects.js";
 import { TRADE_PHRASES, TRADES, WORK_PHRASES } from "./vocabulary.js";
@@ -83,7 +83,7 @@ export function classify(text, side) {
 
     // Beside a known trade, stray words are mostly detail ("a logo, ideally minimalist").
     const isOwnSubject = (subject) =>
-        meant.length === 0 || (side === "offer" && subject.tokens.some((token) => !isListed(token)));
+        meant.length === 0 || (side === "offer" && subject.tokens.some((token) => !isInVocabulary(token)));
     const unknown = subjects.filter((subject) => subject.mentions.length === 0 && isOwnSubject(subject));
 
     return {

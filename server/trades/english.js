@@ -31,7 +31,7 @@ const LISTED_BY_SLIP = new Map(
 
 export const isRealWord = (word) => REAL_WORDS.has(word);
 
-export const isListed = (token) => LISTED_STEMS.has(token.stem);
+export const isInVocabulary = (token) => LISTED_STEMS.has(token.stem);
 
 /** Turns "plumer" into "plumber". A real word is never changed. */
 export function respell(word) {

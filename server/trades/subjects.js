@@ -1,4 +1,4 @@
-import { hasMeaning, isListed, isRare } from "./english.js";
+import { hasMeaning, isInVocabulary, isRare } from "./english.js";
 import { GRAMMAR, isBoundary, isFullStop, isJoiner, opensSetting } from "./words.js";
 
 const BEFORE_VERB = new Set(["to", "can", "will", "could", "i", "we", "ill", "help"]);
@@ -65,7 +65,7 @@ function hasUnlistedSubject(part, next) {
     if (PLACING.has(next?.opener.word) && onlyHints(next)) return part.tokens.some(hasMeaning);
     if (!["for", "at"].includes(next?.opener.word)) return false;
     if (onlyHints(next)) return part.tokens.some(isRare);
-    const isUnlisted = (token) => isRare(token) && !isListed(token);
+    const isUnlisted = (token) => isRare(token) && !isInVocabulary(token);
     return part.tokens.some(isUnlisted) && GRAMMAR.definite.has(next.tokens[0].article);
 }
 

@@ -4,6 +4,7 @@ import path from "node:path";
 
 const sources = readdirSync(import.meta.dirname, { recursive: true })
     .filter((file) => /\.(js|yaml)$/.test(file))
+    .concat("../spelling.js")
     .sort()
     .map((file) => readFileSync(path.join(import.meta.dirname, file), "utf8"));
 

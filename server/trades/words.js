@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { load } from "js-yaml";
 import { stem } from "porter2";
+import { inPlainLetters } from "../spelling.js";
 
 export const VOCABULARY_FOLDER = new URL("vocabulary/", import.meta.url);
 
@@ -15,14 +16,12 @@ export const GRAMMAR = Object.fromEntries(
     ]),
 );
 
-export const COMMA = ",";
-export const FULL_STOP = ".";
+const COMMA = ",";
+const FULL_STOP = ".";
 
 export function plainWords(text) {
-    const plain = text
-        .normalize("NFKD")
-        .toLowerCase()
-        .replace(/\p{M}|['’]s\b|['’]/gu, "")
+    const plain = inPlainLetters(text)
+        .replace(/['’]s\b|['’]/gu, "")
         .replace(/\be-mail/g, "email")
         .replace(/(?<=\p{L}{3})iz(?=e|ing|ation)/gu, "is")
         .replace(/[&+]/g, " and ")

@@ -6,7 +6,7 @@ import { acceptedChat, complete, refer } from "../support/exchanges.js";
 import { joinWithSwap, matchKindsOf, SERVICES } from "../support/matches.js";
 import { joinStreet, newStreet, startChat } from "../support/members.js";
 import { block, joinAsModerator, reportOn, reportPost } from "../support/moderation.js";
-import { kindsOf } from "../support/notices.js";
+import { kindsOf, urgentPost } from "../support/notices.js";
 import { foodPost, idsOf } from "../support/posts.js";
 import { serverForFile } from "../support/serverForFile.js";
 
@@ -104,6 +104,15 @@ test("a suspended moderator no longer sees hidden posts", async () => {
     await colleague.suspend(moderator);
 
     await assertRefused(moderator.request("GET", `/posts/${post.id}`), 404, "not_found");
+});
+
+test("a post is not spread to the neighbours once its author is suspended", async () => {
+    const [author, neighbour] = await joinStreet(server, 2);
+    await author.publish(urgentPost(server));
+    await (await joinAsModerator(server)).suspend(author);
+    await server.runQueuedJobs();
+
+    assert.equal(await server.db.Notice.count({ where: { memberId: neighbour.id } }), 0);
 });
 
 test("two members at the South Pole see and match each other's swaps", async () => {

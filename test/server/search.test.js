@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { coverCircle, geohashOf } from "@goodturn/rules/geohash";
 import { earlier, HOUR, SECOND } from "@goodturn/rules/time";
-import { POST_READING, readingOf } from "../../server/actions/matches/readings.js";
+import { POST_READING, readingOf } from "../../server/actions/readings.js";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block, joinAsModerator } from "../support/moderation.js";
 import { foodPost, helpPost, idsOf, itemPost, swapPost } from "../support/posts.js";
@@ -29,7 +29,7 @@ const [author, reader] = await joinStreet(server, 2, street);
 const swap = (title, offerText) =>
     swapPost({ title, offerText, wantText: "A haircut", description: "Any weekday suits." });
 for (const post of [
-    share(CHAIRS, "Solid beech, and stackable."),
+    share(CHAIRS, "Solid beech, and stackable. From our smørrebrød bar."),
     share(MACHINE, "Кофемолка, in working order."),
     share(NOVELS),
     swap(LEDGERS, "Bookkeeping and VAT returns"),
@@ -47,6 +47,7 @@ for (const [q, expected] of [
     ["chairs for", [CHAIRS]],
     ["ch cafe", []],
     ["beech", [CHAIRS]],
+    ["smorrebrod", [CHAIRS]],
     ["КОФЕМ", [MACHINE]],
     ["leaks", [TAP]],
     ["books", [NOVELS, LEDGERS]],

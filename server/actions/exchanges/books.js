@@ -1,5 +1,5 @@
 import { DAY, earlier, later } from "@goodturn/rules/time";
-import { cursorAt, readCursor } from "../../db/paging.js";
+import { cursorAt, pageOf, readCursor } from "../../db/paging.js";
 import { COMPLETED_ENTRIES } from "../../db/queries/exchanges.js";
 import { presentBookedSide } from "../../presenters/exchanges.js";
 import { exchangesCsv } from "../../presenters/files/exchangesCsv.js";
@@ -50,13 +50,11 @@ function summarise(year, rows) {
     return {
         year,
         counts: { given: given.length, received: received.length },
-        totals: [...currencies]
-            .sort()
-            .map((currency) => ({
-                currency,
-                given: sumIn(currency, given),
-                received: sumIn(currency, received),
-            })),
+        totals: [...currencies].sort().map((currency) => ({
+            currency,
+            given: sumIn(currency, given),
+            received: sumIn(currency, received),
+        })),
     };
 }
 
@@ -74,11 +72,7 @@ const isOlderThan =
 export async function listExchanges(context, member, { year, cursor, limit }) {
     const all = await findRowsOfYear(context, member, year);
     const rows = cursor ? all.filter(isOlderThan(readCursor(cursor))) : all;
-    const last = rows[limit - 1];
-    return {
-        items: rows.slice(0, limit),
-        nextCursor: rows.length > limit ? cursorAt(last.completedAt, last.id) : null,
-    };
+    return pageOf(rows, limit, ({ completedAt, id }) => cursorAt(completedAt, id));
 }
 
 export const exportYear = async (context, member, { year }) =>

@@ -1,9 +1,9 @@
 import { isWithinRadius } from "@goodturn/rules/distance";
-import { isListed } from "@goodturn/rules/postLife";
 import { MATCH_NOTICES_A_DAY } from "@goodturn/rules/matches";
-import { RADIUS_CHOICES_KM } from "@goodturn/rules/members";
+import { WIDEST_RADIUS_KM } from "@goodturn/rules/members";
 import { tryToSpend } from "../allowances.js";
 import { recordNotices } from "../notices/record.js";
+import { isInFeeds } from "../posts/listed.js";
 import { findMatches, postIdsOf } from "./find.js";
 
 // One swap can be taken up only once, so it is not worth the attention of a whole city.
@@ -42,10 +42,10 @@ async function isNews({ db }, { memberId, kind, onceKey }, transaction) {
 /** Tells each neighbour of the best match that a swap gives them. Its author sees theirs on the post. */
 export async function noticeMatches(context, { postId }) {
     const post = await context.db.Post.findByPk(postId, { include: "author" });
-    if (post?.authorStatus !== "active" || !isListed(post, context.clock.now())) return;
+    if (!isInFeeds(post, context.clock.now())) return;
 
     // A neighbour may reach further than the author does.
-    const radiusKm = Math.max(...RADIUS_CHOICES_KM);
+    const radiusKm = WIDEST_RADIUS_KM;
     const { own, matches } = await findMatches(context, { post, author: post.author, radiusKm });
     const bestByMember = new Map();
     for (const notice of matches.flatMap((match) => noticesOf(match, own))) {

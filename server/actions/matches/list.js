@@ -1,11 +1,11 @@
 import { canHaveMatches, MATCHES_PREVIEWED } from "@goodturn/rules/matches";
 import { whyNotManage } from "@goodturn/rules/postLife";
-import { Op } from "sequelize";
-import { badCursor, findPage } from "../../db/paging.js";
+import { badCursor } from "../../db/paging.js";
 import { POSTS_BY_ID } from "../../db/queries/matches.js";
 import { refuseIf } from "../../errors.js";
 import { presentMatch } from "../../presenters/matches.js";
 import { presentPost } from "../../presenters/posts.js";
+import { findOwnListedPosts } from "../posts/listed.js";
 import { findVisiblePost } from "../posts/read.js";
 import { findProposals, isRingOf } from "../rings/read.js";
 import { findMatches, isMatchNamed, postIdsOf } from "./find.js";
@@ -70,15 +70,9 @@ export async function listPostMatches(context, member, postId, { cursor = "0", l
 /** The member's open swaps, newest first, each with its best few matches. */
 export async function gatherMatches(context, member, { cursor, limit }) {
     const now = context.clock.now();
-    const where = {
-        authorId: member.id,
-        type: "swap",
-        stage: "open",
-        isHidden: false,
-        expiresAt: { [Op.gt]: now },
-    };
     const page = { cursor, limit: Math.min(limit, SWAPS_A_PAGE) };
-    const { items, nextCursor } = await findPage(context.db.Post, { where }, page, async (post) => {
+    const { items: posts, nextCursor } = await findOwnListedPosts(context, member, page, { type: "swap" });
+    const items = posts.map(async (post) => {
         const { matches, ...swap } = await matchesOf(context, member, post);
         return {
             id: post.id,

@@ -3,7 +3,7 @@ import { notFound } from "../../errors.js";
 import { presentSelf } from "../../presenters/members.js";
 import { lockStayingAccount } from "../accounts/lockAccount.js";
 import { restoreRestrictions } from "../deletion/restrictions.js";
-import { MEMBER_READING, readingOf } from "../matches/readings.js";
+import { MEMBER_READING, readingOf } from "../readings.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 import { directoryChoiceAfter } from "../search/directory.js";

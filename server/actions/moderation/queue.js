@@ -16,7 +16,6 @@ export async function listQueue({ db, clock }, moderator, page) {
             include: ["subject", "post"],
         },
         page,
-        (report) => report,
     );
     const reports = await db.Report.findAll({
         where: { state: "open", targetId: firsts.map(({ targetId }) => targetId) },

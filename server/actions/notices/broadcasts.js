@@ -1,14 +1,12 @@
 import { cellsAround } from "@goodturn/rules/geohash";
-import { RADIUS_CHOICES_KM } from "@goodturn/rules/members";
+import { WIDEST_RADIUS_KM } from "@goodturn/rules/members";
 import { FOOD_ALERTS_A_DAY, MAX_NEARBY_NOTICES_A_DAY, URGENT_ALERTS_A_DAY } from "@goodturn/rules/notices";
-import { isListed } from "@goodturn/rules/postLife";
 import { DAY, earlier } from "@goodturn/rules/time";
 import { NEIGHBOURS_TO_TELL } from "../../db/queries/neighbourhood.js";
 import { tryToSpend } from "../allowances.js";
+import { isInFeeds } from "../posts/listed.js";
 import { NOTICE_KINDS } from "./kinds/index.js";
 import { hurryJob, recordNotices } from "./record.js";
-
-const WIDEST_RADIUS_KM = Math.max(...RADIUS_CHOICES_KM);
 
 /** The kinds that are mailed, with what a post becomes once its author has reached the limit. */
 const RATIONED = {
@@ -70,7 +68,7 @@ export const spreadBroadcast = (context) =>
         });
         if (!broadcast) return;
 
-        if (isListed(broadcast.post, context.clock.now())) {
+        if (isInFeeds(broadcast.post, context.clock.now())) {
             const kind = await rationedKind(context, broadcast, transaction);
             if (kind) await tellNeighbours(context, { kind }, broadcast.post, transaction);
         }

@@ -6,13 +6,13 @@ import { credible, shortlist } from "../../places/ranking/shortlist.js";
 import { respeltStreets, suspectTowns } from "../../places/ranking/slips.js";
 import { rankTowns } from "../../places/ranking/towns.js";
 import { readAddress } from "../../places/readAddress.js";
-import { keysOneSlipFrom } from "../../places/words.js";
 import { creditFor, presentCandidates } from "../../presenters/places.js";
+import { oneSlipFrom } from "../../spelling.js";
 import { spendAllowance } from "../allowances.js";
 
 async function matchTowns(db, phrases, { isSlip }) {
     if (phrases.length === 0) return [];
-    const spellings = phrases.map(({ key }) => (isSlip ? keysOneSlipFrom(key) : new Set([key])));
+    const spellings = phrases.map(({ key }) => (isSlip ? oneSlipFrom(key) : new Set([key])));
     const towns = await db.run(TOWNS_NAMED, { keys: spellings.flatMap((keys) => [...keys]) });
     return phrases.flatMap((phrase, index) =>
         towns.filter(({ key }) => spellings[index].has(key)).map((town) => ({ town, phrase, isSlip })),

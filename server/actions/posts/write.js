@@ -8,7 +8,7 @@ import { truePlaceOf } from "../../presenters/members.js";
 import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { queueMatchNotices } from "../matches/announce.js";
-import { POST_READING, readingOf } from "../matches/readings.js";
+import { POST_READING, readingOf } from "../readings.js";
 import { lockMember } from "../members/lockMember.js";
 import { broadcastPost } from "../notices/broadcasts.js";
 import { noticeEdit } from "../notices/responseNotices.js";

@@ -30,7 +30,7 @@ export function announcePost({ events }, { post, responses }, change, transactio
     events.send([...audience], { type: "post", id: post.id, change }, transaction);
 }
 
-export function announceResponse({ events }, { id, postId, postAuthorId, responderId, state }, transaction) {
+function announceResponse({ events }, { id, postId, postAuthorId, responderId, state }, transaction) {
     events.send([postAuthorId, responderId], { type: "response", id, postId, state }, transaction);
 }
 

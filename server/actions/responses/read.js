@@ -8,7 +8,7 @@ import { findVisiblePost } from "../posts/read.js";
 const staying = (association) => ({ association, where: { status: { [Op.ne]: "deleting" } } });
 
 /** Query options for the responses that a member is a party to and may see. */
-export const visibleResponses = (db, member, where) => ({
+const visibleResponses = (db, member, where) => ({
     where: {
         ...where,
         [Op.or]: { postAuthorId: member.id, responderId: member.id },

@@ -1,9 +1,9 @@
-import { isListed } from "@goodturn/rules/postLife";
 import { hasFallenThrough, RING_SIZE, ringStateAt } from "@goodturn/rules/rings";
 import { literal, Op } from "sequelize";
 import { findPage } from "../../db/paging.js";
 import { notFound } from "../../errors.js";
 import { presentRing } from "../../presenters/rings.js";
+import { isInFeeds } from "../posts/listed.js";
 
 const WHOLE_RING = [
     { association: "seats", include: ["member", "post"], separate: true, order: ["place"] },
@@ -16,7 +16,7 @@ function stateOf(ring, blocks, now) {
         if (legs.length < RING_SIZE || legs.some((leg) => hasFallenThrough(leg.state))) return "broken";
         return legs.every((leg) => leg.state === "completed") ? "completed" : state;
     }
-    const openSeats = seats.filter(({ post }) => isListed(post, now) && post.authorStatus === "active");
+    const openSeats = seats.filter(({ post }) => isInFeeds(post, now));
     const canGoAhead = openSeats.length === RING_SIZE && blocks.length === 0;
     return state === "proposed" && !canGoAhead ? "lapsed" : ringStateAt(ring, now);
 }
@@ -81,7 +81,7 @@ export async function listRings(context, member, page) {
         `(SELECT ring_id FROM ring_seats WHERE member_id = ${sequelize.escape(member.id)})`,
     );
     const options = { where: { id: { [Op.in]: seated } }, include: WHOLE_RING };
-    const { items, nextCursor } = await findPage(Ring, options, page, (ring) => ring);
+    const { items, nextCursor } = await findPage(Ring, options, page);
     const rings = await asTheyStand(context, items);
     return { items: rings.map((ring) => presentRing(ring, member)), nextCursor };
 }

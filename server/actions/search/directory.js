@@ -1,7 +1,7 @@
 import { id } from "@goodturn/rules/fields";
 import { cellsAround } from "@goodturn/rules/geohash";
 import * as z from "zod";
-import { badCursor } from "../../db/paging.js";
+import { badCursor, pageOf } from "../../db/paging.js";
 import { DIRECTORY_PAGE, DIRECTORY_SEARCH } from "../../db/queries/directory.js";
 import { isInDirectory, presentCard, truePlaceOf } from "../../presenters/members.js";
 import { lookUp } from "./lookUp.js";
@@ -25,11 +25,8 @@ export function listBusinesses({ db }, member, { q, category, cursor = FIRST_PAG
 
     async function find(queries) {
         const rows = await db.run(q ? DIRECTORY_SEARCH : DIRECTORY_PAGE, { ...values, ...queries });
-        const last = rows[limit - 1];
-        return {
-            items: rows.slice(0, limit).map(presentCard),
-            nextCursor: rows.length > limit ? `${last.km}_${last.id}` : null,
-        };
+        const { items, nextCursor } = pageOf(rows, limit, (last) => `${last.km}_${last.id}`);
+        return { items: items.map(presentCard), nextCursor };
     }
     return q ? lookUp(q, cells, find) : find();
 }

@@ -1,8 +1,6 @@
 import { wrongState } from "@goodturn/rules/refusals";
 import { LIVE_STATES } from "@goodturn/rules/responses";
 import { INVITATIONS_A_DAY, INVITATIONS_TO_ONE_A_DAY, whyNotInvite } from "@goodturn/rules/search";
-import { Op } from "sequelize";
-import { findPage } from "../../db/paging.js";
 import { refuseIf } from "../../errors.js";
 import { truePlaceOf } from "../../presenters/members.js";
 import { presentPost } from "../../presenters/posts.js";
@@ -13,20 +11,20 @@ import { keyedHash } from "../hashes.js";
 import { findVisibleMember } from "../members/cards.js";
 import { lockMember } from "../members/lockMember.js";
 import { recordNotices } from "../notices/record.js";
+import { findOwnListedPosts } from "../posts/listed.js";
 import { lockVisibleDeal } from "../responses/deal.js";
 
 /** The member's own open posts, each saying whether this business has been invited to it. */
 export async function listInvitations(context, member, memberId, page) {
     const { db, clock } = context;
     await findVisibleMember(context, member, memberId);
-    const now = clock.now();
-    const where = { authorId: member.id, stage: "open", isHidden: false, expiresAt: { [Op.gt]: now } };
-    const posts = await findPage(db.Post, { where }, page, (post) => presentPost(post, member, now));
-    const sent = await db.Invitation.findAll({
-        where: { memberId, postId: posts.items.map(({ id }) => id) },
-    });
-    const isInvited = (post) => sent.some(({ postId }) => postId === post.id);
-    return { ...posts, items: posts.items.map((post) => ({ ...post, isInvited: isInvited(post) })) };
+    const { items: posts, nextCursor } = await findOwnListedPosts(context, member, page);
+    const sent = await db.Invitation.findAll({ where: { memberId, postId: posts.map(({ id }) => id) } });
+    const items = posts.map((post) => ({
+        ...presentPost(post, member, clock.now()),
+        isInvited: sent.some(({ postId }) => postId === post.id),
+    }));
+    return { items, nextCursor };
 }
 
 async function whyNeedless({ db }, { postId, memberId }, transaction) {

@@ -1,13 +1,13 @@
-import { isListed } from "@goodturn/rules/postLife";
 import { isSameSearch, MAX_SEARCH_NOTICES_A_DAY, whyNotSaveSearch } from "@goodturn/rules/search";
 import { findPage } from "../../db/paging.js";
 import { SEARCHERS_TO_TELL } from "../../db/queries/search.js";
 import { notFound, refuseIf } from "../../errors.js";
 import { presentSavedSearch } from "../../presenters/search.js";
 import { createOnce } from "../createOnce.js";
-import { readingOf, SAVED_SEARCH_READING } from "../matches/readings.js";
 import { lockMember } from "../members/lockMember.js";
 import { tellNeighbours } from "../notices/broadcasts.js";
+import { isInFeeds } from "../posts/listed.js";
+import { readingOf, SAVED_SEARCH_READING } from "../readings.js";
 
 const SEARCHERS = { kind: "search_hit", audience: SEARCHERS_TO_TELL, maxNotices: MAX_SEARCH_NOTICES_A_DAY };
 
@@ -47,6 +47,6 @@ export const queueSearchNotices = ({ jobs }, post, transaction) =>
 /** Tells each neighbour with a saved search that a new post fits, once. */
 export async function noticeSavedSearches(context, { postId }) {
     const post = await context.db.Post.findByPk(postId);
-    if (post?.authorStatus !== "active" || !isListed(post, context.clock.now())) return;
+    if (!isInFeeds(post, context.clock.now())) return;
     await context.db.transaction((transaction) => tellNeighbours(context, SEARCHERS, post, transaction));
 }

@@ -1,5 +1,6 @@
+import { oneSlipFrom } from "../../spelling.js";
 import { hasDigit, lengthOf } from "../readAddress.js";
-import { keysOneSlipFrom, wordKey } from "../words.js";
+import { wordKey } from "../words.js";
 import { isFree, isUnexplained } from "./evidence.js";
 
 // A shorter name is one slip from dozens of others.
@@ -32,7 +33,7 @@ export function suspectTowns(query, best) {
 function respellingsOf(street) {
     const words = street.text.split(" ").map(wordKey);
     const [start, end] = [words[0], words.at(-1)].map((word) => (word.length <= 3 ? word : ""));
-    return [...keysOneSlipFrom(street.key)].filter((key) => key.startsWith(start) && key.endsWith(end));
+    return [...oneSlipFrom(street.key)].filter((key) => key.startsWith(start) && key.endsWith(end));
 }
 
 /** Readings of the address as a house in a misspelt street, within `area`. */

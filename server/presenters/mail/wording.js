@@ -6,7 +6,7 @@ const inZone = (instant, { timeZone }, parts) =>
     new Date(instant).toLocaleString("en-GB", { ...parts, timeZone });
 
 /** "Saturday 27 March", where the member is. */
-export const dayFor = (member, instant) =>
+const dayFor = (member, instant) =>
     inZone(instant, member, { weekday: "long", day: "numeric", month: "long" });
 
 /** "Saturday 27 March, 17:00", where the member is. */

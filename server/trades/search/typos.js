@@ -1,10 +1,10 @@
 import { stem } from "porter2";
+import { oneSlipFrom } from "../../spelling.js";
 import { isRealWord } from "../english.js";
 import { TRADE_PHRASES } from "../vocabulary.js";
 
 // Corrections come from the dictionary and the vocabulary, never from what members wrote, so they give nothing away.
 
-const LETTERS = [..."abcdefghijklmnopqrstuvwxyz"];
 const MIN_OPENING_LENGTH = 5;
 
 const isForgivable = (word) => /^\p{L}{4,20}$/u.test(word);
@@ -22,16 +22,6 @@ export function slipTermsOf(word) {
     return [word, ...letters.map((_, at) => letters.toSpliced(at, 1).join(""))].map((slip) => `~${slip}`);
 }
 
-/** Every spelling with one letter dropped, added or changed, or with two neighbours swapped. */
-const spellingsNear = (word) =>
-    Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)]).flatMap(
-        ([head, tail]) => [
-            head + tail.slice(1),
-            head + tail.charAt(1) + tail.charAt(0) + tail.slice(2),
-            ...LETTERS.flatMap((letter) => [head + letter + tail, head + letter + tail.slice(1)]),
-        ],
-    );
-
 /** "Chars" may be meant for "chairs", but whoever types "cake" does not mean "take". */
 function mayBeMistyped(word) {
     const isOfTrade = [word, word.replace(/s$/, "")].some((form) => LISTED_OPENINGS.has(form));
@@ -40,8 +30,8 @@ function mayBeMistyped(word) {
 
 /** The terms that a mistyped word may have meant. */
 export const correctionsOf = (word) =>
-    mayBeMistyped(word) ? [...spellingsNear(word).filter(isRealWord).map(stem), ...slipTermsOf(word)] : [];
+    mayBeMistyped(word) ? [...[...oneSlipFrom(word)].filter(isRealWord).map(stem), ...slipTermsOf(word)] : [];
 
 /** The same for a word that is still being typed: "bookee" is on its way to "bookkeeper". */
 export const openingsNear = (word) =>
-    mayBeMistyped(word) ? spellingsNear(word).filter((spelling) => LISTED_OPENINGS.has(spelling)) : [];
+    mayBeMistyped(word) ? [...oneSlipFrom(word)].filter((spelling) => LISTED_OPENINGS.has(spelling)) : [];

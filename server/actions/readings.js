@@ -1,9 +1,9 @@
 import { Op } from "sequelize";
-import { updateRows } from "../../db/queries/updateRows.js";
-import { readSwap } from "../../trades/fit.js";
-import { standingQueryOf } from "../../trades/search/query.js";
-import { termsOfBusiness, termsOfPost } from "../../trades/search/terms.js";
-import { VOCABULARY_VERSION } from "../../trades/version.js";
+import { updateRows } from "../db/queries/updateRows.js";
+import { readSwap } from "../trades/fit.js";
+import { standingQueryOf } from "../trades/search/query.js";
+import { termsOfBusiness, termsOfPost } from "../trades/search/terms.js";
+import { VOCABULARY_VERSION } from "../trades/version.js";
 
 const BATCH_SIZE = 200;
 
