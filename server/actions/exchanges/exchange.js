@@ -9,9 +9,8 @@ export const otherPartyId = ({ member, response }) =>
     member.id === response.responderId ? response.postAuthorId : response.responderId;
 
 /** All that the two parties have settled about a response, from the member's side. */
-export async function readExchange(context, member, responseId) {
+async function gatherExchange(context, member, responseId) {
     const { Handover, Reference, Valuation } = context.db;
-    await findVisibleResponse(context, member, responseId);
     const where = { responseId };
     const [entries, handover, valuation, references] = await Promise.all([
         findOwnEntries(context, member, responseId),
@@ -20,6 +19,11 @@ export async function readExchange(context, member, responseId) {
         Reference.findAll({ where }),
     ]);
     return presentExchange({ entries, handover, valuation, references }, member, context.clock.now());
+}
+
+export async function readExchange(context, member, responseId) {
+    await findVisibleResponse(context, member, responseId);
+    return gatherExchange(context, member, responseId);
 }
 
 /** Runs `change(scene, transaction)` under the post's lock. The scene is the deal, with `member` and `response`. */
@@ -34,7 +38,7 @@ export async function changeExchange(context, caller, id, change) {
             transaction,
         );
     });
-    return readExchange(context, caller, id);
+    return gatherExchange(context, caller, id);
 }
 
 export const noticeToOtherParty = (scene, notice) => ({
