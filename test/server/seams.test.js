@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { MATCH_NOTICES_A_DAY } from "@goodturn/rules/matches";
 import { assertRefused } from "../support/caller.js";
 import { acceptedChat, complete, refer } from "../support/exchanges.js";
+import { eventually } from "../support/faults/eventually.js";
 import { joinWithSwap, matchKindsOf, SERVICES } from "../support/matches.js";
 import { joinStreet, newStreet, startChat } from "../support/members.js";
 import { block, joinAsModerator, reportOn, reportPost } from "../support/moderation.js";
@@ -114,6 +115,36 @@ test("a post is not spread to the neighbours once its author is suspended", asyn
 
     assert.equal(await server.db.Notice.count({ where: { memberId: neighbour.id } }), 0);
 });
+
+const STATUS_CHANGES = {
+    deletion: (member) => member.post("/deletion-requests"),
+    suspension: async (member) => (await joinAsModerator(server)).suspend(member),
+};
+
+for (const [name, change] of Object.entries(STATUS_CHANGES)) {
+    test(`a ${name} that waits for a post lets its holder go on to name the member`, async () => {
+        const { author, post } = await startChat(server);
+        const { sequelize } = server.db;
+        let changing;
+        await sequelize.transaction(async (transaction) => {
+            const sql = (text, id) => sequelize.query(text, { bind: [id], transaction });
+            await sql("SELECT FROM posts WHERE id = $1 FOR NO KEY UPDATE", post.id);
+            changing = change(author);
+            await eventually(async () => {
+                const [waiting] = await sequelize.query(
+                    "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+                );
+                assert.equal(waiting.length, 1);
+            });
+
+            // The lock that a foreign key takes. If it had to wait, the two would be deadlocked.
+            await assert.doesNotReject(
+                sql("SELECT FROM members WHERE id = $1 FOR KEY SHARE NOWAIT", author.id),
+            );
+        });
+        await changing;
+    });
+}
 
 test("two members at the South Pole see and match each other's swaps", async () => {
     const pole = { lat: -90, lng: 0, radiusKm: 10 };

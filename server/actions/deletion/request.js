@@ -4,6 +4,7 @@ import { pick } from "../../presenters/pick.js";
 import { redeemCode } from "../accounts/codes.js";
 import { lockAccount } from "../accounts/lockAccount.js";
 import { signOutEverywhere } from "../accounts/sessions.js";
+import { changeStatus } from "../members/changeStatus.js";
 import { endLiveResponses } from "../responses/endLiveResponses.js";
 import { lapseRingsOfMember } from "../rings/follow.js";
 
@@ -21,7 +22,7 @@ async function tellChatPartners({ db, events }, id, transaction) {
 
 async function withdrawMember(context, member, transaction) {
     // First: the status cascades to their posts and holds those, so no new response can follow.
-    await member.update({ status: "deleting" }, { transaction });
+    await changeStatus(context, member, { status: "deleting" }, transaction);
     await endLiveResponses(context, member, {}, transaction);
     await lapseRingsOfMember(context, member.id, transaction);
     await tellChatPartners(context, member.id, transaction);
@@ -36,7 +37,10 @@ export const requestDeletion = (context, memberId) =>
             (await db.DeletionRequest.findOne({ where: { memberId }, transaction })) ??
             (await db.DeletionRequest.create({ memberId, requestedAt: clock.now() }, { transaction }));
 
-        const member = await db.Member.findByPk(memberId, { lock: true, transaction });
+        const member = await db.Member.findByPk(memberId, {
+            lock: transaction.LOCK.NO_KEY_UPDATE,
+            transaction,
+        });
         if (member) await withdrawMember(context, member, transaction);
         await signOutEverywhere(context, memberId, transaction);
         return pick(request, ["id", "memberId", "requestedAt", "state"]);

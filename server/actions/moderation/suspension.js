@@ -4,6 +4,7 @@ import { findPage } from "../../db/paging.js";
 import { notFound, refuseIf } from "../../errors.js";
 import { hasLeft } from "../../presenters/members.js";
 import { presentSubject } from "../../presenters/reports.js";
+import { changeStatus } from "../members/changeStatus.js";
 import { recordDecision } from "./recordDecision.js";
 
 /** The member whom a decision is about, held so that two moderators take turns. They may be leaving. */
@@ -16,7 +17,7 @@ export async function lockSubject({ db }, moderator, id, transaction) {
 
 /** A member who is leaving stays "deleting", and `suspendedAt` alone says that they were suspended. */
 async function changeStanding(context, subject, { status, ...fields }, transaction) {
-    await subject.update(hasLeft(subject) ? fields : { ...fields, status }, { transaction });
+    await changeStatus(context, subject, hasLeft(subject) ? fields : { ...fields, status }, transaction);
     context.events.send([subject.id], { type: "member" }, transaction);
 }
 
