@@ -26,15 +26,16 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
     /** A create keeps its Idempotency-Key until the server has answered it, so Retry cannot make two. */
     async function send(method, path, body, options) {
         const keys = unansweredKeys.current;
-        if (method === "POST" && !keys.has(path)) keys.set(path, newId());
-        const idempotencyKey = options?.idempotencyKey ?? (method === "POST" ? keys.get(path) : undefined);
+        const create = serialize([path, body]);
+        if (method === "POST" && !keys.has(create)) keys.set(create, newId());
+        const idempotencyKey = options?.idempotencyKey ?? (method === "POST" ? keys.get(create) : undefined);
         const reply = await api
             .request(method, path, { ...options, body, idempotencyKey })
             .catch((failure) => {
-                if (!failure.isTemporary) keys.delete(path);
+                if (!failure.isTemporary) keys.delete(create);
                 throw failure;
             });
-        keys.delete(path);
+        keys.delete(create);
         reads.learn(method, path, reply);
         return reply;
     }

@@ -4,6 +4,7 @@ import { useFeed } from "../../hooks/useFeed";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useServerData } from "../../hooks/useServerData";
 import { useSession } from "../../hooks/useSession";
+import { loseNextReply } from "../support/app/lostReply";
 import { apiError, createMemoryServer, openHook, passTime } from "../support/app/openApp";
 import { postFields } from "../support/memory/neighbours";
 
@@ -31,6 +32,15 @@ describe("useAction", () => {
         expect(retry).toBe(first);
         expect(next).not.toBe(first);
         expect(publish.current.error.fields).toEqual({ title: "Use at least 5 characters." });
+    });
+
+    test("gives a different create its own key, while the first is still unanswered", async () => {
+        const publish = await openHook(server, usePublish, { as: ada });
+        loseNextReply(server);
+        for (const title of ["First post", "Second post", "First post"])
+            await act(() => publish.current.run({ title }));
+
+        expect(server.db.posts).toMatchObject([{ title: "Second post" }, { title: "First post" }]);
     });
 
     test("joins a double press, runs a different write after it, and refreshes open lists", async () => {
