@@ -1,4 +1,5 @@
 import { isWithinRadius } from "@goodturn/rules/distance";
+import { hasPassed } from "@goodturn/rules/time";
 import { useMemo } from "react";
 import { withQuery } from "../utils/paths";
 import { useFeed } from "./useFeed";
@@ -20,7 +21,7 @@ export function useMapPins(type) {
     const pins = useMemo(
         () =>
             known.filter(
-                (pin) => new Date(pin.expiresAt) > now && isWithinRadius({ lat, lng, radiusKm }, pin),
+                (pin) => !hasPassed(pin.expiresAt, now) && isWithinRadius({ lat, lng, radiusKm }, pin),
             ),
         [known, now, lat, lng, radiusKm],
     );

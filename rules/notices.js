@@ -11,7 +11,7 @@ export const NOTIFY_TOGGLES = {
     responses: on("Responses", "Someone responds to your post, or accepts your offer", "response"),
     messages: on("Messages", "A chat has been unread for ten minutes", "message"),
     nearbyHelp: on("Nearby help", "A neighbour needs a hand. Only urgent posts are e-mailed", "help"),
-    matches: on("Matches", "Your swap has a new two-way match or ring"),
+    matches: on("Matches", "Your swap has a new two-way match or ring", "match"),
     savedSearches: on("Saved searches", "A new post fits a search that you saved", "search"),
     invitations: on("Invitations", "A neighbour invites you to their post", "invitation"),
     nearbyFood: optIn("Surplus food", "Food is given away within your radius", "food"),

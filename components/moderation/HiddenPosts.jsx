@@ -1,6 +1,8 @@
+import { whyNotJudge } from "@goodturn/rules/moderation";
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { useConfirmedAction } from "../../hooks/useConfirmedAction";
+import { useMember } from "../../hooks/useMember";
 import { formatDay } from "../../utils/format";
 import { Button, Card, EmptyState, PagedList, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
@@ -20,6 +22,7 @@ const unhiding = ({ id }) => ({
 
 export function HiddenPosts() {
     const router = useRouter();
+    const moderator = useMember();
     const unhide = useConfirmedAction(unhiding);
 
     const renderPost = ({ item: post }) => (
@@ -44,6 +47,7 @@ export function HiddenPosts() {
                     className="flex-1"
                     icon="eye"
                     label="Unhide"
+                    disabledReason={whyNotJudge(moderator, post.authorId)?.message}
                     onPress={() => unhide.run(post)}
                 />
             </View>

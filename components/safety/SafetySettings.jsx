@@ -1,3 +1,4 @@
+import { whyNotModerate } from "@goodturn/rules/moderation";
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { formatCount } from "../../utils/format";
@@ -5,7 +6,8 @@ import { Section, SettingsRow } from "../kit";
 
 export function SafetySettings() {
     const router = useRouter();
-    const { blockedIds, role } = useMember();
+    const member = useMember();
+    const { blockedIds } = member;
     return (
         <Section title="Safety">
             <SettingsRow
@@ -15,7 +17,7 @@ export function SafetySettings() {
                 detail={blockedIds.length > 0 ? formatCount(blockedIds.length, "member") : "No one"}
                 onPress={() => router.push("/screens/blocked")}
             />
-            {role === "moderator" && (
+            {!whyNotModerate(member) && (
                 <SettingsRow
                     icon="shield-checkmark"
                     tone="amber"

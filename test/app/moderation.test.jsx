@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { choose, fill, press, pressLast } from "../support/app/gestures";
+import { button, choose, fill, press, pressLast } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 
 let server, post;
@@ -75,6 +75,15 @@ test("a hiding and a suspension can each be undone", async () => {
         `/moderation/hidden-posts/${post.id}`,
         `/moderation/suspensions/${post.authorId}`,
     ]);
+});
+
+test("a moderator cannot unhide their own post", async () => {
+    const moderator = server.addMember({ role: "moderator" });
+    const hidden = { ...moderator.post(), hiddenAt: createdAt, hiddenBy: "reports" };
+    server.reply("GET /moderation/hidden-posts", listOf(hidden));
+    await openApp(server, { as: moderator, url: "/screens/moderation" });
+    await openList("Hidden");
+    expect(button("Unhide")).toBeDisabled();
 });
 
 test("the log still reads once its members have left", async () => {
