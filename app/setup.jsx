@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { PageLinks } from "../components/account/PageLinks";
 import { Button, Heading, Notice, Screen, ScrollBody, Text } from "../components/kit";
+import { FormBody } from "../components/kit/FormBody";
 import { BusinessFields } from "../components/profile/BusinessFields";
 import { NeighbourhoodFields } from "../components/profile/NeighbourhoodFields";
 import { SaveProfileButton } from "../components/profile/SaveProfileButton";
@@ -48,8 +49,10 @@ export default function ProfileSetup() {
             <ScrollBody>
                 <Heading label="Nearly there" title="Profile setup" className="mt-2" />
                 <Text tone="muted">Tell your neighbours who you are. You can change all of this later.</Text>
-                <BusinessFields control={form.control} />
-                <NeighbourhoodFields control={form.control} />
+                <FormBody form={form}>
+                    <BusinessFields control={form.control} />
+                    <NeighbourhoodFields control={form.control} />
+                </FormBody>
                 <PageLinks />
                 <View className="flex-row flex-wrap gap-2">
                     <Button

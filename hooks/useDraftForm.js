@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useServices } from "../context/ServicesContext";
+import { useAccount } from "../context/StoresContext";
 import { useAction } from "./useAction";
 import { useDraft } from "./useDraft";
 
@@ -20,6 +21,7 @@ export function useDraftForm({
     onDone,
 }) {
     const { newId } = useServices();
+    const { drafts } = useAccount();
     const navigation = useNavigation();
     const { draft, saveDraft, clearDraft } = useDraft(name);
     const [start] = useState({ values: startValues, incidental });
@@ -47,15 +49,12 @@ export function useDraftForm({
     const action = useAction(async (send, fields) => {
         const renewKey = () => keepKey(newId());
         const result = await write(send, fields, { key: keepKey(key.current ?? newId()), renewKey });
-        forget();
+        // While it was under way, the member may have left, discarded it and begun another.
+        if (drafts.getState()[name]?.key === key.current) clearDraft();
+        key.current = undefined;
         // A slow reply must not move a member who has gone elsewhere.
         if (navigation.isFocused()) onDone(result);
     });
-
-    function forget() {
-        key.current = undefined;
-        clearDraft();
-    }
 
     async function handleValid(fields) {
         const { error } = await action.run(fields);
@@ -66,7 +65,8 @@ export function useDraftForm({
         form.reset(start.values);
         action.reset();
         setIsRestored(false);
-        forget();
+        key.current = undefined;
+        clearDraft();
     }
 
     return {

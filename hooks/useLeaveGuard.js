@@ -25,6 +25,7 @@ export function useLeaveGuard(hasChanges) {
 
     return () => {
         isFreeToLeave.current = true;
-        goBack();
+        // A slow save must not move a member who has gone elsewhere.
+        if (navigation.isFocused()) goBack();
     };
 }

@@ -2,6 +2,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useProfileForm } from "../../hooks/useProfileForm";
 import { showToast } from "../../utils/toast";
 import { InnerScreen } from "../kit";
+import { FormBody } from "../kit/FormBody";
 import { SaveProfileButton } from "./SaveProfileButton";
 
 /** A page that changes part of a saved profile. `Fields` draws the inputs for `values`. */
@@ -20,7 +21,9 @@ export function ProfileChangeForm({ title, values, Fields }) {
             title={title}
             footer={<SaveProfileButton form={form} onSaved={handleSaved} />}
         >
-            <Fields control={form.control} />
+            <FormBody form={form}>
+                <Fields control={form.control} />
+            </FormBody>
         </InnerScreen>
     );
 }

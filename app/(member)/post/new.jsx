@@ -16,12 +16,14 @@ export default function CreatePost() {
     const member = useMember();
     const disabledReason = useWhyNotWrite("post");
 
-    function handlePublished({ post, earlierPost }) {
+    // It says so itself, since the member may have gone elsewhere while the photos were sent.
+    async function publish(send, fields, keys) {
+        const { post, earlierPost } = await publishOnce(send, member, fields, keys);
         showToast({
             title: "Post published",
             message: earlierPost && `"${earlierPost.title}" went out earlier. You'll find it in My activity.`,
         });
-        router.replace(`/post/${post.id}`);
+        return post;
     }
 
     const renderComposer = (original) => (
@@ -32,8 +34,8 @@ export default function CreatePost() {
             original={original}
             name={postDraftName(original)}
             startValues={original ? valuesToRepeat(original, member) : blankValues(type)}
-            write={(send, fields, keys) => publishOnce(send, member, fields, keys)}
-            onDone={handlePublished}
+            write={publish}
+            onDone={({ id }) => router.replace(`/post/${id}`)}
         />
     );
 

@@ -5,6 +5,7 @@ import { useAccount } from "../../../context/StoresContext";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { resolvePost, withoutDatesOf } from "../../../utils/postForm";
 import { Button, InnerScreen, Notice } from "../../kit";
+import { FormBody } from "../../kit/FormBody";
 import { FoodCheck } from "./FoodCheck";
 import { PostFields } from "./PostFields";
 import { SubmitDraft } from "./SubmitDraft";
@@ -66,22 +67,24 @@ export function PostComposer({
                 </>
             }
         >
-            <Notice
-                icon="document-text"
-                message={form.isRestored && "Your draft is as you left it."}
-                actionLabel="Discard draft"
-                onAction={handleDiscard}
-            />
-            <PostFields control={form.control} isTypeFixed={isTypeFixed} />
-            {form.hasDraft && !form.isRestored && (
-                <Button
-                    variant="quiet"
-                    isCompact
-                    icon="trash-outline"
-                    label="Discard draft"
-                    onPress={handleDiscard}
+            <FormBody form={form}>
+                <Notice
+                    icon="document-text"
+                    message={form.isRestored && "Your draft is as you left it."}
+                    actionLabel="Discard draft"
+                    onAction={handleDiscard}
                 />
-            )}
+                <PostFields control={form.control} isTypeFixed={isTypeFixed} />
+                {form.hasDraft && !form.isRestored && (
+                    <Button
+                        variant="quiet"
+                        isCompact
+                        icon="trash-outline"
+                        label="Discard draft"
+                        onPress={handleDiscard}
+                    />
+                )}
+            </FormBody>
         </InnerScreen>
     );
 }
