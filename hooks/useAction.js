@@ -13,12 +13,13 @@ import { EVERYTHING } from "../utils/paths";
  *
  * `run` never rejects. A repeat of a run that is under way joins it, and a different one waits its turn.
  * It resolves as soon as the server has answered; `isBusy` lasts until the screens have caught up.
- * They all do, unless `changes` lists the paths affected.
+ * They all do, unless `changes` lists the paths affected. Until then, `busyWith` is what `run` was given.
  */
 export function useAction(perform, { changes = EVERYTHING } = {}) {
     const { api, newId } = useServices();
     const { reads } = useAccount();
     const [runsUnderWay, setRunsUnderWay] = useState(0);
+    const [lastInput, setLastInput] = useState(null);
     const [error, setError] = useState(null);
     const runs = useRef(new Map());
     const unansweredKeys = useRef(new Map());
@@ -42,6 +43,7 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
 
     async function attempt(args, earlierRuns) {
         setRunsUnderWay((count) => count + 1);
+        setLastInput(args[0]);
         setError(null);
         const outcome = await Promise.all(earlierRuns)
             .then(() => perform(send, ...args))
@@ -67,5 +69,6 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
         return underWay.get(key);
     }
 
-    return { run, isBusy: runsUnderWay > 0, error, reset: () => setError(null) };
+    const isBusy = runsUnderWay > 0;
+    return { run, isBusy, busyWith: isBusy ? lastInput : null, error, reset: () => setError(null) };
 }

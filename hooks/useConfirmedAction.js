@@ -1,5 +1,5 @@
 import { useDialog } from "../context/DialogContext";
-import { showToast } from "../utils/toast";
+import { showFailure, showToast } from "../utils/toast";
 import { useAction } from "./useAction";
 
 /**
@@ -14,13 +14,8 @@ export function useConfirmedAction(planFor) {
         const { question, done } = planFor(item);
         if (!(await confirm(question))) return;
         const { ok, error } = await action.run(item);
-        const failure = {
-            title: "That didn't go through",
-            message: error?.message,
-            tone: "red",
-            icon: "alert-circle",
-        };
-        showToast(ok ? { title: done } : failure);
+        if (ok) showToast({ title: done });
+        else showFailure("That didn't go through", error.message);
     }
 
     return { run, isBusy: action.isBusy };

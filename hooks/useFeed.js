@@ -46,7 +46,6 @@ export function useFeed(type) {
         error,
         hasMore: Boolean(list?.nextCursor),
         isLoading: !list && !error && items.length === 0,
-        isRefreshing: activity === "refreshing",
         isLoadingMore: activity === "loadingMore",
         refresh: () => feed.refresh(filter, area),
         loadMore: () => feed.loadMore(filter),

@@ -11,7 +11,6 @@ const NO_ITEMS = [];
 export function usePagedList(path) {
     const { api } = useServices();
     const { reads } = useAccount();
-    const [isRefreshing, setIsRefreshing] = useState(false);
     const [paging, setPaging] = useState({});
     const shown = useRef(undefined);
     const latestRead = useRef(undefined);
@@ -39,10 +38,8 @@ export function usePagedList(path) {
     }, [list]);
 
     async function refresh() {
-        setIsRefreshing(true);
         setPaging({});
         await mutate();
-        setIsRefreshing(false);
     }
 
     async function readMore() {
@@ -72,9 +69,18 @@ export function usePagedList(path) {
         hasMore: Boolean(list?.nextCursor),
         isApproximate: Boolean(list?.isApproximate),
         isLoading,
-        isRefreshing,
         isLoadingMore: Boolean(paging.isBusy),
         refresh,
         loadMore,
     };
 }
+
+/** A paged read as the props of a List. */
+export const listPropsOf = ({ items, error, isLoading, hasMore, refresh, loadMore }) => ({
+    items,
+    error,
+    isLoading,
+    hasMore,
+    onRefresh: refresh,
+    onLoadMore: loadMore,
+});

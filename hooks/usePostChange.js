@@ -1,6 +1,5 @@
 import { keepsAcceptedOnReopen, whyConfirmDeletion } from "@goodturn/rules/postLife";
 import { useNavigation } from "expo-router";
-import { useState } from "react";
 import { useDialog } from "../context/DialogContext";
 import { postDraftName } from "../utils/postForm";
 import { showToast } from "../utils/toast";
@@ -37,7 +36,6 @@ export function usePostChange(post) {
     const { clearDraft } = useDraft(postDraftName(post));
     const navigation = useNavigation();
     const goBack = useGoBack();
-    const [lastAction, setLastAction] = useState(null);
 
     const write = useAction(async (send, action) => {
         if (action !== "delete") return send("PATCH", `/posts/${post.id}`, { action });
@@ -51,9 +49,8 @@ export function usePostChange(post) {
     async function change(action) {
         const question = QUESTIONS[action](post);
         if (question && !(await confirm(question))) return;
-        setLastAction(action);
         await write.run(action);
     }
 
-    return { change, busyAction: write.isBusy ? lastAction : null, error: write.error };
+    return { change, busyAction: write.busyWith, error: write.error };
 }

@@ -1,5 +1,4 @@
 import { ACCEPT_LIMITS, keepsAcceptedOnReopen, whyNotReopen } from "@goodturn/rules/postLife";
-import { useState } from "react";
 import { useDialog } from "../context/DialogContext";
 import { useServices } from "../context/ServicesContext";
 import { LEAVING_QUESTIONS, LEAVING_RING_QUESTION } from "../utils/responseWording";
@@ -10,8 +9,7 @@ import { useAction } from "./useAction";
 export function useResponseChange(scene) {
     const { haptics } = useServices();
     const { confirm } = useDialog();
-    const [lastAction, setLastAction] = useState(null);
-    const patch = useAction((send, path, action) => send("PATCH", path, { action }));
+    const patch = useAction((send, action, path) => send("PATCH", path, { action }));
 
     async function askForMorePeople(post) {
         if (!keepsAcceptedOnReopen(post) || whyNotReopen(scene.member, post, scene.now)) return;
@@ -22,7 +20,7 @@ export function useResponseChange(scene) {
             cancelLabel: "No, that's enough",
             icon: "people",
         });
-        if (needsMore) await patch.run(`/posts/${post.id}`, "reopen");
+        if (needsMore) await patch.run("reopen", `/posts/${post.id}`);
     }
 
     async function change(action) {
@@ -30,8 +28,7 @@ export function useResponseChange(scene) {
         const question = usual && scene.response.ringLeg ? LEAVING_RING_QUESTION : usual;
         if (question && !(await confirm({ ...question, isDanger: true }))) return;
 
-        setLastAction(action);
-        const { ok, result } = await patch.run(`/responses/${scene.response.id}`, action);
+        const { ok, result } = await patch.run(action, `/responses/${scene.response.id}`);
         if (!ok || question) return;
 
         haptics.success();
@@ -39,5 +36,5 @@ export function useResponseChange(scene) {
         if (action === "accept") await askForMorePeople(result.post);
     }
 
-    return { change, busyAction: patch.isBusy ? lastAction : null, error: patch.error };
+    return { change, busyAction: patch.busyWith, error: patch.error };
 }

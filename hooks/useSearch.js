@@ -5,7 +5,7 @@ import { feedPath } from "../stores/feed";
 import { withQuery } from "../utils/paths";
 import { useMember } from "./useMember";
 import { useNow } from "./useNow";
-import { usePagedList } from "./usePagedList";
+import { listPropsOf, usePagedList } from "./usePagedList";
 
 export const TYPING_PAUSE = 200;
 
@@ -17,10 +17,11 @@ export function useSettledText(text) {
 
 /** The props of a List whose rows stay until those of its next path arrive. */
 function useResults(path) {
-    const { items, error, isLoading, isApproximate, hasMore, refresh, loadMore } = usePagedList(path);
+    const list = usePagedList(path);
+    const { items, isLoading, isApproximate } = list;
     const [shown, setShown] = useState({ items, isApproximate });
     if (!isLoading && shown.items !== items) setShown({ items, isApproximate });
-    return { ...shown, error, isLoading, hasMore, onRefresh: refresh, onLoadMore: loadMore };
+    return { ...listPropsOf(list), ...shown };
 }
 
 export function usePostSearch(q, filter) {

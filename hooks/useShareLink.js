@@ -1,17 +1,12 @@
 import { appLink } from "@goodturn/rules/links";
 import { useServices } from "../context/ServicesContext";
-import { showToast } from "../utils/toast";
-
-const FAILED = {
-    title: "We couldn't share that",
-    message: "Please try again.",
-    tone: "red",
-    icon: "alert-circle",
-};
+import { showFailure } from "../utils/toast";
 
 /** Gives a function that opens the share sheet with `{title, message}` and a link to the screen at `href`. */
 export function useShareLink() {
     const { share, serverUrl } = useServices();
     return ({ href, ...words }) =>
-        share({ ...words, url: appLink(serverUrl, href) }).catch(() => showToast(FAILED));
+        share({ ...words, url: appLink(serverUrl, href) }).catch(() =>
+            showFailure("We couldn't share that", "Please try again."),
+        );
 }

@@ -22,7 +22,6 @@ export function createOutboxStore({ shelf, memberId, newId }) {
     return {
         ...store,
         find,
-        amend,
         waiting: () => all().filter(({ status }) => status === "sending"),
 
         /** Takes `{conversationId, kind, body}`. It shows only once it is stored, and rejects if it cannot be. */

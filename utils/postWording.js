@@ -4,6 +4,8 @@ import { isLive } from "@goodturn/rules/postLife";
 import { formatDay, formatDayAndClock, formatDistance } from "./format";
 import { ITEM_KIND_LOOKS, URGENCY_LOOKS } from "./postKinds";
 
+export const NO_POSTS_YET = "No posts near you yet. Be the first.";
+
 /** How far a post or a business is from the member. */
 export const describeDistance = (member, place) => formatDistance(distanceKm(member, place), place.atHome);
 

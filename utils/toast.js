@@ -4,3 +4,6 @@ import Toast from "react-native-toast-message";
 export function showToast({ title, message, tone = "green", icon = "checkmark-circle", onPress }) {
     Toast.show({ type: "card", props: { title, message, tone, icon, onPress } });
 }
+
+export const showFailure = (title, message) =>
+    showToast({ title, message, tone: "red", icon: "alert-circle" });

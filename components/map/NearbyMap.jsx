@@ -5,6 +5,7 @@ import { useMapPins } from "../../hooks/useMapPins";
 import { useMember } from "../../hooks/useMember";
 import { useTabReselect } from "../../hooks/useTabReselect";
 import { formatCount } from "../../utils/format";
+import { NO_POSTS_YET } from "../../utils/postWording";
 import { Notice, Text } from "../kit";
 import { ClusteredPins } from "./ClusteredPins";
 
@@ -12,7 +13,7 @@ const styles = StyleSheet.create({ overMap: { pointerEvents: "box-none" } });
 
 function describePins({ pins, hasMore, isLoading }, radiusKm) {
     if (isLoading) return "Looking for posts…";
-    if (pins.length === 0) return "No posts near you yet. Be the first.";
+    if (pins.length === 0) return NO_POSTS_YET;
     return `${hasMore ? "The newest " : ""}${formatCount(pins.length, "post")} within ${radiusKm} km`;
 }
 

@@ -1,32 +1,28 @@
 import { View } from "react-native";
-import { useDialog } from "../../context/DialogContext";
-import { useAction } from "../../hooks/useAction";
+import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { MATCH_LOOKS } from "../../utils/matchWording";
-import { Card, IconButton, Notice, Tag, Text } from "../kit";
+import { Card, IconButton, Tag, Text } from "../kit";
 import { PairMatch } from "./PairMatch";
 import { RingMatch } from "./RingMatch";
 
 /** One match for `post`, the member's own swap. */
 export function MatchCard({ post, match }) {
-    const { confirm } = useDialog();
     const isOffline = useIsOffline();
     const { kind, posts, reason } = match;
-    const dismiss = useAction((send) =>
-        send("POST", `/posts/${post.id}/dismissals`, { kind, postIds: posts.map(({ id }) => id) }),
-    );
-    const look = MATCH_LOOKS[kind];
-    const Terms = kind === "ring" ? RingMatch : PairMatch;
-
-    async function handleDismiss() {
-        const isSure = await confirm({
+    const dismiss = useConfirmedAction(() => ({
+        question: {
             title: "Dismiss this match?",
             message: "It won't be suggested for this post again. Nobody is told.",
             confirmLabel: "Dismiss",
             icon: "eye-off",
-        });
-        if (isSure) await dismiss.run();
-    }
+        },
+        write: (send) =>
+            send("POST", `/posts/${post.id}/dismissals`, { kind, postIds: posts.map(({ id }) => id) }),
+        done: "Match dismissed",
+    }));
+    const look = MATCH_LOOKS[kind];
+    const Terms = kind === "ring" ? RingMatch : PairMatch;
 
     return (
         <Card tone={look.tone} className="gap-3">
@@ -37,10 +33,9 @@ export function MatchCard({ post, match }) {
                     icon="close"
                     label={`Dismiss the match with ${posts.map(({ author }) => author.businessName).join(" and ")}`}
                     isDisabled={isOffline || dismiss.isBusy}
-                    onPress={handleDismiss}
+                    onPress={() => dismiss.run()}
                 />
             </View>
-            <Notice tone="red" message={dismiss.error?.message} onAction={dismiss.run} />
             <Text>{reason}</Text>
             <Terms post={post} match={match} />
         </Card>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { POST_KINDS } from "../../utils/postKinds";
+import { NO_POSTS_YET } from "../../utils/postWording";
 import { Button, EmptyState } from "../kit";
 import { InviteNeighbourButton } from "../sharing/InviteNeighbour";
 
@@ -23,7 +24,7 @@ export function EmptyFeed({ type }) {
         <EmptyState
             icon={`${kind?.icon ?? "storefront"}-outline`}
             tone={kind?.tone}
-            message="No posts near you yet. Be the first."
+            message={NO_POSTS_YET}
             detail={`${idea} Posts within ${radiusKm} km of you will show here.`}
         >
             <Button

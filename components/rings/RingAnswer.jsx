@@ -1,5 +1,4 @@
 import { whyNotAnswer } from "@goodturn/rules/rings";
-import { useState } from "react";
 import { View } from "react-native";
 import { useDialog } from "../../context/DialogContext";
 import { useServices } from "../../context/ServicesContext";
@@ -14,12 +13,10 @@ export function RingAnswer({ ring, now }) {
     const { confirm } = useDialog();
     const scene = { member: useMember(), ring, now };
     const isOffline = useIsOffline();
-    const [lastAction, setLastAction] = useState(null);
     const answer = useAction((send, action) => send("PATCH", `/rings/${ring.id}`, { action }));
     const hasAgreed = ring.seats[0].answer === "agreed";
 
     async function handleAgree() {
-        setLastAction("agree");
         if ((await answer.run("agree")).ok) haptics.success();
     }
 
@@ -30,13 +27,11 @@ export function RingAnswer({ ring, now }) {
             confirmLabel: "Decline ring",
             isDanger: true,
         });
-        if (!isSure) return;
-        setLastAction("decline");
-        await answer.run("decline");
+        if (isSure) await answer.run("decline");
     }
 
     const stateOf = (action) => ({
-        isBusy: answer.isBusy && lastAction === action,
+        isBusy: answer.busyWith === action,
         isDisabled: isOffline || answer.isBusy || Boolean(whyNotAnswer(action, scene)),
     });
 

@@ -3,7 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useBlockWrite } from "../../hooks/useBlocking";
 import { useDraftForm } from "../../hooks/useDraftForm";
-import { useIsOffline } from "../../hooks/useIsOffline";
+import { useWhyNotNow } from "../../hooks/useWhyNotWrite";
 import { showToast } from "../../utils/toast";
 import { ChoicePills, FormField, FormTextField, Sheet, SwitchRow, Text } from "../kit";
 import { SubmitDraft } from "../posts/form/SubmitDraft";
@@ -13,7 +13,7 @@ const REASONS = Object.entries(REASON_LABELS).map(([value, label]) => ({ value, 
 
 /** Reports a target. With `otherMember` it offers to block them too, and to attach any of a chat's `messages`. */
 export function ReportSheet({ targetType, targetId, otherMember, messages = [], isOpen, onClose }) {
-    const isOffline = useIsOffline();
+    const disabledReason = useWhyNotNow("send this");
     const writeBlock = useBlockWrite();
     const [isBlockingToo, setIsBlockingToo] = useState(false);
 
@@ -78,11 +78,7 @@ export function ReportSheet({ targetType, targetId, otherMember, messages = [], 
                     onChange={setIsBlockingToo}
                 />
             )}
-            <SubmitDraft
-                form={form}
-                label="Send report"
-                disabledReason={isOffline && "You can send this once you're back online."}
-            />
+            <SubmitDraft form={form} label="Send report" disabledReason={disabledReason} />
         </Sheet>
     );
 }

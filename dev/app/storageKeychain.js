@@ -1,4 +1,4 @@
-export const TOKEN_KEY = "keychain/session";
+const TOKEN_KEY = "keychain/session";
 
 /** Stands in for the keychain where there is none, by keeping the token in ordinary storage. */
 export const createStorageKeychain = (storage) => ({

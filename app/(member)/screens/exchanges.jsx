@@ -12,9 +12,9 @@ import {
     Text,
 } from "../../../components/kit";
 import { useDownload } from "../../../hooks/useDownload";
-import { useIsOffline } from "../../../hooks/useIsOffline";
-import { usePagedList } from "../../../hooks/usePagedList";
+import { listPropsOf, usePagedList } from "../../../hooks/usePagedList";
 import { useServerData } from "../../../hooks/useServerData";
+import { useWhyNotNow } from "../../../hooks/useWhyNotWrite";
 
 const PATH = "/members/me/exchanges";
 
@@ -22,7 +22,7 @@ const renderRow = ({ item }) => <ExchangeRow exchange={item} />;
 
 function ExportButton({ year }) {
     const download = useDownload();
-    const isOffline = useIsOffline();
+    const disabledReason = useWhyNotNow("export");
     const file = {
         path: `${PATH}.csv?year=${year}`,
         name: `goodturn-exchanges-${year}.csv`,
@@ -35,7 +35,7 @@ function ExportButton({ year }) {
                 icon="download-outline"
                 label={`Export ${year} as CSV`}
                 isBusy={download.isBusy}
-                disabledReason={isOffline && "You can export once you're back online."}
+                disabledReason={disabledReason}
                 onPress={() => download.run(file)}
             />
         </>
@@ -53,13 +53,12 @@ export default function MyExchanges() {
         <Screen footer={summary && <ExportButton year={summary.year} />}>
             <InnerHeader label="For your books" title="My exchanges" fallback="/activity" />
             <List
-                items={list.items}
+                {...listPropsOf(list)}
                 renderItem={renderRow}
                 isLoading={books.isLoading || list.isLoading}
                 error={books.error ?? list.error}
                 onRefresh={() => Promise.all([books.refresh(), list.refresh()])}
-                hasMore={list.hasMore}
-                onLoadMore={list.loadMore}
+
                 header={
                     summary && (
                         <>

@@ -4,6 +4,7 @@ import { MatchCard } from "../../../components/matches/MatchCard";
 import { AllMatchesButton } from "../../../components/matches/PostMatches";
 import { RingRow } from "../../../components/rings/RingRow";
 import { useGatheredMatches } from "../../../hooks/useMatches";
+import { listPropsOf } from "../../../hooks/usePagedList";
 import { NO_MATCHES_YET, stillOpen } from "../../../utils/matchWording";
 import { isUnderWay } from "../../../utils/ringWording";
 
@@ -55,6 +56,7 @@ export default function YourMatches() {
         <Screen>
             <InnerHeader label="Find the trade" title="Your matches" />
             <List
+                {...listPropsOf(gathered)}
                 items={rowsOf(gathered)}
                 renderItem={renderRow}
                 empty={
@@ -67,11 +69,6 @@ export default function YourMatches() {
                         <Button label="Write a post" onPress={() => router.push("/post/new")} />
                     </EmptyState>
                 }
-                isLoading={gathered.isLoading}
-                error={gathered.error}
-                onRefresh={gathered.refresh}
-                hasMore={gathered.hasMore}
-                onLoadMore={gathered.loadMore}
             />
         </Screen>
     );

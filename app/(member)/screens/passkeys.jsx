@@ -11,7 +11,7 @@ import {
     SettingsRow,
 } from "../../../components/kit";
 import { useServices } from "../../../context/ServicesContext";
-import { usePagedList } from "../../../hooks/usePagedList";
+import { listPropsOf, usePagedList } from "../../../hooks/usePagedList";
 import { useAddPasskey, useRemovePasskey } from "../../../hooks/usePasskeys";
 import { formatDate } from "../../../utils/format";
 
@@ -38,7 +38,7 @@ function AddPasskey({ count }) {
 }
 
 export default function Passkeys() {
-    const { items, error, isLoading, refresh } = usePagedList("/passkeys");
+    const list = usePagedList("/passkeys");
     const remove = useRemovePasskey();
 
     const renderPasskey = ({ item: passkey }) => (
@@ -54,11 +54,10 @@ export default function Passkeys() {
     );
 
     return (
-        <Screen footer={<AddPasskey count={items.length} />}>
+        <Screen footer={<AddPasskey count={list.items.length} />}>
             <InnerHeader label="Account" title="Passkeys" fallback="/profile" />
             <List
-                {...{ items, error, isLoading }}
-                onRefresh={refresh}
+                {...listPropsOf(list)}
                 renderItem={renderPasskey}
                 skeleton={<LoadingState isCompact />}
                 empty={

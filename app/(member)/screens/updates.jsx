@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { EmptyState, IconButton, InnerHeader, List, LoadingState, Screen } from "../../../components/kit";
 import { UpdateRow } from "../../../components/notices/UpdateRow";
 import { InviteNeighbourButton } from "../../../components/sharing/InviteNeighbour";
+import { listPropsOf } from "../../../hooks/usePagedList";
 import { useUpdates } from "../../../hooks/useUpdates";
 
 export default function YourUpdates() {
@@ -18,7 +19,7 @@ export default function YourUpdates() {
                 />
             </InnerHeader>
             <List
-                items={updates.items}
+                {...listPropsOf(updates)}
                 renderItem={({ item }) => <UpdateRow {...item} />}
                 estimatedItemSize={130}
                 skeleton={<LoadingState count={4} isCompact />}
@@ -31,11 +32,6 @@ export default function YourUpdates() {
                         <InviteNeighbourButton />
                     </EmptyState>
                 }
-                isLoading={updates.isLoading}
-                error={updates.error}
-                onRefresh={updates.refresh}
-                hasMore={updates.hasMore}
-                onLoadMore={updates.loadMore}
             />
         </Screen>
     );

@@ -5,6 +5,7 @@ import { MatchCard } from "../../../../components/matches/MatchCard";
 import { WithPost } from "../../../../components/posts/WithPost";
 import { usePostMatches } from "../../../../hooks/useMatches";
 import { useNow } from "../../../../hooks/useNow";
+import { listPropsOf } from "../../../../hooks/usePagedList";
 import { NO_MATCHES_YET } from "../../../../utils/matchWording";
 
 function MatchList({ post }) {
@@ -16,7 +17,7 @@ function MatchList({ post }) {
         <Screen>
             <InnerHeader label="For your swap" title="All matches" fallback={`/post/${post.id}`} />
             <List
-                items={matches.items}
+                {...listPropsOf(matches)}
                 renderItem={({ item }) => <MatchCard key={item.id} post={post} match={item} />}
                 estimatedItemSize={360}
                 header={<Text variant="title">{post.title}</Text>}
@@ -29,11 +30,6 @@ function MatchList({ post }) {
                         />
                     </EmptyState>
                 }
-                isLoading={matches.isLoading}
-                error={matches.error}
-                onRefresh={matches.refresh}
-                hasMore={matches.hasMore}
-                onLoadMore={matches.loadMore}
             />
         </Screen>
     );
