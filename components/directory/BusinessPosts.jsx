@@ -1,6 +1,6 @@
 import { formatAge } from "../../utils/format";
 import { ActivityRow } from "../activity/ActivityRow";
-import { Section, Text } from "../kit";
+import { Section } from "../kit";
 import { OpenPosts } from "./OpenPosts";
 
 const renderPost = (post, now) => (
@@ -18,11 +18,7 @@ export function BusinessPosts({ business }) {
             <OpenPosts
                 path={`/members/${business.id}/posts`}
                 renderPost={renderPost}
-                empty={
-                    <Text variant="small" tone="muted">
-                        Nothing is open just now.
-                    </Text>
-                }
+                empty="Nothing is open just now."
             />
         </Section>
     );

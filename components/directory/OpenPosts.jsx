@@ -1,30 +1,17 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { useNow } from "../../hooks/useNow";
 import { usePagedList } from "../../hooks/usePagedList";
-import { Button, LoadingState, Notice } from "../kit";
+import { ShortList } from "../kit/ShortList";
 
-/** The open posts at `path`, for a page or sheet that scrolls by itself. `renderPost` gets the post and the time. */
+/** The open posts at `path`, as a ShortList. `renderPost` gets the post and the time. */
 export function OpenPosts({ path, renderPost, empty }) {
-    const { items, error, isLoading, hasMore, isLoadingMore, loadMore, refresh } = usePagedList(path);
-    const now = useNow(items.map(({ expiresAt }) => expiresAt));
-    const posts = items.filter((post) => isListed(post, now));
+    const list = usePagedList(path);
+    const now = useNow(list.items.map(({ expiresAt }) => expiresAt));
+    const items = list.items.filter((post) => isListed(post, now));
 
-    if (isLoading) return <LoadingState count={1} isCompact />;
-    if (posts.length === 0)
-        return error ? <Notice tone="grey" message={error.message} onAction={refresh} /> : empty;
     return (
-        <>
-            {posts.map((post) => renderPost(post, now))}
-            {hasMore && <Notice tone="grey" message={error?.message} />}
-            {hasMore && (
-                <Button
-                    isCompact
-                    variant="quiet"
-                    label="More posts"
-                    isBusy={isLoadingMore}
-                    onPress={loadMore}
-                />
-            )}
-        </>
+        <ShortList list={{ ...list, items }} empty={empty} moreLabel="More posts">
+            {items.map((post) => renderPost(post, now))}
+        </ShortList>
     );
 }

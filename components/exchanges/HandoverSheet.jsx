@@ -6,7 +6,7 @@ import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { otherPartyOf } from "../../utils/responseWording";
 import { Button, DateTimeField, FormField, FormTextField, Sheet } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 import { OverlapWarning } from "./OverlapWarning";
 
 function TimeField({ scene: { response, now }, value, onChange, error }) {
@@ -59,7 +59,12 @@ export function HandoverSheet({ scene, exchange: { handover }, onClose }) {
                 hint={`Only ${otherPartyOf(scene)} sees this, and is asked to confirm.`}
                 max={PLACE_LENGTH.max}
             />
-            <SubmitDraft form={form} label="Propose handover" disabledReason={disabledReason} />
+            <SubmitButton
+                action={form}
+                label="Propose handover"
+                disabledReason={disabledReason}
+                onPress={form.submit}
+            />
             {handover && (
                 <Button
                     variant="quiet"

@@ -11,7 +11,7 @@ import { formatDate } from "../../utils/format";
 import { otherPartyOf } from "../../utils/responseWording";
 import { showToast } from "../../utils/toast";
 import { ChoicePills, FormField, FormTextField, Sheet, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 import { Reference } from "./Reference";
 
 const ANSWERS = [
@@ -57,7 +57,12 @@ function ReferenceForm({ scene, exchange: { ownReference, completedAt }, onClose
                 max={SENTENCE_LENGTH.max}
                 multiline
             />
-            <SubmitDraft form={form} label="Save reference" disabledReason={disabledReason} />
+            <SubmitButton
+                action={form}
+                label="Save reference"
+                disabledReason={disabledReason}
+                onPress={form.submit}
+            />
         </>
     );
 }

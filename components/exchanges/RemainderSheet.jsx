@@ -6,7 +6,7 @@ import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { formatCount } from "../../utils/format";
 import { showToast } from "../../utils/toast";
 import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 
 /** Posts what the accepted member did not take. */
 export function RemainderSheet({ scene: { post }, onClose }) {
@@ -41,7 +41,12 @@ export function RemainderSheet({ scene: { post }, onClose }) {
                 hint={`You started with: ${post.quantity}`}
                 max={POST_LENGTHS.quantity.max}
             />
-            <SubmitDraft form={form} label="Post the rest" disabledReason={disabledReason} />
+            <SubmitButton
+                action={form}
+                label="Post the rest"
+                disabledReason={disabledReason}
+                onPress={form.submit}
+            />
         </Sheet>
     );
 }

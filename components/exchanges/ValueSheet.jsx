@@ -10,7 +10,7 @@ import { resolveValuation } from "../../utils/money";
 import { otherPartyOf } from "../../utils/responseWording";
 import { showToast } from "../../utils/toast";
 import { Button, FormTextField, Notice, Sheet, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 import { Side } from "./Side";
 
 const LABELS = { given: "What you give", received: "What you receive" };
@@ -102,7 +102,12 @@ export function ValueSheet({ scene, exchange, onClose }) {
                         autoCapitalize="characters"
                         autoCorrect={false}
                     />
-                    <SubmitDraft form={form} label="Propose value" disabledReason={disabledReason} />
+                    <SubmitButton
+                        action={form}
+                        label="Propose value"
+                        disabledReason={disabledReason}
+                        onPress={form.submit}
+                    />
                 </>
             ) : (
                 <Button

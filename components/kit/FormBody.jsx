@@ -11,7 +11,7 @@ export function FormBody({ form: { isBusy }, children }) {
         <View
             collapsable={false}
             className={`gap-5 ${isBusy ? "opacity-50" : ""}`}
-            style={{ pointerEvents: isBusy ? "none" : "auto" }}
+            style={isBusy ? { pointerEvents: "none" } : undefined}
         >
             {children}
         </View>

@@ -3,7 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { showToast } from "../../utils/toast";
 import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 
 const WORDING = {
     hide: ({ targetType }) => ({
@@ -50,7 +50,7 @@ export function SanctionSheet({ action, item, isOpen, onClose }) {
                 max={DECISION_REASON_LENGTH.max}
                 multiline
             />
-            <SubmitDraft form={form} label={submitLabel} />
+            <SubmitButton action={form} label={submitLabel} onPress={form.submit} />
         </Sheet>
     );
 }

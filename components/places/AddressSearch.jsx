@@ -8,6 +8,7 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatCount } from "../../utils/format";
 import { PRECISION_LOOKS } from "../../utils/placeWording";
 import { Button, Field, Notice, SettingsRow, Sheet, Text, TextField } from "../kit";
+import { SubmitButton } from "../kit/SubmitButton";
 
 function Candidates({ items, credit, onChoose }) {
     useAnnouncement(items.length > 0 && `${formatCount(items.length, "place")} found`);
@@ -83,14 +84,7 @@ export function AddressSearch({ onFound }) {
                 {result ? (
                     <Candidates {...result} onChoose={handleChoice} />
                 ) : (
-                    <>
-                        <Notice tone="red" message={error?.message} />
-                        <Button
-                            label={error ? "Retry" : "Find address"}
-                            isBusy={lookUp.isBusy}
-                            onPress={handleSearch}
-                        />
-                    </>
+                    <SubmitButton action={{ ...lookUp, error }} label="Find address" onPress={handleSearch} />
                 )}
             </Sheet>
         </>

@@ -1,5 +1,6 @@
 import { useFormState } from "react-hook-form";
-import { Button, Notice, Text } from "../kit";
+import { Text } from "../kit";
+import { SubmitButton } from "../kit/SubmitButton";
 
 const FIELD_WORDS = {
     displayName: "name",
@@ -22,12 +23,7 @@ export function SaveProfileButton({ form, onSaved }) {
                     {`Check your ${unfinished.join(", ")}.`}
                 </Text>
             )}
-            <Notice tone="red" message={form.error?.message} />
-            <Button
-                label={form.error?.isTemporary ? "Retry" : "Save"}
-                isBusy={form.isBusy}
-                onPress={() => form.submit(onSaved)}
-            />
+            <SubmitButton action={form} label="Save" onPress={() => form.submit(onSaved)} />
         </>
     );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useResponseForm } from "../../hooks/useResponseForm";
 import { POST_KINDS } from "../../utils/postKinds";
 import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 
 const PROMPTS = {
     swap: { label: "Your offer", placeholder: "The service you would give in return" },
@@ -33,7 +33,12 @@ export function RespondSheet({ post, suggestedOffer, disabledReason, isOpen, onC
                 multiline
                 {...PROMPTS[post.type]}
             />
-            <SubmitDraft form={form} label={respondLabel} disabledReason={disabledReason} />
+            <SubmitButton
+                action={form}
+                label={respondLabel}
+                disabledReason={disabledReason}
+                onPress={form.submit}
+            />
         </Sheet>
     );
 }

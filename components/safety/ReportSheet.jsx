@@ -6,7 +6,7 @@ import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotNow } from "../../hooks/useWhyNotWrite";
 import { showToast } from "../../utils/toast";
 import { ChoicePills, FormField, FormTextField, Sheet, SwitchRow, Text } from "../kit";
-import { SubmitDraft } from "../posts/form/SubmitDraft";
+import { SubmitButton } from "../kit/SubmitButton";
 import { MessagePicker } from "./MessagePicker";
 
 const REASONS = Object.entries(REASON_LABELS).map(([value, label]) => ({ value, label }));
@@ -78,7 +78,12 @@ export function ReportSheet({ targetType, targetId, otherMember, messages = [], 
                     onChange={setIsBlockingToo}
                 />
             )}
-            <SubmitDraft form={form} label="Send report" disabledReason={disabledReason} />
+            <SubmitButton
+                action={form}
+                label="Send report"
+                disabledReason={disabledReason}
+                onPress={form.submit}
+            />
         </Sheet>
     );
 }

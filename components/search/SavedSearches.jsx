@@ -1,7 +1,8 @@
 import { Pressable, View } from "react-native";
 import { useSavedSearches } from "../../hooks/useSavedSearches";
 import { POST_KINDS } from "../../utils/postKinds";
-import { IconButton, IconTile, LoadingState, Notice, Section, Text } from "../kit";
+import { IconButton, IconTile, Notice, Section, Text } from "../kit";
+import { ShortList } from "../kit/ShortList";
 
 function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
     const kind = POST_KINDS[search.type];
@@ -34,32 +35,25 @@ function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
 }
 
 export function SavedSearches({ onOpen }) {
-    const { items, isLoading, error, refresh, remove } = useSavedSearches();
-
-    function renderState() {
-        if (isLoading) return <LoadingState count={1} isCompact />;
-        if (error) return <Notice tone="grey" message={error.message} onAction={refresh} />;
-        return (
-            <Text variant="small" tone="muted">
-                Waiting for something? Search for it and save the search, and we&apos;ll tell you when a
-                neighbour posts it.
-            </Text>
-        );
-    }
+    const { remove, ...list } = useSavedSearches();
 
     return (
         <Section title="Saved searches">
             <Notice tone="red" message={remove.error?.message} />
-            {items.map((search) => (
-                <SavedSearchRow
-                    key={search.id}
-                    search={search}
-                    isBusy={remove.isBusy}
-                    onOpen={() => onOpen(search)}
-                    onRemove={() => remove.run(search)}
-                />
-            ))}
-            {items.length === 0 && renderState()}
+            <ShortList
+                list={list}
+                empty="Waiting for something? Search for it and save the search, and we'll tell you when a neighbour posts it."
+            >
+                {list.items.map((search) => (
+                    <SavedSearchRow
+                        key={search.id}
+                        search={search}
+                        isBusy={remove.isBusy}
+                        onOpen={() => onOpen(search)}
+                        onRemove={() => remove.run(search)}
+                    />
+                ))}
+            </ShortList>
         </Section>
     );
 }

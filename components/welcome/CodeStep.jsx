@@ -7,6 +7,7 @@ import { useAction } from "../../hooks/useAction";
 import { useSession } from "../../hooks/useSession";
 import { showToast } from "../../utils/toast";
 import { Button, FormTextField, Notice, Text } from "../kit";
+import { SubmitButton } from "../kit/SubmitButton";
 
 const LARGE_DIGITS = { fontSize: 28, letterSpacing: 10, textAlign: "center" };
 
@@ -60,14 +61,9 @@ export function CodeStep({ email, onChangeAddress }) {
                 onChangeText={handleChange}
                 onSubmitEditing={handleVerify}
             />
-            <Notice tone="red" message={(verify.error ?? resend.error)?.message} />
+            <SubmitButton action={verify} label="Sign in" onPress={handleVerify} />
+            <Notice tone="red" message={resend.error?.message} />
             <View className="gap-1">
-                <Button
-                    label={verify.error?.isTemporary ? "Retry" : "Sign in"}
-                    isBusy={verify.isBusy}
-                    onPress={handleVerify}
-                    className="mb-2"
-                />
                 <Button
                     variant="quiet"
                     isCompact

@@ -3,7 +3,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useAction } from "../../hooks/useAction";
 import { useSession } from "../../hooks/useSession";
-import { Button, FormTextField, Notice, Text } from "../kit";
+import { FormTextField, Text } from "../kit";
+import { SubmitButton } from "../kit/SubmitButton";
 
 export function EmailStep({ email, onSent }) {
     const { requestCode } = useSession();
@@ -37,12 +38,7 @@ export function EmailStep({ email, onSent }) {
                 enterKeyHint="send"
                 onSubmitEditing={handleSend}
             />
-            <Notice tone="red" message={request.error?.message} />
-            <Button
-                label={request.error?.isTemporary ? "Retry" : "Send code"}
-                isBusy={request.isBusy}
-                onPress={handleSend}
-            />
+            <SubmitButton action={request} label="Send code" onPress={handleSend} />
         </>
     );
 }

@@ -1,10 +1,14 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { Conversation } from "../../../components/chat/Conversation";
-import { Button, EmptyState, FailedState, InnerScreen, LoadingState } from "../../../components/kit";
+import { Button, InnerScreen, LoadingState } from "../../../components/kit";
+import { AbsentRecord } from "../../../components/kit/AbsentRecord";
 import { ReportButton } from "../../../components/safety/ReportButton";
 import { useServerData } from "../../../hooks/useServerData";
 import { useThread } from "../../../hooks/useThread";
+
+// A link such as /chat/unread reads something that is no chat.
+const NOT_A_CHAT = { isTemporary: false };
 
 export default function Chat() {
     const id = encodeURIComponent(useLocalSearchParams().id);
@@ -17,24 +21,22 @@ export default function Chat() {
 
     if (conversation?.id === id) return <Conversation key={id} conversation={conversation} thread={thread} />;
 
-    function renderState() {
-        if (!conversation && !error) return <LoadingState isCompact />;
-        if (error?.isTemporary) return <FailedState message={error.message} onRetry={refresh} />;
-        return (
-            <EmptyState icon="chatbubbles-outline" tone="grey" message="This chat isn't available.">
+    return (
+        <InnerScreen label="Messages" title="Chat" fallback="/chats">
+            <AbsentRecord
+                error={conversation ? NOT_A_CHAT : error}
+                onRetry={refresh}
+                skeleton={<LoadingState isCompact />}
+                icon="chatbubbles-outline"
+                message="This chat isn't available."
+            >
                 <Button
                     variant="secondary"
                     label="See your chats"
                     onPress={() => router.dismissTo("/chats")}
                 />
                 {otherId && <ReportButton report={{ targetType: "member", targetId: otherId }} />}
-            </EmptyState>
-        );
-    }
-
-    return (
-        <InnerScreen label="Messages" title="Chat" fallback="/chats">
-            {renderState()}
+            </AbsentRecord>
         </InnerScreen>
     );
 }

@@ -1,15 +1,7 @@
 import { ringStateAt } from "@goodturn/rules/rings";
 import { useLocalSearchParams } from "expo-router";
-import {
-    Card,
-    EmptyState,
-    FailedState,
-    InnerScreen,
-    LoadingState,
-    Section,
-    Tag,
-    Text,
-} from "../../../components/kit";
+import { Card, InnerScreen, Section, Tag, Text } from "../../../components/kit";
+import { AbsentRecord } from "../../../components/kit/AbsentRecord";
 import { RingAnswer } from "../../../components/rings/RingAnswer";
 import { RingDiagram } from "../../../components/rings/RingDiagram";
 import { RingLegs } from "../../../components/rings/RingLegs";
@@ -44,9 +36,12 @@ export default function RingDetail() {
 
     return (
         <InnerScreen {...HEADER}>
-            {!error && <LoadingState count={2} />}
-            {error?.isGone && <EmptyState icon="sync-outline" tone="grey" message={error.message} />}
-            {error && !error.isGone && <FailedState message={error.message} onRetry={refresh} />}
+            <AbsentRecord
+                error={error}
+                onRetry={refresh}
+                icon="sync-outline"
+                message="This ring isn't available."
+            />
         </InnerScreen>
     );
 }

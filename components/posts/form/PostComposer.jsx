@@ -6,9 +6,9 @@ import { useDraftForm } from "../../../hooks/useDraftForm";
 import { resolvePost, withoutDatesOf } from "../../../utils/postForm";
 import { Button, InnerScreen, Notice } from "../../kit";
 import { FormBody } from "../../kit/FormBody";
+import { SubmitButton } from "../../kit/SubmitButton";
 import { FoodCheck } from "./FoodCheck";
 import { PostFields } from "./PostFields";
-import { SubmitDraft } from "./SubmitDraft";
 
 const DISCARD_QUESTION = {
     title: "Discard this draft?",
@@ -58,11 +58,11 @@ export function PostComposer({
             footer={
                 <>
                     {original?.bestBefore && <FoodCheck control={form.control} original={original} />}
-                    <SubmitDraft
-                        form={form}
+                    <SubmitButton
+                        action={form}
                         label={submitLabel}
                         disabledReason={disabledReason}
-                        onInvalid={handleInvalid}
+                        onPress={() => form.submit(handleInvalid)}
                     />
                 </>
             }
