@@ -1,3 +1,4 @@
+import { useState } from "react";
 import useSWR from "swr";
 import { useStore } from "zustand";
 import { useAccount, useStores } from "../context/StoresContext";
@@ -15,11 +16,14 @@ export function useSavedRead(path, read) {
             if (!error.isGone) throw asApiError(error);
             // A refusal is an answer, and takes the old copy's place. SWR would keep that copy beside an error.
             reads.forget(path);
-            return { refusal: error };
+            return { refusal: error, refusedAt: Date.now() };
         }
     });
 
-    const value = swr.data ? swr.data.value : path ? reads.known(path) : undefined;
-    const error = swr.data?.refusal ?? swr.error;
+    // A refusal from an earlier visit is no answer to this one: the block or the hiding may have been lifted.
+    const [earlierRefusal] = useState(swr.data?.refusedAt);
+    const answer = earlierRefusal && swr.data?.refusedAt === earlierRefusal ? undefined : swr.data;
+    const value = answer ? answer.value : path ? reads.known(path) : undefined;
+    const error = answer?.refusal ?? swr.error;
     return { value, error, isLoading: Boolean(path) && value === undefined && !error, mutate: swr.mutate };
 }
