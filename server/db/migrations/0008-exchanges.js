@@ -60,6 +60,6 @@ export const up = ({ sql }) =>
         shown_at timestamptz(3) NOT NULL,
         UNIQUE (response_id, author_id)
     );
-    CREATE INDEX member_references_by_subject ON member_references (subject_id, created_at DESC, id DESC);
-    CREATE INDEX member_references_by_author ON member_references (author_id, subject_id);
+    CREATE INDEX member_references_by_subject ON member_references (subject_id, author_id, created_at, id);
+    CREATE INDEX member_references_by_author ON member_references (author_id);
 `);
