@@ -41,7 +41,8 @@ export const writeReference = (context, member, responseId, words) =>
 export async function listReferences(context, viewer, subjectId, page) {
     const { db, clock } = context;
     await findVisibleMember(context, viewer, subjectId);
-    const isCurrent = literal(isCurrentReference('"Reference"', db.sequelize.escape(clock.now())));
+    const [subject, now] = [subjectId, clock.now()].map((value) => db.sequelize.escape(value));
+    const isCurrent = literal(isCurrentReference('"Reference"', subject, now));
     const query = {
         where: { subjectId, [Op.and]: [isCurrent, whereNotBlocked(db, viewer, '"Reference".author_id')] },
         include: { association: "author", where: { status: "active" } },

@@ -61,13 +61,11 @@ export const COMPLETED_ENTRIES = statement(
     ORDER BY entry.completed_at DESC, entry.id DESC`,
 );
 
-const isShown = (reference, now) => `${reference}.shown_at <= ${now} AND NOT ${reference}.is_hidden`;
-
 /** Only a member's latest word on another counts, however many times the two have dealt. */
-export const isCurrentReference = (reference, now) => `${isShown(reference, now)} AND NOT EXISTS (
-    SELECT FROM member_references newer
-    WHERE newer.author_id = ${reference}.author_id AND newer.subject_id = ${reference}.subject_id
-        AND ${isShown("newer", now)} AND (newer.created_at, newer.id) > (${reference}.created_at, ${reference}.id))`;
+export const isCurrentReference = (reference, subjectId, now) => `${reference}.id = ANY (ARRAY(
+    SELECT DISTINCT ON (author_id) id FROM member_references
+    WHERE subject_id = ${subjectId} AND shown_at <= ${now} AND NOT is_hidden
+    ORDER BY author_id DESC, created_at DESC, id DESC))`;
 
 /** The same for every reader, so that blocking a reference's author does not improve the score. */
 export const TRACK_RECORD = statement(
@@ -79,6 +77,6 @@ export const TRACK_RECORD = statement(
         SELECT count(*)::int AS "referenceCount", count(*) FILTER (WHERE would_deal_again)::int AS "wouldDealAgainCount"
         FROM member_references reference
         JOIN members author ON author.id = reference.author_id AND author.status = 'active'
-        WHERE reference.subject_id = $memberId AND ${isCurrentReference("reference", "$now")}
+        WHERE reference.subject_id = $memberId AND ${isCurrentReference("reference", "$memberId", "$now")}
     ) score`,
 );
