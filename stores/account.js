@@ -9,6 +9,7 @@ import { createPhotos } from "./photos";
 import { createReads } from "./reads";
 import { createSavedCopies } from "./savedCopies";
 import { STALE_PATHS } from "./stalePaths";
+import { dropStrandedDrafts } from "./strandedDrafts";
 import { createThreadStore } from "./threads";
 
 /** Gathers the paths that go stale during one refresh into the next, so a burst of frames costs two. */
@@ -45,6 +46,7 @@ export function createAccount(services, locker, memberId) {
         prepare: async ({ kind, body }) => (kind === "photo" ? uploads.upload(body) : body),
     });
     const markStaleSoon = inBatches(reads.markStale);
+    dropStrandedDrafts({ api, reads, drafts });
 
     const bodyAsSent = ({ kind, body }) => (kind === "photo" ? uploads.urlOf(body) : body);
 
