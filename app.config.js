@@ -10,7 +10,13 @@ const appLinksOn = (host) => ({
     ],
 });
 
-// Adds the build settings to app.json: the server that this build talks to, and its Google Maps keys.
+function optionalSetting(name, pattern, example) {
+    const value = process.env[name] || undefined;
+    if (value && !pattern.test(value)) throw new Error(`Set ${name} to something like ${example}.`);
+    return value;
+}
+
+// Adds the build settings, which docs/building-for-phones.md lists, to app.json.
 module.exports = ({ config }) => {
     const address = URL.parse(process.env.GOODTURN_SERVER_URL);
     if (address?.protocol !== "https:") {
@@ -19,14 +25,31 @@ module.exports = ({ config }) => {
         );
     }
     const host = address.hostname;
+    // Android allows no hyphen in an identifier, and iOS no underscore.
+    const appId = optionalSetting(
+        "GOODTURN_APP_ID",
+        /^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i,
+        "org.example.goodturn",
+    );
+    const buildNumber = optionalSetting("GOODTURN_BUILD_NUMBER", /^[1-9]\d{0,8}$/, "12") ?? "1";
     const iosGoogleMapsApiKey = process.env.GOODTURN_MAPS_KEY_IOS;
     const androidGoogleMapsApiKey = process.env.GOODTURN_MAPS_KEY_ANDROID;
 
     return {
         ...config,
-        // With the server's association files, these give the app its domain's passkeys and links.
-        ios: { ...config.ios, associatedDomains: [`applinks:${host}`, `webcredentials:${host}`] },
-        android: { ...config.android, intentFilters: [appLinksOn(host)] },
+        ios: {
+            ...config.ios,
+            bundleIdentifier: appId ?? config.ios.bundleIdentifier,
+            buildNumber,
+            // With the server's association files, these give the app its domain's passkeys and links.
+            associatedDomains: [`applinks:${host}`, `webcredentials:${host}`],
+        },
+        android: {
+            ...config.android,
+            package: appId ?? config.android.package,
+            versionCode: Number(buildNumber),
+            intentFilters: [appLinksOn(host)],
+        },
         plugins: [...config.plugins, ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }]],
         extra: {
             ...config.extra,

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import useSWRImmutable from "swr/immutable";
+import useSWR from "swr";
 import { useAccount } from "../context/StoresContext";
 import { useIsOffline } from "./useIsOffline";
 
@@ -10,7 +10,8 @@ export function usePhotoSource(photo, size) {
     const [failedIn, setFailedIn] = useState(null);
     if (failedIn && failedIn !== circumstances) setFailedIn(null);
 
-    const { data, error } = useSWRImmutable(["photo", key, photo, size], () => photos.sourceOf(photo, size), {
+    const { data, error } = useSWR(["photo", key, photo, size], () => photos.sourceOf(photo, size), {
+        revalidateIfStale: false,
         shouldRetryOnError: true,
     });
     return {

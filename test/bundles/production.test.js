@@ -1,32 +1,36 @@
 import assert from "node:assert/strict";
-import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
-import { runExpo } from "../../dev/server/expo.js";
+import { expo, ROOT } from "../support/productionExpo.js";
 
-const ROOT = path.join(import.meta.dirname, "../..");
-const SERVER_URL = "https://goodturn.example";
+const MOST_BYTES = 6_000_000;
+const OUR_FONTS = ["Ionicons", "SpaceGrotesk_400Regular", "SpaceGrotesk_500Medium", "SpaceGrotesk_700Bold"];
+// The router's Android code imports this for a kind of tab bar that the app does not use.
+const ROUTER_FONTS = { ios: [], android: ["MaterialSymbols_400Regular"] };
 
 // Hermes ships no compiler for Linux on Arm.
 const BYTECODE = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-
-const expo = (args, serverUrl = SERVER_URL, settings = {}) =>
-    runExpo(args, { cwd: ROOT, env: { GOODTURN_SERVER_URL: serverUrl, ...settings } });
 
 describe("the production bundles", () => {
     let folder;
 
     before(async () => {
         folder = await mkdtemp(path.join(tmpdir(), "goodturn-bundles-"));
-        await expo(["export", "--source-maps", "--output-dir", folder, ...BYTECODE]);
+        await expo(["export", "--source-maps", "--dump-assetmap", "--output-dir", folder, ...BYTECODE]);
     });
     after(() => rm(folder, { recursive: true, force: true }));
 
+    const readJson = async (name) => JSON.parse(await readFile(path.join(folder, name), "utf8"));
+
+    async function exportOf(platform) {
+        const { fileMetadata } = await readJson("metadata.json");
+        return fileMetadata[platform];
+    }
+
     async function sourcesOf(platform) {
-        const scripts = path.join(folder, "_expo/static/js", platform);
-        const map = (await readdir(scripts)).find((name) => name.endsWith(".map"));
-        const { sources } = JSON.parse(await readFile(path.join(scripts, map), "utf8"));
+        const { sources } = await readJson(`${(await exportOf(platform)).bundle}.map`);
         return sources.map((source) => source.replace(ROOT, "").replace(/^\//, ""));
     }
 
@@ -40,55 +44,23 @@ describe("the production bundles", () => {
                 [],
             );
         });
+
+        test(
+            `${platform} is under 6 MB of Hermes bytecode`,
+            { skip: BYTECODE.length > 0 },
+            async (context) => {
+                const { size } = await stat(path.join(folder, (await exportOf(platform)).bundle));
+                context.diagnostic(`${size} bytes`);
+                assert.ok(size < MOST_BYTES, `${size} bytes`);
+            },
+        );
+
+        test(`${platform} carries only the typefaces and the icon set in use`, async () => {
+            const assetMap = await readJson("assetmap.json");
+            const fonts = (await exportOf(platform)).assets
+                .filter(({ ext }) => ["ttf", "otf"].includes(ext))
+                .map((asset) => assetMap[path.basename(asset.path)].name);
+            assert.deepEqual(fonts.sort(), [...OUR_FONTS, ...ROUTER_FONTS[platform]].sort());
+        });
     }
-});
-
-describe("the production settings", () => {
-    test("refuse a server address that is missing or not https", async () => {
-        for (const address of ["", "http://goodturn.example"]) {
-            await assert.rejects(expo(["config"], address), /Set GOODTURN_SERVER_URL/);
-        }
-    });
-
-    test("claim the server's domain for passkeys, and only the app's own links on it", async () => {
-        const { ios, android } = JSON.parse((await expo(["config", "--json"])).stdout);
-        assert.deepEqual(ios.associatedDomains, [
-            "applinks:goodturn.example",
-            "webcredentials:goodturn.example",
-        ]);
-        const [{ autoVerify, data }] = android.intentFilters;
-        assert.equal(autoVerify, true);
-        assert.deepEqual(
-            data.map(({ host, path, pathPrefix }) => host + (path ?? pathPrefix)),
-            ["goodturn.example/open", "goodturn.example/open/"],
-        );
-    });
-
-    test("turn the map on for each platform that has a key", async () => {
-        const keys = { GOODTURN_MAPS_KEY_IOS: "a-key", GOODTURN_MAPS_KEY_ANDROID: "" };
-        const { stdout } = await expo(["config", "--type", "introspect", "--json"], SERVER_URL, keys);
-        const { extra, ios } = JSON.parse(stdout);
-
-        assert.deepEqual(extra.hasMapsKey, { ios: true, android: false });
-        assert.equal(ios.infoPlist.GMSApiKey, "a-key");
-    });
-
-    test("carry the address, ask only for what the app uses, and keep its data out of backups", async () => {
-        const { stdout } = await expo(["config", "--type", "introspect", "--json"]);
-        const { extra, ios, android } = JSON.parse(stdout);
-
-        assert.equal(extra.serverUrl, SERVER_URL);
-        assert.equal(android.allowBackup, false);
-        assert.doesNotMatch(android.permissions.join(), /RECORD_AUDIO|BACKGROUND|ALERT_WINDOW/);
-        assert.deepEqual(
-            Object.keys(ios.infoPlist)
-                .filter((key) => key.endsWith("UsageDescription"))
-                .sort(),
-            [
-                "NSCameraUsageDescription",
-                "NSLocationWhenInUseUsageDescription",
-                "NSPhotoLibraryUsageDescription",
-            ],
-        );
-    });
 });
