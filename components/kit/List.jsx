@@ -1,5 +1,5 @@
 import { LegendList } from "@legendapp/list";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { useBottomRoom } from "../../context/BottomRoomContext";
 import { usePalette } from "../../context/PaletteContext";
@@ -29,6 +29,18 @@ export function List({
     const palette = usePalette();
     const bottomRoom = useBottomRoom();
     const [isPulled, setIsPulled] = useState(false);
+    const lastExtended = useRef(null);
+
+    function askForMore() {
+        if (!hasMore || lastExtended.current === items) return;
+        lastExtended.current = items;
+        onLoadMore();
+    }
+
+    // LegendList misses an end that is reached within 0.7 seconds of the last, as in a quick run of flicks.
+    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        if (contentSize.height - contentOffset.y < 3 * layoutMeasurement.height) askForMore();
+    }
 
     function handlePull() {
         setIsPulled(true);
@@ -51,6 +63,8 @@ export function List({
             renderItem={(row) => <View className="px-5 pb-3">{renderItem(row)}</View>}
             recycleItems
             estimatedItemSize={180}
+            // Enough spare rows for a run of short ones, or a phone turned upright.
+            initialContainerPoolRatio={3}
             // New rows arrive at the top, where they should push into view.
             maintainVisibleContentPosition={false}
             keyboardShouldPersistTaps="handled"
@@ -61,7 +75,8 @@ export function List({
                     {renderState()}
                 </View>
             }
-            onEndReached={() => hasMore && onLoadMore()}
+            onScroll={handleScroll}
+            onEndReached={askForMore}
             onEndReachedThreshold={1}
             refreshControl={
                 onRefresh && (

@@ -1,4 +1,5 @@
 import { createCommonServices } from "../../services/commonServices";
+import "./coveredScreens.css";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserFiles } from "./browserFiles";
 import { photoCache, photoFiles, sendPhoto } from "./browserPhotos";

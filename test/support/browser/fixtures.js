@@ -4,7 +4,7 @@ import { findChromium } from "./chromium.js";
 import { createSharedClock } from "./sharedClock.js";
 
 /** What a phone holds once this member has signed in on it. */
-async function storedSession(member) {
+export async function storedSession(member) {
     const { status, body } = await member.request("GET", "/members/me");
     return [
         { name: "keychain/session", value: member.token },

@@ -19,3 +19,14 @@ export async function goOnline(page) {
     await page.context().setOffline(false);
     await page.unroute("**", serveFromDisk);
 }
+
+/** Makes each of the server's replies and frames wait for `delay()`. The app's own files are on the phone. */
+export async function delayReplies(page, delay) {
+    await page.route("**", async (route) => {
+        if (["fetch", "xhr"].includes(route.request().resourceType())) await delay();
+        await route.fallback();
+    });
+    await page.routeWebSocket("**/ws", (socket) =>
+        socket.connectToServer().onMessage((frame) => delay().then(() => socket.send(frame))),
+    );
+}
