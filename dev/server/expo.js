@@ -1,6 +1,7 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createRequire } from "node:module";
+import { createInterface } from "node:readline";
 import { setTimeout as pause } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
@@ -15,6 +16,10 @@ const SELF_CONTAINED = {
     EXPO_UNSTABLE_HEADLESS: "1",
     BROWSER: "none",
 };
+
+// Expo asks its hosted API which settings of a manifest are pictures, and offline it warns of that each time a
+// phone connects. The dev project has no such setting for phones: its fonts and icons are in the bundle.
+const FALSE_ALARM = "Unable to resolve manifest assets";
 
 const optionsWith = ({ env, ...options }) => ({
     cwd: DEV_PROJECT,
@@ -38,10 +43,11 @@ export function startBundler({ port, serverUrl }) {
         [EXPO_CLI, "start", "--go", "--port", port],
         optionsWith({
             env: { GOODTURN_SERVER_URL: serverUrl },
-            stdio: ["ignore", "pipe", "inherit"],
+            stdio: ["ignore", "pipe", "pipe"],
         }),
     );
     expo.stdout.pipe(process.stdout);
+    createInterface(expo.stderr).on("line", (line) => line.includes(FALSE_ALARM) || console.error(line));
     const exited = once(expo, "exit");
 
     return {
