@@ -33,6 +33,13 @@ const BOUNDARIES = [
     forbid(["dev"], ["test", "bench"], "Tests and benchmarks use dev/, not the other way round."),
 ];
 
+// Node and Chromium have all of these, so no test would miss them.
+const NOT_IN_HERMES = [
+    "MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|isWellFormed|toWellFormed)$/]",
+    "MemberExpression[property.name=/^(formatRange|formatToParts|isSubsetOf|isDisjointFrom)$/]",
+    "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+].map((selector) => ({ selector, message: "Hermes, which runs the app on phones, may lack this." }));
+
 module.exports = defineConfig([
     globalIgnores(["**/.expo", ".tmp", "dist", "android", "ios"]),
     expo,
@@ -47,6 +54,22 @@ module.exports = defineConfig([
             eqeqeq: "error",
         },
     },
+    {
+        files: [...APP_LAYERS.flat(), "services", "rules"].map((folder) => `${folder}/**`),
+        rules: {
+            "no-restricted-syntax": ["error", ...NOT_IN_HERMES],
+            "no-restricted-imports": [
+                "error",
+                {
+                    name: "react-native",
+                    importNames: ["KeyboardAvoidingView", "Modal"],
+                    message: "Use the kit's Screen, Sheet or ModalWindow, which allow for both phones' ways.",
+                },
+                { name: "swr/immutable", message: "Metro answers this with a second copy of SWR." },
+            ],
+        },
+    },
+    { files: ["components/kit/ModalWindow.jsx"], rules: { "no-restricted-imports": "off" } },
     {
         files: ["server/**", "dev/**", "test/**", "bench/**", "*.config.js"],
         languageOptions: { globals: globals.node },

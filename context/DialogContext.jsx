@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useId, useState } from "react";
 import { createStore, useStore } from "zustand";
+import { useModalTurns } from "./ModalTurnContext";
 
 const DialogContext = createContext(null);
 
@@ -7,6 +8,7 @@ const createDialogStore = () =>
     createStore((set, get) => ({
         question: null,
         resolve: null,
+        reply: null,
         hostIds: [],
         confirm(question) {
             get().answer(false);
@@ -14,8 +16,8 @@ const createDialogStore = () =>
         },
         // The question stays, so that the dialog keeps its words while it fades.
         answer(isConfirmed) {
-            get().resolve?.(isConfirmed);
-            set({ resolve: null });
+            const { resolve } = get();
+            if (resolve) set({ resolve: null, reply: () => resolve(isConfirmed) });
         },
         addHost(id) {
             set({ hostIds: [...get().hostIds, id] });
@@ -25,6 +27,14 @@ const createDialogStore = () =>
 
 export function DialogProvider({ children }) {
     const [store] = useState(createDialogStore);
+    const reply = useStore(store, (state) => state.reply);
+    const turns = useModalTurns();
+
+    // The asker may unmount the sheet beneath the dialog, which iOS allows only once the dialog has gone.
+    useEffect(() => {
+        if (reply) turns.whenNoneLeaving(reply);
+    }, [turns, reply]);
+
     return <DialogContext value={store}>{children}</DialogContext>;
 }
 

@@ -1,11 +1,3 @@
-import { useSyncExternalStore } from "react";
-import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
-function subscribe(onChange) {
-    const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((event) =>
-        Keyboard.addListener(event, onChange),
-    );
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-export const useIsKeyboardOpen = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+export const useIsKeyboardOpen = () => useKeyboardState(({ isVisible }) => isVisible);

@@ -1,36 +1,24 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ThemeScope } from "./ThemeScope";
+import { StyleSheet, View } from "react-native";
+import { ClearOfEdges } from "./ClearOfEdges";
+import { ModalWindow } from "./ModalWindow";
 
 const styles = StyleSheet.create({ stage: { flex: 1, alignItems: "center", pointerEvents: "box-none" } });
 
 /** A modal on a dark scrim. A tap outside it, or Android's back button, closes it. */
 export function Overlay({ label, isOpen, onClose, align = "center", children }) {
-    const { top } = useSafeAreaInsets();
     return (
-        <Modal
-            aria-label={label}
-            visible={isOpen}
-            onRequestClose={onClose}
-            animationType="fade"
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-        >
-            <ThemeScope>
-                <View
-                    aria-hidden
-                    className="absolute inset-0 bg-scrim"
-                    onStartShouldSetResponder={() => true}
-                    onResponderRelease={onClose}
-                />
-                <KeyboardAvoidingView
-                    behavior="padding"
-                    style={[styles.stage, { justifyContent: align, paddingTop: top }]}
-                >
-                    {children}
-                </KeyboardAvoidingView>
-            </ThemeScope>
-        </Modal>
+        <ModalWindow label={label} isOpen={isOpen} onClose={onClose}>
+            <View className="flex-1 bg-scrim">
+                <ClearOfEdges>
+                    <View
+                        aria-hidden
+                        className="absolute inset-0"
+                        onStartShouldSetResponder={() => true}
+                        onResponderRelease={onClose}
+                    />
+                    <View style={[styles.stage, { justifyContent: align }]}>{children}</View>
+                </ClearOfEdges>
+            </View>
+        </ModalWindow>
     );
 }

@@ -1,5 +1,6 @@
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ClearOfEdges } from "./ClearOfEdges";
 import { OfflineBanner } from "./OfflineBanner";
 
 /**
@@ -7,17 +8,11 @@ import { OfflineBanner } from "./OfflineBanner";
  * `footer` stays at the foot, above the keyboard; `backdrop` fills the window behind everything.
  */
 export function Screen({ footer, backdrop, children }) {
-    const { top, bottom, left, right } = useSafeAreaInsets();
+    const { bottom } = useSafeAreaInsets();
     return (
         <View className="flex-1 overflow-hidden bg-page">
             {backdrop}
-            <KeyboardAvoidingView
-                // Android draws edge to edge and no longer resizes the window, so both phones need padding.
-                behavior="padding"
-                // The keyboard covers the home bar, whose room the page has left already.
-                keyboardVerticalOffset={-bottom}
-                style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
-            >
+            <ClearOfEdges>
                 <OfflineBanner />
                 <View className="w-full max-w-page flex-1 self-center">{children}</View>
                 {footer ? (
@@ -25,7 +20,7 @@ export function Screen({ footer, backdrop, children }) {
                         <View className="w-full max-w-page gap-3 self-center px-5 py-3">{footer}</View>
                     </View>
                 ) : null}
-            </KeyboardAvoidingView>
+            </ClearOfEdges>
         </View>
     );
 }

@@ -1,16 +1,14 @@
-import { ScrollView, View } from "react-native";
 import { useBottomRoom } from "../../context/BottomRoomContext";
+import { FormScroll } from "./FormScroll";
 
 /** The scrolling part of a page, with its margins and the gaps between its children. */
-export function ScrollBody({ className = "gap-5", children, ...props }) {
+export function ScrollBody({ className = "gap-5", ...props }) {
     const paddingBottom = useBottomRoom();
     return (
-        <ScrollView
-            keyboardShouldPersistTaps="handled"
+        <FormScroll
+            className={`grow px-5 pt-4 ${className}`}
             contentContainerStyle={{ flexGrow: 1, paddingBottom }}
             {...props}
-        >
-            <View className={`grow px-5 pt-4 ${className}`}>{children}</View>
-        </ScrollView>
+        />
     );
 }

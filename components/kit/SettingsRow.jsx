@@ -52,20 +52,29 @@ export function SettingsRow({ onPress, isBusy = false, children, ...words }) {
     );
 }
 
+/** The whole row is the switch. The system's own, at its end, only shows the state. */
 export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
     const palette = usePalette();
     return (
-        <SettingsRow {...words}>
-            <Switch
-                aria-label={words.label}
-                value={value}
-                onValueChange={onChange}
-                disabled={isDisabled}
-                hitSlop={12}
-                trackColor={{ false: palette["grey-edge"], true: palette["accent-fill"] }}
-                thumbColor={palette.white}
-                activeThumbColor={palette.white}
-            />
-        </SettingsRow>
+        <Pressable
+            role="switch"
+            aria-label={words.label}
+            aria-checked={Boolean(value)}
+            accessibilityHint={words.detail}
+            disabled={isDisabled}
+            onPress={() => onChange(!value)}
+            className={`active:opacity-70 ${ROW}`}
+        >
+            <RowWords {...words} />
+            <View aria-hidden inert className="pointer-events-none">
+                <Switch
+                    value={value}
+                    disabled={isDisabled}
+                    trackColor={{ false: palette["grey-edge"], true: palette["accent-fill"] }}
+                    thumbColor={palette.white}
+                    activeThumbColor={palette.white}
+                />
+            </View>
+        </Pressable>
     );
 }

@@ -1,9 +1,9 @@
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState } from "react";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton, Photo, ThemeScope } from "../kit";
+import { IconButton, Photo } from "../kit";
+import { ModalWindow } from "../kit/ModalWindow";
 import { Magnifier } from "./Magnifier";
 import { PageCount } from "./PageCount";
 import { PhotoPager } from "./PhotoPager";
@@ -20,57 +20,43 @@ const renderPhoto = (photo, label) => (
 
 /** Photos on the whole screen, for as long as it is mounted. */
 export function PhotoViewer({ photos, startIndex = 0, onClose }) {
-    const { top, bottom } = useSafeAreaInsets();
+    const { top, bottom, right } = useSafeAreaInsets();
     const [index, setIndex] = useState(startIndex);
     const pager = useRef(null);
     const turnBy = (step) => pager.current.turnTo(index + step);
 
     return (
-        <Modal
-            aria-label="Photos"
-            onRequestClose={onClose}
-            animationType="fade"
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-        >
+        <ModalWindow label="Photos" isOpen onClose={onClose}>
             <StatusBar style="light" />
-            <GestureHandlerRootView>
-                <ThemeScope>
-                    <View className="flex-1 bg-black">
-                        <PhotoPager
-                            ref={pager}
-                            photos={photos}
-                            index={index}
-                            onIndexChange={setIndex}
-                            renderPhoto={renderPhoto}
-                        />
-                    </View>
-                    <View className="absolute right-3 mt-3" style={{ top }}>
-                        <ViewerButton icon="close" label="Close" onPress={onClose} />
-                    </View>
-                    {photos.length > 1 && (
-                        <View
-                            className="absolute mb-5 flex-row items-center gap-4 self-center"
-                            style={{ bottom }}
-                        >
-                            <ViewerButton
-                                icon="chevron-back"
-                                label="Previous photo"
-                                isDisabled={index === 0}
-                                onPress={() => turnBy(-1)}
-                            />
-                            <PageCount index={index} count={photos.length} />
-                            <ViewerButton
-                                icon="chevron-forward"
-                                label="Next photo"
-                                isDisabled={index === photos.length - 1}
-                                onPress={() => turnBy(1)}
-                            />
-                        </View>
-                    )}
-                </ThemeScope>
-            </GestureHandlerRootView>
-        </Modal>
+            <View className="flex-1 bg-black">
+                <PhotoPager
+                    ref={pager}
+                    photos={photos}
+                    index={index}
+                    onIndexChange={setIndex}
+                    renderPhoto={renderPhoto}
+                />
+            </View>
+            <View className="absolute m-3" style={{ top, right }}>
+                <ViewerButton icon="close" label="Close" onPress={onClose} />
+            </View>
+            {photos.length > 1 && (
+                <View className="absolute mb-5 flex-row items-center gap-4 self-center" style={{ bottom }}>
+                    <ViewerButton
+                        icon="chevron-back"
+                        label="Previous photo"
+                        isDisabled={index === 0}
+                        onPress={() => turnBy(-1)}
+                    />
+                    <PageCount index={index} count={photos.length} />
+                    <ViewerButton
+                        icon="chevron-forward"
+                        label="Next photo"
+                        isDisabled={index === photos.length - 1}
+                        onPress={() => turnBy(1)}
+                    />
+                </View>
+            )}
+        </ModalWindow>
     );
 }

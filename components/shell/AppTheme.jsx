@@ -2,6 +2,8 @@ import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { ModalTurnProvider } from "../../context/ModalTurnContext";
 import { PaletteProvider, usePalette } from "../../context/PaletteContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsOffline } from "../../hooks/useIsOffline";
@@ -18,7 +20,7 @@ function Grounds({ children }) {
     return <ThemeProvider value={{ ...DefaultTheme, colors }}>{children}</ThemeProvider>;
 }
 
-/** Dresses everything inside for the system's light or dark mode, and for being offline. */
+/** What the kit needs around it: colours for light, dark and offline, the keyboard's place, and turns for modals. */
 export function AppTheme({ children }) {
     const isOffline = useIsOffline();
     useAnnouncement(isOffline && "Offline");
@@ -26,7 +28,11 @@ export function AppTheme({ children }) {
         <PaletteProvider isOffline={isOffline}>
             <StatusBar style="auto" />
             <Grounds>
-                <ThemeScope>{children}</ThemeScope>
+                <KeyboardProvider preload={false}>
+                    <ModalTurnProvider>
+                        <ThemeScope>{children}</ThemeScope>
+                    </ModalTurnProvider>
+                </KeyboardProvider>
             </Grounds>
         </PaletteProvider>
     );

@@ -28,7 +28,7 @@ test("a time a quarter of an hour after another handover is warned of, and the d
 
     await press("Close");
     await press("Set a time");
-    expect(screen.getByLabelText("Where")).toHaveDisplayValue("Side door");
+    expect(await screen.findByLabelText("Where")).toHaveDisplayValue("Side door");
 });
 
 test("a value that could be misread is refused, and the rest go as minor units", async () => {

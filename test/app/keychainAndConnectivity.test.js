@@ -7,14 +7,7 @@ import { createFakePhone } from "../support/app/fakePhone";
 jest.mock("@react-native-community/netinfo", () =>
     require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
-jest.mock("expo-secure-store", () => {
-    const entries = new Map();
-    return {
-        getItemAsync: async (key) => entries.get(key) ?? null,
-        setItemAsync: jest.fn(async (key, value) => entries.set(key, value)),
-        deleteItemAsync: async (key) => entries.delete(key),
-    };
-});
+jest.mock("expo-secure-store", () => require("../support/app/secureStore"));
 
 test("the token lives in the keychain alone, and outlasts a restart but not a reinstall", async () => {
     const { storage } = createFakePhone().services;

@@ -1,8 +1,9 @@
 import { appLink } from "@goodturn/rules/links";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { Platform, Share } from "react-native";
+import { Share } from "react-native";
 import { redirectSystemPath } from "../../app/+native-intent";
+import { toggle } from "../support/app/gestures";
 import { share } from "../../services/share";
 import { routeOfLink } from "../../utils/links";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
@@ -77,13 +78,9 @@ test("Updates offers Retry when it cannot load, and says what will come when it 
 test("the digest is off until it is chosen, and a member has no toggle for reports", async () => {
     await openApp(server, { as: ada, url: "/screens/notifications" });
     expect(screen.queryByLabelText("New reports")).toBeNull();
-    expect(screen.getByLabelText("Weekly digest")).toHaveProp(
-        Platform.select({ ios: "value", android: "on" }),
-        false,
-    );
+    expect(screen.getByRole("switch", { name: "Weekly digest" })).not.toBeChecked();
 
-    fireEvent(screen.getByLabelText("Weekly digest"), "valueChange", true);
-    await passTime();
+    await toggle("Weekly digest");
     expect(server.db.members[0].notifyPrefs).toMatchObject({ digest: true, nearbyFood: false });
 });
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { choose, fill, press, pressLast } from "../support/app/gestures";
+import { screen } from "@testing-library/react-native";
+import { choose, fill, press, pressLast, toggle } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 import { PROFILE } from "../support/memory/neighbours";
 
@@ -85,9 +85,8 @@ describe("Settings", () => {
     test("a toggle that could not be saved moves back, and Retry changes it alone", async () => {
         await openAsMember("/screens/notifications");
         const recover = server.reply("PUT /members/me", apiError("unavailable"));
-        fireEvent(screen.getByLabelText("Messages"), "valueChange", false);
-        await passTime();
-        expect(screen.UNSAFE_getByProps({ "aria-label": "Messages" }).props.value).toBe(true);
+        await toggle("Messages");
+        expect(screen.getByRole("switch", { name: "Messages" })).toBeChecked();
         recover();
         await press("Retry");
         expect(saved().notifyPrefs).toMatchObject({ responses: true, messages: false, nearbyHelp: true });

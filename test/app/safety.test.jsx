@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { choose, fill, press, pressLast } from "../support/app/gestures";
+import { choose, fill, press, pressLast, toggle } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 
 let server, ada, ben, bensPost, chat;
@@ -72,7 +72,7 @@ test("a report from a chat attaches only the ticked messages, and can block too"
     await press("Report member");
     await choose("Offensive or abusive");
     fireEvent.press(screen.getByRole("checkbox", { name: "Ben: I know where your shop is" }));
-    fireEvent(screen.getByLabelText("Block them too"), "valueChange", true);
+    await toggle("Block them too");
     await press("Send report");
 
     expect(sentReports()).toMatchObject([{ targetId: ben.id, messageIds: [id] }]);

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { TYPING_PAUSE } from "../../hooks/useSearch";
-import { button, choose, fill, press } from "../support/app/gestures";
+import { button, choose, fill, press, toggle } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 import { cardOf } from "../support/memory/views";
 
@@ -87,8 +87,7 @@ test("the directory narrows by category, and leads to a business's open posts", 
 test("a member at home opts in from the directory", async () => {
     const priya = server.addMember({ atHome: true });
     await openApp(server, { as: priya, url: "/screens/businesses" });
-    fireEvent(screen.getByLabelText("List my business"), "valueChange", true);
-    await passTime();
+    await toggle("List my business");
     expect(server.db.members.find(({ id }) => id === priya.id).inDirectory).toBe(true);
 });
 

@@ -17,6 +17,8 @@ export const pressLast = (name) => tap(screen.getAllByRole("button", { name }).a
 
 export const choose = (name) => tap(screen.getByRole("radio", { name }));
 
+export const toggle = (name) => tap(screen.getByRole("switch", { name }));
+
 export async function fill(label, text) {
     fireEvent.changeText(screen.getByLabelText(label), text);
     await passTime();

@@ -2,6 +2,8 @@ import { configure } from "@testing-library/react-native";
 import { UIManager } from "react-native";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./Modal"));
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 
 // As in an iOS build that has a Maps key.
