@@ -56,12 +56,13 @@ async function matchesOfOwnPost(context, member, postId) {
 }
 
 /** Matches are ranked afresh for each request, so a cursor is simply how many to pass over. */
-export async function listPostMatches(context, member, postId, { cursor = "0", limit }) {
-    if (!/^\d{1,6}$/.test(cursor)) throw badCursor();
+export async function listPostMatches(context, member, postId, { cursor, limit }) {
+    if (cursor && !/^[1-9]\d{0,5}$/.test(cursor)) throw badCursor();
     const { matches, ...swap } = await matchesOfOwnPost(context, member, postId);
-    const end = Number(cursor) + limit;
+    const start = Number(cursor ?? 0);
+    const end = start + limit;
     return {
-        items: await presentMatches(context, { ...swap, matches: matches.slice(Number(cursor), end) }),
+        items: await presentMatches(context, { ...swap, matches: matches.slice(start, end) }),
         nextCursor: end < matches.length ? String(end) : null,
         total: matches.length,
     };
