@@ -31,6 +31,8 @@ export function createSessionStore(services) {
     }));
     let stopAccount = () => {};
     let turn = 0;
+    // Reads of the member can overlap each other and a save. The one that began last is the truth.
+    const memberReads = { begun: 0, adopted: 0 };
     let spentCode = null;
     let intendedExit = null;
 
@@ -112,15 +114,18 @@ export function createSessionStore(services) {
     }
 
     async function refreshMember() {
-        const before = store.getState();
-        if (!before.token) return;
+        const { token } = store.getState();
+        if (!token) return;
+        const ownRead = ++memberReads.begun;
         const earlierExit = intendedExit;
         try {
             const member = await readMember();
             // The session is still live, so that request never arrived.
             if (intendedExit === earlierExit) intendedExit = null;
-            const hasChanged = JSON.stringify(member) !== JSON.stringify(before.member);
-            if (member && hasChanged && store.getState() === before) await adoptMember(member);
+            const current = store.getState();
+            if (!member || current.token !== token || ownRead < memberReads.adopted) return;
+            memberReads.adopted = ownRead;
+            if (JSON.stringify(member) !== JSON.stringify(current.member)) await adoptMember(member);
         } catch {
             // The saved member serves until the server can be reached.
         }
@@ -177,6 +182,7 @@ export function createSessionStore(services) {
                 const { member, token } = store.getState();
                 const body = { ...(member && requiredFieldsOf(member)), ...changes };
                 const saved = await api.request("PUT", OWN_RECORD, { body });
+                memberReads.adopted = ++memberReads.begun;
                 if (store.getState().token === token) await adoptMember(saved);
                 return saved;
             },

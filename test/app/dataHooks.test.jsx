@@ -1,6 +1,8 @@
 import { act } from "@testing-library/react-native";
+import { useAccount } from "../../context/StoresContext";
 import { useAction } from "../../hooks/useAction";
 import { useFeed } from "../../hooks/useFeed";
+import { useMember } from "../../hooks/useMember";
 import { usePagedList } from "../../hooks/usePagedList";
 import { useServerData } from "../../hooks/useServerData";
 import { useSession } from "../../hooks/useSession";
@@ -97,4 +99,21 @@ test("useServerData does not bring a refused record back when a later read fails
         await act(() => post.current.refresh());
         expect(post.current).toMatchObject({ data: undefined, error: { code: "not_found" } });
     }
+});
+
+test.each([
+    ["in order", [0, 1]],
+    ["out of order", [1, 0]],
+])("useMember takes the later of two reads answered %s", async (_, order) => {
+    const hooks = await openHook(server, () => ({ ...useAccount(), member: useMember() }), { as: ada });
+    const record = ada.request("GET", "/members/me");
+    const answers = [5, 10].map((radiusKm) => {
+        let deliver;
+        server.reply("GET /members/me", new Promise((resolve) => (deliver = resolve)));
+        hooks.current.reads.markStale(["/members/me"]);
+        return async () => deliver({ ...record, radiusKm });
+    });
+
+    for (const index of order) await act(answers[index]);
+    expect(hooks.current.member.radiusKm).toBe(10);
 });
