@@ -1,8 +1,8 @@
 import { useRef, useState } from "react";
 import { unstable_serialize as serialize } from "swr";
 import { useServices } from "../context/ServicesContext";
-import { useAccount } from "../context/StoresContext";
-import { asApiError } from "../utils/apiError";
+import { useAccount, useStores } from "../context/StoresContext";
+import { asApiError, signedOut } from "../utils/apiError";
 import { EVERYTHING } from "../utils/paths";
 
 /**
@@ -17,15 +17,23 @@ import { EVERYTHING } from "../utils/paths";
  */
 export function useAction(perform, { changes = EVERYTHING } = {}) {
     const { api, newId } = useServices();
-    const { reads } = useAccount();
+    const { session } = useStores();
+    const account = useAccount();
+    const { reads } = account;
     const [runsUnderWay, setRunsUnderWay] = useState(0);
     const [lastInput, setLastInput] = useState(null);
     const [error, setError] = useState(null);
     const runs = useRef(new Map());
     const unansweredKeys = useRef(new Map());
 
+    // A write can outlast its session. It must neither go on as the next member, nor hand them its reply.
+    function stopIfSignedOut() {
+        if (session.getState().account !== account) throw signedOut();
+    }
+
     /** A create keeps its Idempotency-Key until the server has answered it, so Retry cannot make two. */
     async function send(method, path, body, options) {
+        stopIfSignedOut();
         const keys = unansweredKeys.current;
         const create = serialize([path, body]);
         if (method === "POST" && !keys.has(create)) keys.set(create, newId());
@@ -37,6 +45,7 @@ export function useAction(perform, { changes = EVERYTHING } = {}) {
                 throw failure;
             });
         keys.delete(create);
+        stopIfSignedOut();
         reads.learn(method, path, reply);
         return reply;
     }

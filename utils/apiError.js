@@ -27,6 +27,8 @@ export const unreachable = () =>
         message: "We couldn't reach Goodturn. Check your connection and try again.",
     });
 
+export const signedOut = () => new ApiError(401, { code: "signed_out", message: "You were signed out." });
+
 /** Any failure as an `ApiError`, so that no screen shows a programmer's message. */
 export const asApiError = (cause) =>
     cause instanceof ApiError
