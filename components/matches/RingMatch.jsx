@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useNavigation, useRouter } from "expo-router";
 import { useServices } from "../../context/ServicesContext";
 import { useAction } from "../../hooks/useAction";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
@@ -11,6 +11,7 @@ const seatOf = ({ id, author, offerText }) => ({ member: author, postId: id, giv
 /** A suggested ring, and the way to propose it. */
 export function RingMatch({ post, match: { posts, ringId } }) {
     const router = useRouter();
+    const navigation = useNavigation();
     const { haptics } = useServices();
     const whyNotSend = useWhyNotWrite("propose a ring");
     const [supplier, receiver] = posts;
@@ -21,7 +22,7 @@ export function RingMatch({ post, match: { posts, ringId } }) {
 
     async function handlePropose() {
         const { ok, result } = await propose.run();
-        if (!ok) return;
+        if (!ok || !navigation.isFocused()) return;
         haptics.tap();
         router.push(`/ring/${result.id}`);
     }
