@@ -8,9 +8,8 @@ import { BusinessFields } from "../components/profile/BusinessFields";
 import { NeighbourhoodFields } from "../components/profile/NeighbourhoodFields";
 import { SaveProfileButton } from "../components/profile/SaveProfileButton";
 import { useDraft } from "../hooks/useDraft";
-import { useDeleteAccount } from "../hooks/useLeaving";
+import { useDeleteAccount, useSignOut } from "../hooks/useLeaving";
 import { useProfileForm } from "../hooks/useProfileForm";
-import { useSignOut } from "../hooks/useSignOut";
 
 const BLANK = {
     displayName: "",

@@ -1,7 +1,16 @@
 import { useDialog } from "../context/DialogContext";
+import { formatCount } from "../utils/format";
 import { useAction } from "./useAction";
 import { useSession } from "./useSession";
-import { describeUnsent } from "./useSignOut";
+
+/** The warning for anything that wipes the phone's copy, or null when nothing would be lost. */
+function describeUnsent({ messages, drafts }) {
+    const losses = [
+        messages > 0 && formatCount(messages, "unsent message"),
+        drafts > 0 && formatCount(drafts, "draft"),
+    ].filter(Boolean);
+    return losses.length > 0 ? `${losses.join(" and ")} on this phone will be lost.` : null;
+}
 
 /** An action that ends every session. It asks first, and counts what this phone would lose. */
 function useLeaving(leave, question) {
@@ -15,6 +24,24 @@ function useLeaving(leave, question) {
     }
 
     return { ...action, run };
+}
+
+/** Gives a function that asks, then signs out. */
+export function useSignOut() {
+    const { signOut, countUnsent } = useSession();
+    const { confirm } = useDialog();
+
+    return async () => {
+        const warning = describeUnsent(countUnsent());
+        const isConfirmed = await confirm({
+            icon: "log-out",
+            title: "Sign out?",
+            message: warning ?? "You can sign in again with your e-mail address.",
+            confirmLabel: "Sign out",
+            isDanger: warning !== null,
+        });
+        if (isConfirmed) await signOut();
+    };
 }
 
 export const useSignOutEverywhere = () =>

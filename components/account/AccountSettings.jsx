@@ -1,9 +1,8 @@
 import { PUBLIC_PAGES } from "@goodturn/rules/account";
 import { useRouter } from "expo-router";
-import { useSignOutEverywhere } from "../../hooks/useLeaving";
+import { useSignOut, useSignOutEverywhere } from "../../hooks/useLeaving";
 import { useMember } from "../../hooks/useMember";
 import { usePublicPage } from "../../hooks/usePublicPage";
-import { useSignOut } from "../../hooks/useSignOut";
 import { Notice, Section, SettingsRow } from "../kit";
 import { DownloadDataRow } from "./DownloadDataRow";
 
