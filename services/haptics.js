@@ -6,5 +6,4 @@ const play = (feedback) => void feedback.catch(() => {});
 export const haptics = {
     tap: () => play(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
     success: () => play(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
-    failure: () => play(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
 };

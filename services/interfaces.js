@@ -54,7 +54,6 @@
  * @typedef {object} Haptics
  * @property {() => void} tap
  * @property {() => void} success
- * @property {() => void} failure
  *
  * @typedef {object} Location Where the phone is.
  * @property {() => Promise<{lat: number, lng: number, isApproximate: boolean} | {failure: string}>} locate

@@ -3,8 +3,8 @@ import { Pressable } from "react-native";
 import { Photo } from "../kit";
 import { PhotoViewer } from "./PhotoViewer";
 
-/** Shows `photos[index]`, and opens them all on the whole screen. The other props give it its shape. */
-export function PhotoButton({ photos, index = 0, size, label = "Photo", className = "", style }) {
+/** Shows `photos[index]`, and opens them all on the whole screen. `className` gives it its shape. */
+export function PhotoButton({ photos, index = 0, size, label = "Photo", className = "" }) {
     const [isOpen, setIsOpen] = useState(false);
     return (
         <>
@@ -14,7 +14,6 @@ export function PhotoButton({ photos, index = 0, size, label = "Photo", classNam
                 accessibilityHint="Opens it on the whole screen"
                 onPress={() => setIsOpen(true)}
                 className={`overflow-hidden bg-track active:opacity-80 ${className}`}
-                style={style}
             >
                 <Photo photo={photos[index]} size={size} />
             </Pressable>

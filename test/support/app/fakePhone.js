@@ -35,7 +35,7 @@ export function createFakePhone() {
             keychain: createStorageKeychain(storage),
             files: { save: jest.fn(async () => {}), clear: jest.fn() },
             newId: randomUUID,
-            haptics: { tap: jest.fn(), success: jest.fn(), failure: jest.fn() },
+            haptics: { tap: jest.fn(), success: jest.fn() },
             connectivity: {
                 onChange(listener) {
                     listener(line.isUp);
