@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useId, useState } from "react";
 import { createStore, useStore } from "zustand";
 import { useModalTurns } from "./ModalTurnContext";
+import { useAccount } from "./StoresContext";
 
 const DialogContext = createContext(null);
 
@@ -29,6 +30,10 @@ export function DialogProvider({ children }) {
     const [store] = useState(createDialogStore);
     const reply = useStore(store, (state) => state.reply);
     const turns = useModalTurns();
+    const account = useAccount();
+
+    // A question can name neighbours, and its answer acts for the member, so it ends with their session.
+    useEffect(() => () => store.getState().answer(false), [store, account]);
 
     // The asker may unmount the sheet beneath the dialog, which iOS allows only once the dialog has gone.
     useEffect(() => {

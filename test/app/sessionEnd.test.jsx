@@ -1,4 +1,4 @@
-import { act } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { useAction } from "../../hooks/useAction";
 import { useSession } from "../../hooks/useSession";
 import { press, pressLast } from "../support/app/gestures";
@@ -37,4 +37,15 @@ test("a write that outlasts its session is not sent as the next member", async (
     finishUpload();
     expect(await act(() => publishing)).toMatchObject({ ok: false });
     expect(server.db.posts).toEqual([]);
+});
+
+test("an open question goes when the server ends the session", async () => {
+    const ben = server.addMember({ businessName: "Ben's Bikes" });
+    const app = await openApp(server, { as: ada, url: `/chat/${ben.respond(ada.post()).id}` });
+    await press("Block member");
+    expect(screen.getByText("Block Ben's Bikes?")).toBeOnTheScreen();
+
+    await app.meanwhile(() => server.endSession(ada.token));
+    expect(app.pathname()).toBe("/welcome");
+    await waitFor(() => expect(screen.queryByText("Block Ben's Bikes?")).toBeNull());
 });
