@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { useServices } from "../../context/ServicesContext";
 import { useMember } from "../../hooks/useMember";
 import { showToast } from "../../utils/toast";
 import { Notice } from "../kit";
@@ -8,12 +8,13 @@ const WHAT_IT_MEANS =
 
 /** Why the member is suspended and whom to ask. For anyone else it is nothing. */
 export function SuspensionNotice() {
+    const { openUrl } = useServices();
     const { suspension } = useMember();
     if (!suspension) return null;
 
     const { reason, contactEmail } = suspension;
     const handleWrite = () =>
-        Linking.openURL(`mailto:${contactEmail}`).catch(() =>
+        openUrl(`mailto:${contactEmail}`).catch(() =>
             showToast({
                 title: "No mail app opened",
                 message: `Write to ${contactEmail}`,

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
 import { choose, fill, press, pressLast, toggle } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 
@@ -110,11 +109,10 @@ test("one's own business page has no Report or Block", async () => {
 });
 
 test("a suspended member sees why, and can write to the contact address", async () => {
-    const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue();
     const suspension = { reason: "Asking for deposits.", contactEmail: "help@example.org" };
-    await openApp(server, { as: server.addMember({ status: "suspended", suspension }) });
+    const { services } = await openApp(server, { as: server.addMember({ status: "suspended", suspension }) });
 
     expect(screen.getByText(/Asking for deposits\..*help@example\.org/s)).toBeOnTheScreen();
     await press("Write to us");
-    expect(openURL).toHaveBeenCalledWith("mailto:help@example.org");
+    expect(services.openUrl).toHaveBeenCalledWith("mailto:help@example.org");
 });
