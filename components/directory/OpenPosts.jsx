@@ -1,7 +1,7 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { useNow } from "../../hooks/useNow";
 import { usePagedList } from "../../hooks/usePagedList";
-import { ShortList } from "../kit/ShortList";
+import { ShortList } from "../kit";
 
 /** The open posts at `path`, as a ShortList. `renderPost` gets the post and the time. */
 export function OpenPosts({ path, renderPost, empty }) {

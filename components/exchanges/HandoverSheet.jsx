@@ -5,8 +5,7 @@ import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { otherPartyOf } from "../../utils/responseWording";
-import { Button, DateTimeField, FormField, FormTextField, Sheet } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { Button, DateTimeField, FormField, FormTextField, Sheet, SubmitButton } from "../kit";
 import { OverlapWarning } from "./OverlapWarning";
 
 function TimeField({ scene: { response, now }, value, onChange, error }) {

@@ -10,8 +10,7 @@ import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { formatDate } from "../../utils/format";
 import { otherPartyOf } from "../../utils/responseWording";
 import { showToast } from "../../utils/toast";
-import { ChoicePills, FormField, FormTextField, Sheet, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { ChoicePills, FormField, FormTextField, Sheet, SubmitButton, Text } from "../kit";
 import { Reference } from "./Reference";
 
 const ANSWERS = [

@@ -1,7 +1,6 @@
 import { useMember } from "../../hooks/useMember";
 import { usePagedList } from "../../hooks/usePagedList";
-import { Section } from "../kit";
-import { ShortList } from "../kit/ShortList";
+import { Section, ShortList } from "../kit";
 import { Reference } from "./Reference";
 
 export function References({ business }) {

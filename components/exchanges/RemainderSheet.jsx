@@ -5,8 +5,7 @@ import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { formatCount } from "../../utils/format";
 import { showToast } from "../../utils/toast";
-import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { FormTextField, Sheet, SubmitButton, Text } from "../kit";
 
 /** Posts what the accepted member did not take. */
 export function RemainderSheet({ scene: { post }, onClose }) {

@@ -9,8 +9,7 @@ import { sidesOf } from "../../utils/exchangeWording";
 import { resolveValuation } from "../../utils/money";
 import { otherPartyOf } from "../../utils/responseWording";
 import { showToast } from "../../utils/toast";
-import { Button, FormTextField, Notice, Sheet, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { Button, FormTextField, Notice, Sheet, SubmitButton, Text } from "../kit";
 import { Side } from "./Side";
 
 const LABELS = { given: "What you give", received: "What you receive" };

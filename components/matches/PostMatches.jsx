@@ -2,8 +2,7 @@ import { MATCHES_PREVIEWED } from "@goodturn/rules/matches";
 import { useRouter } from "expo-router";
 import { usePostMatches } from "../../hooks/useMatches";
 import { NO_MATCHES_YET } from "../../utils/matchWording";
-import { Button, Section } from "../kit";
-import { ShortList } from "../kit/ShortList";
+import { Button, Section, ShortList } from "../kit";
 import { MatchCard } from "./MatchCard";
 
 export function AllMatchesButton({ post }) {

@@ -2,8 +2,7 @@ import { DECISION_REASON_LENGTH, decisionSchema, STANDARD_REASONS } from "@goodt
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { showToast } from "../../utils/toast";
-import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { FormTextField, Sheet, SubmitButton, Text } from "../kit";
 
 const WORDING = {
     hide: ({ targetType }) => ({

@@ -7,8 +7,7 @@ import { useAction } from "../../hooks/useAction";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { formatCount } from "../../utils/format";
 import { PRECISION_LOOKS } from "../../utils/placeWording";
-import { Button, Field, Notice, SettingsRow, Sheet, Text, TextField } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { Button, Field, Notice, SettingsRow, Sheet, SubmitButton, Text, TextField } from "../kit";
 
 function Candidates({ items, credit, onChoose }) {
     useAnnouncement(items.length > 0 && `${formatCount(items.length, "place")} found`);

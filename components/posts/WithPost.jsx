@@ -1,7 +1,6 @@
 import { useRouter } from "expo-router";
 import { useServerData } from "../../hooks/useServerData";
-import { Button, InnerScreen } from "../kit";
-import { AbsentRecord } from "../kit/AbsentRecord";
+import { AbsentRecord, Button, InnerScreen } from "../kit";
 
 /** Calls `children` with the post once it is known. Until then it is a whole page, headed `title`. */
 export function WithPost({ id, title, children }) {

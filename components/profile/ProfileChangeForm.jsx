@@ -1,8 +1,7 @@
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useProfileForm } from "../../hooks/useProfileForm";
 import { showToast } from "../../utils/toast";
-import { InnerScreen } from "../kit";
-import { FormBody } from "../kit/FormBody";
+import { FormBody, InnerScreen } from "../kit";
 import { SaveProfileButton } from "./SaveProfileButton";
 
 /** A page that changes part of a saved profile. `Fields` draws the inputs for `values`. */

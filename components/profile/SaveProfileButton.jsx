@@ -1,6 +1,5 @@
 import { useFormState } from "react-hook-form";
-import { Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { SubmitButton, Text } from "../kit";
 
 const FIELD_WORDS = {
     displayName: "name",

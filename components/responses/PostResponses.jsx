@@ -1,8 +1,7 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { View } from "react-native";
 import { responsesByState } from "../../utils/stateGroups";
-import { Section } from "../kit";
-import { ShortList } from "../kit/ShortList";
+import { Section, ShortList } from "../kit";
 import { ResponseCard } from "./ResponseCard";
 
 /** All of a post's responses for its author, and their own for anyone else. `responses` is a paged list. */

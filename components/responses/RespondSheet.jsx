@@ -2,8 +2,7 @@ import { POST_LENGTHS } from "@goodturn/rules/postFields";
 import { View } from "react-native";
 import { useResponseForm } from "../../hooks/useResponseForm";
 import { POST_KINDS } from "../../utils/postKinds";
-import { FormTextField, Sheet, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { FormTextField, Sheet, SubmitButton, Text } from "../kit";
 
 const PROMPTS = {
     swap: { label: "Your offer", placeholder: "The service you would give in return" },

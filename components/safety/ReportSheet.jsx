@@ -5,8 +5,7 @@ import { useBlockWrite } from "../../hooks/useBlocking";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotNow } from "../../hooks/useWhyNotWrite";
 import { showToast } from "../../utils/toast";
-import { ChoicePills, FormField, FormTextField, Sheet, SwitchRow, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { ChoicePills, FormField, FormTextField, Sheet, SubmitButton, SwitchRow, Text } from "../kit";
 import { MessagePicker } from "./MessagePicker";
 
 const REASONS = Object.entries(REASON_LABELS).map(([value, label]) => ({ value, label }));

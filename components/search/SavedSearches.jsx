@@ -1,8 +1,7 @@
 import { Pressable, View } from "react-native";
 import { useSavedSearches } from "../../hooks/useSavedSearches";
 import { POST_KINDS } from "../../utils/postKinds";
-import { IconButton, IconTile, Notice, Section, Text } from "../kit";
-import { ShortList } from "../kit/ShortList";
+import { IconButton, IconTile, Notice, Section, ShortList, Text } from "../kit";
 
 function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
     const kind = POST_KINDS[search.type];

@@ -6,8 +6,7 @@ import { View } from "react-native";
 import { useAction } from "../../hooks/useAction";
 import { useSession } from "../../hooks/useSession";
 import { showToast } from "../../utils/toast";
-import { Button, FormTextField, Notice, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { Button, FormTextField, Notice, SubmitButton, Text } from "../kit";
 
 const LARGE_DIGITS = { fontSize: 28, letterSpacing: 10, textAlign: "center" };
 

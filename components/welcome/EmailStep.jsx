@@ -3,8 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useAction } from "../../hooks/useAction";
 import { useSession } from "../../hooks/useSession";
-import { FormTextField, Text } from "../kit";
-import { SubmitButton } from "../kit/SubmitButton";
+import { FormTextField, SubmitButton, Text } from "../kit";
 
 export function EmailStep({ email, onSent }) {
     const { requestCode } = useSession();

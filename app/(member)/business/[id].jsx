@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import { InnerScreen } from "../../../components/kit";
-import { AbsentRecord } from "../../../components/kit/AbsentRecord";
+import { AbsentRecord, InnerScreen } from "../../../components/kit";
 import { BusinessPage } from "../../../components/members/BusinessPage";
 import { ReportButton } from "../../../components/safety/ReportButton";
 import { useServerData } from "../../../hooks/useServerData";

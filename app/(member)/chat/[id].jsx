@@ -1,8 +1,7 @@
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useState } from "react";
 import { Conversation } from "../../../components/chat/Conversation";
-import { Button, InnerScreen, LoadingState } from "../../../components/kit";
-import { AbsentRecord } from "../../../components/kit/AbsentRecord";
+import { AbsentRecord, Button, InnerScreen, LoadingState } from "../../../components/kit";
 import { ReportButton } from "../../../components/safety/ReportButton";
 import { useServerData } from "../../../hooks/useServerData";
 import { useThread } from "../../../hooks/useThread";

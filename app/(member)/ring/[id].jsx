@@ -1,7 +1,6 @@
 import { ringStateAt } from "@goodturn/rules/rings";
 import { useLocalSearchParams } from "expo-router";
-import { Card, InnerScreen, Section, Tag, Text } from "../../../components/kit";
-import { AbsentRecord } from "../../../components/kit/AbsentRecord";
+import { AbsentRecord, Card, InnerScreen, Section, Tag, Text } from "../../../components/kit";
 import { RingAnswer } from "../../../components/rings/RingAnswer";
 import { RingDiagram } from "../../../components/rings/RingDiagram";
 import { RingLegs } from "../../../components/rings/RingLegs";

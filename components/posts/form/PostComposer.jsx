@@ -4,9 +4,7 @@ import { useDialog } from "../../../context/DialogContext";
 import { useAccount } from "../../../context/StoresContext";
 import { useDraftForm } from "../../../hooks/useDraftForm";
 import { resolvePost, withoutDatesOf } from "../../../utils/postForm";
-import { Button, InnerScreen, Notice } from "../../kit";
-import { FormBody } from "../../kit/FormBody";
-import { SubmitButton } from "../../kit/SubmitButton";
+import { Button, FormBody, InnerScreen, Notice, SubmitButton } from "../../kit";
 import { FoodCheck } from "./FoodCheck";
 import { PostFields } from "./PostFields";
 
