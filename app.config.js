@@ -1,4 +1,13 @@
 const { APP_LINK_PREFIX } = require("@goodturn/rules/links");
+const { withXcodeProject } = require("expo/config-plugins");
+
+// Hermes leaves a megabyte of debugging tables in the bundle unless it writes a source map, as it does for Android.
+const withIosSourceMap = (config) =>
+    withXcodeProject(config, (project) => {
+        const file = '"$(DERIVED_FILE_DIR)/main.jsbundle.map"';
+        project.modResults.addBuildProperty("SOURCEMAP_FILE", file, "Release");
+        return project;
+    });
 
 const appLinksOn = (host) => ({
     action: "VIEW",
@@ -50,7 +59,11 @@ module.exports = ({ config }) => {
             versionCode: Number(buildNumber),
             intentFilters: [appLinksOn(host)],
         },
-        plugins: [...config.plugins, ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }]],
+        plugins: [
+            ...config.plugins,
+            withIosSourceMap,
+            ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+        ],
         extra: {
             ...config.extra,
             serverUrl: address.origin,

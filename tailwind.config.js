@@ -12,6 +12,8 @@ module.exports = {
     theme: {
         colors: {
             transparent: "transparent",
+            // Tailwind's base styles give placeholders this one.
+            gray: { 400: "var(--muted)" },
             ...Object.fromEntries(colourNames.map((name) => [name, `var(--${name})`])),
         },
         // Phones pick a weight by its family's name.

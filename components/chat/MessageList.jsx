@@ -44,7 +44,7 @@ export function MessageList({ conversation, thread, ref }) {
             onEndReached={thread.hasOlder ? thread.loadOlder : undefined}
             onEndReachedThreshold={1}
             initialNumToRender={8}
-            windowSize={3}
+            windowSize={2.4}
             maintainVisibleContentPosition={KEEP_PLACE}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingVertical: 8 }}

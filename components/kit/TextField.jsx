@@ -63,7 +63,7 @@ export function TextField({
                 maxFontSizeMultiplier={2}
                 onFocus={handleFocus}
                 onBlur={handleBlur}
-                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none placeholder:text-muted ${multiline ? "min-h-28" : "min-h-14"} ${error ? "border-red" : restingBorder}`}
+                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none ${multiline ? "min-h-28" : "min-h-14"} ${error ? "border-red" : restingBorder}`}
                 {...props}
             />
         </Field>

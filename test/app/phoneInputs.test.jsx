@@ -9,13 +9,6 @@ jest.mock("expo-location", () => ({
     requestForegroundPermissionsAsync: jest.fn(),
     getCurrentPositionAsync: jest.fn(),
 }));
-// The library itself runs; only Android's dialogs beneath it are stood in for.
-jest.mock("@react-native-community/datetimepicker", () => {
-    for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
-        jest.requireActual("react-native").NativeModules[`RNC${name}Picker`] = { open: jest.fn() };
-    }
-    return jest.requireActual("@react-native-community/datetimepicker");
-});
 jest.useFakeTimers();
 
 test.each([

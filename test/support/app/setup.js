@@ -1,11 +1,16 @@
 import { configure } from "@testing-library/react-native";
-import { UIManager } from "react-native";
+import { NativeModules, UIManager } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./Modal"));
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
+
+// The date picker's library itself runs; only Android's dialogs beneath it are stood in for.
+for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+    NativeModules[`RNC${name}Picker`] = { open: jest.fn() };
+}
 
 // As in an iOS build that has a Maps key.
 const { hasViewManagerConfig } = UIManager;
