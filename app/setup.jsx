@@ -1,12 +1,10 @@
 import { DEFAULT_RADIUS_KM } from "@goodturn/rules/members";
-import { useEffect } from "react";
 import { View } from "react-native";
 import { PageLinks } from "../components/account/PageLinks";
 import { Button, FormBody, Heading, Notice, Screen, ScrollBody, Text } from "../components/kit";
 import { BusinessFields } from "../components/profile/BusinessFields";
 import { NeighbourhoodFields } from "../components/profile/NeighbourhoodFields";
 import { SaveProfileButton } from "../components/profile/SaveProfileButton";
-import { useDraft } from "../hooks/useDraft";
 import { useDeleteAccount, useSignOut } from "../hooks/useLeaving";
 import { useProfileForm } from "../hooks/useProfileForm";
 
@@ -22,16 +20,9 @@ const BLANK = {
 };
 
 export default function ProfileSetup() {
-    const { draft, saveDraft } = useDraft("profile");
-    const form = useProfileForm({ ...BLANK, ...draft });
+    const form = useProfileForm({ name: "profile", startValues: BLANK });
     const signOut = useSignOut();
     const deletion = useDeleteAccount();
-    const { subscribe } = form;
-
-    useEffect(
-        () => subscribe({ formState: { values: true }, callback: ({ values }) => saveDraft({ ...values }) }),
-        [subscribe, saveDraft],
-    );
 
     const footer = (
         <>

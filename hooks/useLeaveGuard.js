@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
 import { useDialog } from "../context/DialogContext";
-import { useGoBack } from "./useGoBack";
+import { useAccount } from "../context/StoresContext";
+import { useDraft } from "./useDraft";
 
 const QUESTION = {
     title: "Discard your changes?",
@@ -12,20 +12,17 @@ const QUESTION = {
     isDanger: true,
 };
 
-/** Asks before a screen with unsaved changes is left. Gives a function that leaves without asking. */
-export function useLeaveGuard(hasChanges) {
+/** Asks before a screen is left with its draft unsaved, and discards the draft if the member agrees. */
+export function useLeaveGuard(draftName) {
     const navigation = useNavigation();
     const { confirm } = useDialog();
-    const goBack = useGoBack();
-    const isFreeToLeave = useRef(false);
+    const { drafts } = useAccount();
+    const { draft, clearDraft } = useDraft(draftName);
 
-    usePreventRemove(hasChanges, async ({ data }) => {
-        if (isFreeToLeave.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+    usePreventRemove(Boolean(draft), async ({ data }) => {
+        // Read from the store, since a save clears the draft and leaves before the next render.
+        if (drafts.getState()[draftName] && !(await confirm(QUESTION))) return;
+        clearDraft();
+        navigation.dispatch(data.action);
     });
-
-    return () => {
-        isFreeToLeave.current = true;
-        // A slow save must not move a member who has gone elsewhere.
-        if (navigation.isFocused()) goBack();
-    };
 }

@@ -1,8 +1,7 @@
 import { profileSchema } from "@goodturn/rules/members";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm, useFormState } from "react-hook-form";
 import { useAccount } from "../context/StoresContext";
-import { useAction } from "./useAction";
+import { useDraftForm } from "./useDraftForm";
 import { useSession } from "./useSession";
 
 // The form holds the point and the home answer as one value, since a new point clears the answer.
@@ -15,30 +14,17 @@ const toChanges = ({ location, ...details }) => ({
     timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
 });
 
-/** A form that checks and saves those fields of the member's profile which `defaultValues` names. */
-export function useProfileForm(defaultValues) {
+/** A `useDraftForm` that checks and saves those fields of the member's profile which `startValues` names. */
+export function useProfileForm({ name, startValues, onDone = () => {} }) {
     const { saveProfile } = useSession();
-    const { photos } = useAccount();
-    const names = Object.fromEntries(Object.keys(defaultValues).map((name) => [name, true]));
-    const { control, handleSubmit, subscribe } = useForm({
-        defaultValues,
-        resolver: zodResolver(formSchema.pick(names)),
-    });
-    const { isDirty } = useFormState({ control });
-    const { run, isBusy, error } = useAction(async (_send, values) => {
+    const { uploads } = useAccount().photos;
+    const fields = Object.fromEntries(Object.keys(startValues).map((field) => [field, true]));
+
+    function write(_send, values) {
         const changes = toChanges(values);
         if (!values.photoUrl) return saveProfile(changes);
-        await photos.uploads.withUrls([values.photoUrl], ([photoUrl]) =>
-            saveProfile({ ...changes, photoUrl }),
-        );
-        photos.release(values.photoUrl);
-    });
+        return uploads.withUrls([values.photoUrl], ([photoUrl]) => saveProfile({ ...changes, photoUrl }));
+    }
 
-    const submit = (onSaved) =>
-        handleSubmit(async (values) => {
-            const { ok } = await run(values);
-            if (ok) onSaved?.();
-        })();
-
-    return { control, subscribe, submit, isDirty, isBusy, error };
+    return useDraftForm({ name, startValues, resolver: zodResolver(formSchema.pick(fields)), write, onDone });
 }

@@ -43,7 +43,6 @@ export function createPhotos(services, { locker, holders }) {
 
     return {
         uploads,
-        release,
 
         /** Runs until the returned function is called. */
         start(token) {

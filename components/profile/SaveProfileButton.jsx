@@ -10,7 +10,7 @@ const FIELD_WORDS = {
 };
 
 /** Saves a `useProfileForm`, and names the fields in error, which may have scrolled out of sight. */
-export function SaveProfileButton({ form, onSaved }) {
+export function SaveProfileButton({ form }) {
     // react-hook-form changes `errors` in place, which the compiler's memo would miss.
     "use no memo";
     const { errors } = useFormState({ control: form.control });
@@ -22,7 +22,7 @@ export function SaveProfileButton({ form, onSaved }) {
                     {`Check your ${unfinished.join(", ")}.`}
                 </Text>
             )}
-            <SubmitButton action={form} label="Save" onPress={() => form.submit(onSaved)} />
+            <SubmitButton action={form} label="Save" onPress={form.submit} />
         </>
     );
 }

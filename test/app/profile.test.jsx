@@ -11,6 +11,21 @@ beforeEach(() => {
 const saved = () => server.db.members[0];
 const openAsMember = (url) => openApp(server, { as: server.addMember(), url });
 
+test("a half-edited profile outlives the app being killed, until it is discarded", async () => {
+    const url = "/screens/edit-profile";
+    let app = await openAsMember(url);
+    await fill("Services you offer", "Wedding cakes");
+    app = await app.restart({ url });
+    expect(screen.getByLabelText("Services you offer")).toHaveDisplayValue("Wedding cakes");
+    expect(screen.getByText("These changes haven't been saved yet.")).toBeOnTheScreen();
+
+    await press("Back");
+    await press("Discard");
+    await screen.findAllByRole("tab");
+    await app.restart({ url });
+    expect(screen.getByLabelText("Services you offer")).toHaveDisplayValue(PROFILE.servicesOffered);
+});
+
 describe("Profile setup", () => {
     async function startSetup() {
         server.db.sessions.set("a-token", "maya@example.com");

@@ -5,5 +5,12 @@ import { useMember } from "../../../hooks/useMember";
 export default function EditProfile() {
     const { displayName, businessName, category, servicesOffered, photoUrl } = useMember();
     const values = { displayName, businessName, category, servicesOffered, photoUrl };
-    return <ProfileChangeForm title="Edit profile" values={values} Fields={BusinessFields} />;
+    return (
+        <ProfileChangeForm
+            title="Edit profile"
+            draftName="profile/business"
+            values={values}
+            Fields={BusinessFields}
+        />
+    );
 }

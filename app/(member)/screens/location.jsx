@@ -5,5 +5,12 @@ import { useMember } from "../../../hooks/useMember";
 export default function LocationAndRadius() {
     const { lat, lng, atHome, areaLabel, radiusKm } = useMember();
     const values = { location: { lat, lng, atHome, label: areaLabel }, radiusKm };
-    return <ProfileChangeForm title="Your area" values={values} Fields={NeighbourhoodFields} />;
+    return (
+        <ProfileChangeForm
+            title="Your area"
+            draftName="profile/area"
+            values={values}
+            Fields={NeighbourhoodFields}
+        />
+    );
 }
