@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { wrongState } from "@goodturn/rules/refusals";
 import { DAY, later } from "@goodturn/rules/time";
+import { CLAIM_KEY } from "../db/queries/idempotencyKeys.js";
 import { Refusal } from "../errors.js";
 import { plainHash } from "./hashes.js";
 
@@ -11,15 +12,9 @@ const identityOf = ({ accountId, scope, key }) => ({ accountId, scope, key });
 
 /** Takes the key for `recordId`, or returns the id that an earlier request with the same input made. */
 async function claimKey({ db, clock }, attempt, recordId, transaction) {
-    const where = identityOf(attempt);
     const inputHash = plainHash(JSON.stringify(attempt.input));
     const expiresAt = later(clock.now(), KEY_LIFETIME);
-    // The insert waits for a twin that is still in flight, so the read after it sees the winner.
-    await db.IdempotencyKey.bulkCreate([{ ...where, inputHash, recordId, expiresAt }], {
-        ignoreDuplicates: true,
-        transaction,
-    });
-    const claim = await db.IdempotencyKey.findOne({ where, transaction });
+    const [claim] = await db.run(CLAIM_KEY, { ...attempt, inputHash, recordId, expiresAt }, transaction);
     if (claim.inputHash === inputHash) return claim.recordId;
     throw new Refusal({
         ...wrongState("An earlier version of this was already saved."),

@@ -13,10 +13,11 @@ async function maySee({ db }, member, post, transaction) {
 }
 
 /** The post with its author. One that is not the member's to see is refused as if it did not exist. */
-export async function findVisiblePost(context, member, id, transaction) {
+export async function findVisiblePost(context, member, id, { lock, transaction } = {}) {
     const post = await context.db.Post.findOne({
         where: { id, isDeleted: false, ...whereNotBlocked(context.db, member, '"Post".author_id') },
         include: "author",
+        lock,
         transaction,
     });
     if (!post || !(await maySee(context, member, post, transaction))) throw notFound("post");

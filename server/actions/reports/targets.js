@@ -13,7 +13,7 @@ export const TARGETS = {
         subjectField: "authorId",
         evidenceFields: ["type", "title", "description", "photoUrls", ...KIND_SPECIFIC_FIELDS, "updatedAt"],
         refuseUnseen: (context, reporter, post, transaction) =>
-            findVisiblePost(context, reporter, post.id, transaction),
+            findVisiblePost(context, reporter, post.id, { transaction }),
         // A decision stands until the post changes, so the same three cannot hide it over and over.
         isSettledBy: (report, post) => report.decidedAt >= post.updatedAt,
         hide: hidePost,

@@ -9,20 +9,28 @@ import { followOutcome } from "../rings/follow.js";
 // through this file, so that no order of concurrent requests can break a limit.
 
 /** Responses across a block are left out: the block has ended them, and their senders must hear nothing. */
-export async function lockDeal({ db, clock }, postId, transaction) {
-    const post = await db.Post.findByPk(postId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
-    if (!post) throw notFound("post");
+async function withResponses({ db, clock }, post, transaction) {
     const responses = await db.Response.findAll({
-        where: { postId, ...whereNotBlocked(db, { id: post.authorId }, "responder_id") },
+        where: { postId: post.id, ...whereNotBlocked(db, { id: post.authorId }, "responder_id") },
         transaction,
     });
     return { post, responses, now: clock.now() };
 }
 
+const postLock = ({ db }, transaction) => ({
+    lock: { level: transaction.LOCK.NO_KEY_UPDATE, of: db.Post },
+    transaction,
+});
+
+export async function lockDeal(context, postId, transaction) {
+    const post = await context.db.Post.findByPk(postId, postLock(context, transaction));
+    if (!post) throw notFound("post");
+    return withResponses(context, post, transaction);
+}
+
 export async function lockVisibleDeal(context, member, postId, transaction) {
-    const deal = await lockDeal(context, postId, transaction);
-    await findVisiblePost(context, member, postId, transaction);
-    return deal;
+    const post = await findVisiblePost(context, member, postId, postLock(context, transaction));
+    return withResponses(context, post, transaction);
 }
 
 export function announcePost({ events }, { post, responses }, change, transaction) {

@@ -51,7 +51,7 @@ async function createRing(context, { id, proposer, places, locked }, transaction
 /** Proposing a ring that is already proposed agrees to it, so two members who think alike share one ring. */
 export async function proposeRing(context, member, postId, { postIds }, attempt) {
     const ringId = await createOnce(context, attempt, async (id, transaction) => {
-        const post = await findVisiblePost(context, member, postId, transaction);
+        const post = await findVisiblePost(context, member, postId, { transaction });
         refuseIf(whyNotManage(member, post));
 
         // The first look says whom to lock, and the second that nothing changed before they were.
