@@ -83,7 +83,7 @@ module.exports = defineConfig([
         rules: {
             "no-restricted-imports": [
                 "error",
-                { patterns: [{ regex: "^(?!sequelize$)", message: "A landed migration never changes." }] },
+                { patterns: [{ regex: "^(?!sequelize$)", message: "A released migration never changes." }] },
             ],
         },
     },
