@@ -31,6 +31,16 @@ test("help needed today, asked for at 19:30 in Los Angeles, is open until midnig
         expect(await screen.findByText("Expired")).toBeOnTheScreen();
     }));
 
+test.each(["/", "/activity"])("that evening's help reads as today at %s too", (url) =>
+    travelTo("America/Los_Angeles", "2027-01-15T19:30:00-08:00", async () => {
+        const server = createMemoryServer();
+        const ada = server.addMember();
+        ada.post({ type: "help", neededBy: "2027-01-16T07:59:59.999Z" });
+        await openApp(server, { as: ada, url });
+        expect(await screen.findByText(/\btoday\b/i)).toBeOnTheScreen();
+    }),
+);
+
 test("17:00 tomorrow, picked in London the day before the clocks change, ends at 16:00 UTC", () =>
     travelTo("Europe/London", "2027-03-27T10:00:00Z", async () => {
         const server = await openForm("Share");

@@ -1,3 +1,5 @@
+import { POST_LIFETIME } from "@goodturn/rules/postLife";
+import { later } from "@goodturn/rules/time";
 import { screen } from "@testing-library/react-native";
 import { button, choose, fill, press } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp } from "../support/app/openApp";
@@ -152,6 +154,18 @@ test("an edit can move a post back to the business", async () => {
     await press("Use my business location");
     await press("Save");
     expect(server.db.posts).toMatchObject([{ lat: ada.lat, lng: ada.lng }]);
+});
+
+test("a swap that has reached 60 days can be posted again", async () => {
+    const { id, offerText, wantText } = ada.post({ type: "swap" });
+    const app = await openForm();
+    jest.setSystemTime(later(new Date(), POST_LIFETIME));
+
+    await app.restart({ url: `/post/${id}` });
+    await press("Post again");
+    await press("Publish");
+    expect(server.db.posts).toMatchObject([{ offerText, wantText }, { id }]);
+    expect(screen.getByText("Open")).toBeOnTheScreen();
 });
 
 test("Post again fills in a new post, and leaves another draft alone", async () => {

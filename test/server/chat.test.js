@@ -49,6 +49,8 @@ test("reading on one phone clears the count on another, and an older mark cannot
     assert.equal((await secondPhone.next("unread")).count, 1);
     assert.deepEqual(await markRead(1), { unread: 1 });
     assert.deepEqual(await markRead(999), { unread: 0 });
+    await secondPhone.settle();
+    assert.equal(secondPhone.frames.findLast(({ type }) => type === "unread").count, 0);
 
     await sending.say(response.id, "Four");
     assert.deepEqual(await author.get("/conversations/unread"), { count: 1 });

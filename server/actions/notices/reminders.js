@@ -33,14 +33,12 @@ export function noticeExpiringPosts(context) {
             raw: true,
             transaction,
         });
-        return posts
-            .filter(needsWarning)
-            .map(({ id, authorId }) => ({
-                kind: "post_expiring",
-                memberId: authorId,
-                postId: id,
-                onceKey: id,
-            }));
+        return posts.filter(needsWarning).map(({ id, authorId }) => ({
+            kind: "post_expiring",
+            memberId: authorId,
+            postId: id,
+            onceKey: id,
+        }));
     });
 }
 
