@@ -1,3 +1,4 @@
+const { availableParallelism } = require("node:os");
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 // These ship as ES modules or JSX, so Babel has to see them as well as those that Expo's preset names.
@@ -25,6 +26,8 @@ const client = {
 
 module.exports = {
     projects: [screensOn("ios"), screensOn("android"), client],
+    // Jest would leave one core idle. Past four, workers mostly compile the same files as each other.
+    maxWorkers: Math.min(4, availableParallelism()),
     // A file's first test also compiles every screen that it reaches.
     testTimeout: 180_000,
 };
