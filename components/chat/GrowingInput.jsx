@@ -28,7 +28,7 @@ export function GrowingInput({ label, value, ...props }) {
                 maxFontSizeMultiplier={2}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
-                className="absolute h-full w-full bg-panel px-4 py-2.5 font-plain text-[16px] leading-[24px] text-ink outline-none placeholder:text-muted"
+                className="absolute h-full w-full bg-panel px-4 py-2.5 font-plain text-[16px] leading-[24px] text-ink outline-none"
                 {...props}
             />
         </View>

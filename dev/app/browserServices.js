@@ -1,5 +1,6 @@
 import { createCommonServices } from "../../services/commonServices";
 import "./coveredScreens.css";
+import "./placeholders.css";
 import { BrowserDateTimeInput } from "./BrowserDateTimeInput";
 import { browserFiles } from "./browserFiles";
 import { photoCache, photoFiles, sendPhoto } from "./browserPhotos";

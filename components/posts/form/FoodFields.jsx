@@ -52,6 +52,7 @@ function AllergenChips({ value, onChange, error }) {
 export function FoodFields({ control }) {
     return (
         <>
+            <FormField as={DeadlineField} control={control} name="bestBefore" deadline="bestBefore" />
             <FormField as={AllergenChips} control={control} name="allergens" />
             <FormTextField
                 control={control}
@@ -61,7 +62,6 @@ export function FoodFields({ control }) {
                 hint="Everyone nearby can read this."
                 max={POST_LENGTHS.pickupNote.max}
             />
-            <FormField as={DeadlineField} control={control} name="bestBefore" deadline="bestBefore" />
             <FormField as={DeadlineField} control={control} name="useBy" deadline="useBy" />
         </>
     );
