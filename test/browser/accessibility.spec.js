@@ -1,0 +1,47 @@
+import { readdirSync } from "node:fs";
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect, test } from "../support/browser/fixtures.js";
+import { findOverflow } from "../support/browser/overflow.js";
+import { startTour, TOURS, travellerOf } from "../support/browser/tour.js";
+
+const SMALL_PHONE = { width: 320, height: 640 };
+
+async function findFaults(page) {
+    // The app has no frames, and this mode spares axe a second page for each run.
+    const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ["violations"] })
+        .setLegacyMode()
+        .analyze();
+    return violations
+        .filter(({ impact }) => ["serious", "critical"].includes(impact))
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test("the tours stop at every route", () => {
+    const routes = readdirSync(new URL("../../app", import.meta.url), { recursive: true })
+        .filter((file) => file.endsWith(".jsx") && !file.endsWith("_layout.jsx"))
+        .map((file) => `/${file.replace(/\(\w+\)\//g, "").replace(/(\/?index)?\.jsx$/, "")}`);
+    const toured = Object.values(TOURS).flatMap((stops) => stops.map(([route]) => route));
+
+    expect(new Set(toured)).toEqual(new Set(routes));
+});
+
+for (const [name, stops] of Object.entries(TOURS)) {
+    test(`the screens of ${name} have no serious fault of access, and fit a small phone`, async ({
+        server,
+        openApp,
+    }) => {
+        test.slow();
+        const member = await travellerOf(server, name);
+        const page = await openApp(member, { viewport: SMALL_PHONE });
+        const goTo = await startTour(page, server, member);
+
+        for (const stop of stops) {
+            await test.step(JSON.stringify(stop), async () => {
+                await goTo(stop);
+                expect.soft(await findFaults(page), "faults").toEqual([]);
+                expect.soft(await findOverflow(page), "overflow").toEqual([]);
+            });
+        }
+    });
+}
