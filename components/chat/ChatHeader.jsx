@@ -16,7 +16,9 @@ export function ChatHeader({ otherMember, children }) {
                 onPress={() => router.push(`/business/${otherMember?.id}`)}
                 className="flex-1 flex-row items-center gap-3 active:opacity-70"
             >
-                <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} />
+                <View className="hidden roomy:flex">
+                    <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} />
+                </View>
                 <View className="flex-1">
                     <Text variant="strong" role="heading" numberOfLines={1}>
                         {otherMember?.businessName ?? DELETED_MEMBER}

@@ -25,7 +25,7 @@ export function DealPanel({ response }) {
         <>
             {/* With the keyboard open, a small phone has room for this or for the messages. */}
             <View
-                className={`mx-5 mb-2 max-h-[40%] overflow-hidden rounded-3xl border-2 border-line bg-panel ${isKeyboardOpen ? "hidden" : ""}`}
+                className={`mx-5 mb-2 max-h-[56%] overflow-hidden rounded-3xl border-2 border-line bg-panel ${isKeyboardOpen ? "hidden" : ""}`}
             >
                 <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
                     <Pressable
@@ -46,10 +46,10 @@ export function DealPanel({ response }) {
                         </Text>
                     </Pressable>
                     <BrokenRingNote response={response} />
+                    <ResponseActions response={response} />
                     {["accepted", "completed"].includes(response.state) && (
                         <ExchangePanel response={response} onOpen={setOpenTask} />
                     )}
-                    <ResponseActions response={response} />
                 </ScrollView>
             </View>
             {/* A phone unmounts whatever is inside a hidden view, so a sheet that is typed in stays outside it. */}

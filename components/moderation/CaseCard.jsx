@@ -64,11 +64,11 @@ export function CaseCard({ item, onSanction, onDismiss }) {
                 </Fragment>
             ))}
             <View className="gap-2 border-t border-line pt-3">
-                <View className="flex-row gap-2">
+                <View className="flex-row flex-wrap gap-2">
                     {!isGone && !whyNotDecide("hide", item) && (
                         <Button
                             isCompact
-                            className="flex-1"
+                            className="grow"
                             icon="eye-off"
                             label={`Hide ${targetType}`}
                             onPress={() => onSanction("hide")}
@@ -76,7 +76,7 @@ export function CaseCard({ item, onSanction, onDismiss }) {
                     )}
                     <Button
                         isCompact
-                        className="flex-1"
+                        className="grow"
                         variant="secondary"
                         label="Dismiss"
                         onPress={onDismiss}

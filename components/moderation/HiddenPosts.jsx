@@ -34,17 +34,17 @@ export function HiddenPosts() {
                     {post.description}
                 </Text>
             </View>
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
                 <Button
                     isCompact
-                    className="flex-1"
+                    className="grow"
                     variant="secondary"
                     label="Open post"
                     onPress={() => router.push(`/post/${post.id}`)}
                 />
                 <Button
                     isCompact
-                    className="flex-1"
+                    className="grow"
                     icon="eye"
                     label="Unhide"
                     disabledReason={whyNotJudge(moderator, post.authorId)?.message}

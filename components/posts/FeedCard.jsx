@@ -37,7 +37,7 @@ export function FeedCard({ post, isBrief = false }) {
                 </View>
                 {post.photoUrls.length > 0 && (
                     <View
-                        className={`overflow-hidden rounded-2xl bg-track ${isBrief ? "h-14 w-14" : "mb-1 h-[88px] w-[104px]"}`}
+                        className={`overflow-hidden rounded-2xl bg-track ${isBrief ? "h-14 w-14" : "mb-1 h-16 w-16 roomy:h-[88px] roomy:w-[104px]"}`}
                     >
                         <Photo photo={post.photoUrls[0]} />
                     </View>

@@ -22,16 +22,16 @@ export default function BlockedMembers() {
                 member={block}
                 details={[block.displayName, `Blocked ${formatDate(block.createdAt)}`]}
             />
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
                 <ReportButton
                     isCompact
-                    className="flex-1"
+                    className="grow"
                     label="Report"
                     report={{ targetType: "member", targetId: block.memberId }}
                 />
                 <Button
                     isCompact
-                    className="flex-1"
+                    className="grow"
                     variant="secondary"
                     icon="lock-open-outline"
                     label="Unblock"

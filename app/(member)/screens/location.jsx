@@ -7,7 +7,7 @@ export default function LocationAndRadius() {
     const values = { location: { lat, lng, atHome, label: areaLabel }, radiusKm };
     return (
         <ProfileChangeForm
-            title="Your area"
+            title="Location and radius"
             draftName="profile/area"
             values={values}
             Fields={NeighbourhoodFields}

@@ -28,7 +28,7 @@ export default function Moderation() {
                 <EmptyState icon="lock-closed-outline" tone="grey" message={refusal.message} />
             ) : (
                 <>
-                    <View className="px-5 pb-1">
+                    <View className="px-5 pb-1 pt-3">
                         <ChoicePills options={optionsOf(VIEWS)} value={view} onChange={setView} />
                     </View>
                     <Content />

@@ -12,7 +12,7 @@ export default function NotificationSettings() {
     const member = useMember();
     const toggles = togglesFor(member);
     return (
-        <InnerScreen label="Settings" title="Notify me" className="gap-6">
+        <InnerScreen label="Settings" title="Notifications" className="gap-6">
             <Text tone="muted">
                 So that you hear in time with the app closed, we write to {member.email}.
             </Text>

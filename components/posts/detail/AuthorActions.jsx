@@ -34,7 +34,7 @@ export function AuthorActions({ member, post, now }) {
                     <Action label="Edit" onPress={() => router.push(`/post/${post.id}/edit`)} />
                 )}
                 {allows(whyNotPostRemainder) && (
-                    <Action label="Some left?" onPress={() => setIsPostingRest(true)} />
+                    <Action label="Some left?" className="w-full" onPress={() => setIsPostingRest(true)} />
                 )}
                 {allows(whyNotReopen) && (
                     <Action label="Reopen" variant="secondary" {...changing("reopen")} />
