@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { coverCircle, geohashOf } from "@goodturn/rules/geohash";
 import { earlier, HOUR, SECOND } from "@goodturn/rules/time";
 import { POST_READING, readingOf } from "../../server/actions/readings.js";
+import { MAX_INDEX_HITS } from "../../server/db/queries/search.js";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block, joinAsModerator } from "../support/moderation.js";
 import { foodPost, helpPost, idsOf, itemPost, swapPost } from "../support/posts.js";
@@ -151,6 +152,22 @@ test("an old swap is found by its trade behind many newer posts", async () => {
     await server.db.Post.bulkCreate(Array(150).fill(newer));
 
     assert.deepEqual(idsOf(await search(member, "do my receipts")), [old.id]);
+});
+
+test("a word that is common only in older posts still gives the newest of them first", async () => {
+    const member = await join(server, { ...newStreet(), radiusKm: 10 });
+    async function publishMany(title, count) {
+        const { id, ...post } = (
+            await server.db.Post.findByPk((await member.publish(share(title))).id)
+        ).get();
+        await server.db.Post.bulkCreate(Array(count).fill(post));
+        server.clock.advance(SECOND);
+    }
+    await publishMany("Tinsel", MAX_INDEX_HITS + 50);
+    const tinsel = await member.feed("&limit=100");
+    await publishMany("Newer", 150);
+
+    assert.deepEqual(idsOf(await member.feed("&limit=100&q=tinsel")), idsOf(tinsel));
 });
 
 test("posts and businesses are read again when the vocabulary changes", async () => {
