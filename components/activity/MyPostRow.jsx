@@ -22,7 +22,10 @@ export function MyPostRow({ post, now }) {
         <View className="gap-2">
             <ActivityRow
                 post={post}
-                details={[describeLifetime(post, now) ?? `Posted ${formatAge(post.createdAt, now)}`]}
+                details={[
+                    post.quantity,
+                    describeLifetime(post, now) ?? `Posted ${formatAge(post.createdAt, now)}`,
+                ]}
                 href={`/post/${post.id}`}
             >
                 {counts.length > 0 && (

@@ -47,6 +47,14 @@ test("groups posts by state, and moves food to Expired when its time comes", asy
     expect(app.pathname()).toBe(`/post/${swap.id}`);
 });
 
+test("a share and what was left of it are told apart by their quantities", async () => {
+    for (const quantity of ["12 buns", "8 buns"])
+        ada.post({ type: "share", title: "Today's bakes", quantity });
+    await openActivity();
+    expect(button(/12 buns/)).toHaveTextContent(/Today's bakes/);
+    expect(button(/8 buns/)).toHaveTextContent(/Today's bakes/);
+});
+
 test("an open post heads the list even when pages of closed ones are newer", async () => {
     ada.post();
     for (let count = 0; count < 65; count += 1) close(ada, ada.post({ type: "share" }));
