@@ -1,9 +1,9 @@
 import { MATCHES_PREVIEWED } from "@goodturn/rules/matches";
 import { useRouter } from "expo-router";
 import { usePostMatches } from "../../hooks/useMatches";
-import { NO_MATCHES_YET } from "../../utils/matchWording";
 import { Button, Section, ShortList } from "../kit";
 import { MatchCard } from "./MatchCard";
+import { NoMatchesYet } from "./NoMatchesYet";
 
 export function AllMatchesButton({ post }) {
     const router = useRouter();
@@ -22,7 +22,7 @@ export function PostMatches({ post }) {
 
     return (
         <Section title="Matches">
-            <ShortList list={list} empty={NO_MATCHES_YET}>
+            <ShortList list={list} empty={<NoMatchesYet post={post} />}>
                 {list.items.slice(0, MATCHES_PREVIEWED).map((match) => (
                     <MatchCard key={match.id} post={post} match={match} />
                 ))}

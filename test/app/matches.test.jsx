@@ -54,6 +54,19 @@ test("a swap's author sees why each match fits, and can dismiss one", async () =
     expect(await screen.findByText(/^No matches yet/)).toBeOnTheScreen();
 });
 
+test("a swap with no match leads to the businesses that offer what it wants", async () => {
+    const post = ada.post({ wantText: `Logo &\nsign ${"🎨".repeat(200)}` });
+    server.reply("GET /posts/:id/matches", pageOf());
+    server.reply("GET /businesses", pageOf(supplier.author));
+    await openApp(server, { as: ada, url: `/post/${post.id}` });
+    await press("Find a business to invite");
+
+    expect(await screen.findByText("Cy's Studio")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Search by name or service")).toHaveDisplayValue(
+        `Logo & sign ${"🎨".repeat(88)}`,
+    );
+});
+
 test("Home leads to a ring, which says why it cannot be proposed until it can", async () => {
     const matches = [matchOf("ring", supplier, receiver)];
     server.reply("GET /members/me/matches", pageOf({ id: own.id, post: own, total: 1, matches }));

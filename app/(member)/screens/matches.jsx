@@ -1,22 +1,19 @@
 import { useRouter } from "expo-router";
 import { Button, EmptyState, InnerHeader, List, Screen, Section, Text } from "../../../components/kit";
 import { MatchCard } from "../../../components/matches/MatchCard";
+import { NoMatchesYet } from "../../../components/matches/NoMatchesYet";
 import { AllMatchesButton } from "../../../components/matches/PostMatches";
 import { RingRow } from "../../../components/rings/RingRow";
 import { useGatheredMatches } from "../../../hooks/useMatches";
 import { listPropsOf } from "../../../hooks/usePagedList";
-import { NO_MATCHES_YET, stillOpen } from "../../../utils/matchWording";
+import { stillOpen } from "../../../utils/matchWording";
 import { isUnderWay } from "../../../utils/ringWording";
 
 function SwapHeading({ post, hasMatches }) {
     return (
         <Section title="For your swap" className="pt-2">
             <Text variant="title">{post.title}</Text>
-            {!hasMatches && (
-                <Text variant="small" tone="muted">
-                    {NO_MATCHES_YET}
-                </Text>
-            )}
+            {!hasMatches && <NoMatchesYet post={post} />}
         </Section>
     );
 }
