@@ -27,6 +27,20 @@ test("a response and an accept are mailed at once, as text and HTML, and a withd
     }
 });
 
+test("the first to mark an exchange completed has the other asked by mail, unless they confirm first", async () => {
+    const completionMails = async (confirmsFirst) => {
+        const { author, responder, response } = await startChat(server);
+        await author.act(response, "accept");
+        await author.act(response, "complete");
+        if (confirmsFirst) await responder.act(response, "complete");
+        await server.runQueuedJobs();
+        return subjectsOf(server, responder).filter((subject) => subject.includes("complete"));
+    };
+
+    assert.deepEqual(await completionMails(false), ["Corner Café marked your exchange as completed"]);
+    assert.deepEqual(await completionMails(true), []);
+});
+
 test("members' words stay text in the subject and the HTML", async () => {
     const [author, responder] = await joinStreet(server, 2);
     await responder.update({ businessName: "Bits\r\nBcc: all@example.com" });

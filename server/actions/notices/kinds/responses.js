@@ -65,7 +65,12 @@ export const responseKinds = {
     },
     completion_asked: {
         symbol: "completed",
+        toggle: "responses",
         describe: inChat((name) => `${name} marked your exchange as completed`),
+        mail: {
+            action: "Confirm it in the chat",
+            stillMatters: ({ response }) => response.state === "accepted",
+        },
     },
     exchange_completed: {
         symbol: "completed",
