@@ -160,7 +160,7 @@ test("a word that is common only in older posts still gives the newest of them f
         const { id, ...post } = (
             await server.db.Post.findByPk((await member.publish(share(title))).id)
         ).get();
-        await server.db.Post.bulkCreate(Array(count).fill(post));
+        await server.db.Post.bulkCreate(Array(count).fill({ ...post, ...readingOf(POST_READING, post) }));
         server.clock.advance(SECOND);
     }
     await publishMany("Tinsel", MAX_INDEX_HITS + 50);
