@@ -11,13 +11,17 @@ const settings = { ...server.context.settings, PUBLIC_URL: "https://goodturn.tes
 const sql = (text) => server.db.sequelize.query(text);
 
 test("a sound install passes, with notes on what is still to do", async () => {
+    // A throwaway cluster may have traded durability for speed, which the doctor must then say.
+    const [switchedOff] = await sql(
+        "SELECT name FROM pg_settings WHERE name IN ('fsync', 'synchronous_commit') AND setting = 'off'",
+    );
     const { code, output } = await runEntry("admin/main.js", settings, "doctor");
     assert.equal(code, 0, output);
     for (const line of [
         "ok +Settings",
         "ok +Mail",
         "ok +Photo store",
-        "ok +Database",
+        switchedOff.length > 0 ? "note +Database .* power cut" : "ok +Database",
         "note +Jobs",
         "note +Moderators",
     ]) {
