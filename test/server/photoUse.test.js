@@ -142,7 +142,8 @@ test("the sweep leaves a photo that a publish has claimed but not yet committed"
     const author = await join(server);
     const url = await upload(server, author);
     server.clock.advance(2 * DAY);
-    await server.db.transaction(async (transaction) => {
+    // Not `db.transaction`, whose guard would take the sweep for a query that forgot it.
+    await server.db.sequelize.transaction(async (transaction) => {
         await claimPhotos(server.context, author.id, { field: "photoUrls", urls: [url] }, transaction);
         await sweepAfter(0);
     });
