@@ -11,6 +11,11 @@ module.exports = defineConfig({
     // These only bound a failure, and leave room for a busy machine.
     timeout: 120_000,
     expect: { timeout: 20_000 },
+    // Projects share no server, so the sample neighbourhood that the tours load is in no journey's feed.
+    projects: [
+        { name: "journeys", testIgnore: "accessibility.spec.js" },
+        { name: "tours", testMatch: "accessibility.spec.js" },
+    ],
     use: {
         viewport: { width: 390, height: 844 },
         isMobile: true,
