@@ -1,4 +1,4 @@
-import { compose } from "node:stream";
+import { pipeline } from "node:stream";
 import { parse } from "csv-parse";
 import { parse as parseAll } from "csv-parse/sync";
 import { columnsAmong, recordOf } from "./fields.js";
@@ -63,7 +63,8 @@ export async function* readTable(file) {
         on_record: (cells, { lines }) => ({ cells, line: lines }),
     });
 
-    for await (const { cells, line } of compose(readText(file), parser)) {
+    // A failure destroys the parser, so it surfaces in the loop.
+    for await (const { cells, line } of pipeline(readText(file), parser, () => {})) {
         // Files that were joined together repeat their header.
         if (headings && cells[columns.lat] === headings[columns.lat]) continue;
         if (cells.slice(width).some(Boolean)) {

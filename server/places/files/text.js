@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import { createInterface } from "node:readline";
-import { compose, Readable } from "node:stream";
+import { pipeline, Readable } from "node:stream";
 import { createGunzip } from "node:zlib";
 
 const NOT_TEXT =
@@ -9,7 +9,7 @@ const NOT_TEXT =
 /** A file's text in pieces, unpacked if its name ends in .gz. */
 export async function* readText(file) {
     const bytes = /\.gz$/i.test(file)
-        ? compose(createReadStream(file), createGunzip())
+        ? pipeline(createReadStream(file), createGunzip(), () => {})
         : createReadStream(file);
     const decoder = new TextDecoder("utf-8", { fatal: true });
     try {
