@@ -1,18 +1,14 @@
 import { useRouter } from "expo-router";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { POST_KINDS } from "../../utils/postKinds";
-import { Byline, Icon, IconTile, Text } from "../kit";
+import { Byline, Icon, IconTile, Panel, Text } from "../kit";
 
 /** A post in one row that leads to `href`. `children` go beneath its `details`. */
 export function ActivityRow({ post, details, href, children }) {
     const router = useRouter();
     const { label, icon, tone } = POST_KINDS[post.type];
     return (
-        <Pressable
-            role="button"
-            onPress={() => router.push(href)}
-            className="flex-row gap-3 rounded-[20px] border-2 border-line bg-panel p-3 active:opacity-70"
-        >
+        <Panel onPress={() => router.push(href)} className="flex-row gap-3">
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1 gap-0.5">
                 <Text variant="strong">{post.title}</Text>
@@ -22,6 +18,6 @@ export function ActivityRow({ post, details, href, children }) {
             <View className="self-center">
                 <Icon name="chevron-forward" tone="muted" />
             </View>
-        </Pressable>
+        </Panel>
     );
 }

@@ -1,20 +1,15 @@
 import { CATEGORY_LABELS } from "@goodturn/rules/members";
 import { useRouter } from "expo-router";
-import { Pressable } from "react-native";
 import { useMember } from "../../hooks/useMember";
 import { describeDistance } from "../../utils/postWording";
-import { Icon, Text } from "../kit";
+import { Icon, Panel, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
 
 export function BusinessRow({ business, isBrief = false }) {
     const router = useRouter();
     const member = useMember();
     return (
-        <Pressable
-            role="button"
-            onPress={() => router.push(`/business/${business.id}`)}
-            className="gap-2 rounded-[20px] border-2 border-line bg-panel p-3 active:opacity-70"
-        >
+        <Panel onPress={() => router.push(`/business/${business.id}`)} className="gap-2">
             <MemberLine
                 member={business}
                 details={[CATEGORY_LABELS[business.category], describeDistance(member, business)]}
@@ -27,6 +22,6 @@ export function BusinessRow({ business, isBrief = false }) {
                     {business.servicesOffered}
                 </Text>
             ) : null}
-        </Pressable>
+        </Panel>
     );
 }

@@ -5,7 +5,7 @@ import { sidesOf } from "../../utils/exchangeWording";
 import { formatDate } from "../../utils/format";
 import { MATCH_LOOKS } from "../../utils/matchWording";
 import { POST_KINDS } from "../../utils/postKinds";
-import { Byline, Icon, Text } from "../kit";
+import { Byline, Icon, Panel, Text } from "../kit";
 import { Side } from "./Side";
 
 /** What passed between the member and one business. It leads to their chat while there is one. */
@@ -37,11 +37,11 @@ export function ExchangeRow({ exchange }) {
     const { label } = isRing ? MATCH_LOOKS.ring : POST_KINDS[exchange.kind];
     const dealings = isRing ? sidesOf(exchange).map((side) => [side]) : [sidesOf(exchange)];
     return (
-        <View className="gap-2 rounded-[20px] border-2 border-line bg-panel p-3">
+        <Panel className="gap-2">
             {dealings.map((sides) => (
                 <Dealing key={sides[0]} exchange={exchange} sides={sides} />
             ))}
             <Byline parts={[label, formatDate(parseISO(exchange.date))]} />
-        </View>
+        </Panel>
     );
 }

@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import { verdictOf } from "../../utils/exchangeWording";
 import { formatMonth } from "../../utils/format";
-import { Byline, IconButton, Tag, Text } from "../kit";
+import { Byline, IconButton, Panel, Tag, Text } from "../kit";
 import { ReportButton } from "../safety/ReportButton";
 
 export function Reference({ reference, from, isOwn }) {
     return (
-        <View className="flex-row rounded-[20px] border-2 border-line bg-panel p-3">
+        <Panel className="flex-row">
             <View className="flex-1 items-start gap-2">
                 <Tag {...verdictOf(reference)} className="max-w-full" />
                 {reference.sentence ? <Text selectable>{reference.sentence}</Text> : null}
@@ -19,6 +19,6 @@ export function Reference({ reference, from, isOwn }) {
                     report={{ targetType: "reference", targetId: reference.id }}
                 />
             )}
-        </View>
+        </Panel>
     );
 }

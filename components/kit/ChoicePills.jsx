@@ -1,6 +1,6 @@
-import { Pressable, View } from "react-native";
-import { Field } from "./Field";
+import { Pressable } from "react-native";
 import { Icon } from "./Icon";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
 
 export function Pill({ label, icon, tone = "accent", isSelected, className = "", ...props }) {
@@ -21,20 +21,7 @@ export function Pill({ label, icon, tone = "accent", isSelected, className = "",
     );
 }
 
-/** One choice among `options` of `{value, label, icon?, tone?}`, as pills that wrap. */
-export function ChoicePills({ options, value, onChange, ...field }) {
-    return (
-        <Field {...field}>
-            <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
-                {options.map(({ value: choice, ...pill }) => (
-                    <Pill
-                        key={choice}
-                        isSelected={choice === value}
-                        onPress={() => onChange(choice)}
-                        {...pill}
-                    />
-                ))}
-            </View>
-        </Field>
-    );
+/** A RadioGroup of pills that wrap. */
+export function ChoicePills(props) {
+    return <RadioGroup Option={Pill} layout="flex-row flex-wrap gap-2" {...props} />;
 }

@@ -1,6 +1,6 @@
-import { Pressable, View } from "react-native";
-import { Field } from "./Field";
+import { Pressable } from "react-native";
 import { Icon } from "./Icon";
+import { RadioGroup } from "./RadioGroup";
 import { Text } from "./Text";
 
 function Segment({ label, icon, tone = "accent", isSelected, onPress }) {
@@ -21,20 +21,7 @@ function Segment({ label, icon, tone = "accent", isSelected, onPress }) {
     );
 }
 
-/** One choice among two to four short `options` of `{value, label, icon?, tone?}`. */
-export function SegmentedControl({ options, value, onChange, ...field }) {
-    return (
-        <Field {...field}>
-            <View role="radiogroup" aria-label={field.label} className="flex-row rounded-[20px] bg-track p-1">
-                {options.map(({ value: choice, ...segment }) => (
-                    <Segment
-                        key={choice}
-                        isSelected={choice === value}
-                        onPress={() => onChange(choice)}
-                        {...segment}
-                    />
-                ))}
-            </View>
-        </Field>
-    );
+/** A RadioGroup of two to four short options, side by side. */
+export function SegmentedControl(props) {
+    return <RadioGroup Option={Segment} layout="flex-row rounded-[20px] bg-track p-1" {...props} />;
 }

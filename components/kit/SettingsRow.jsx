@@ -1,11 +1,12 @@
-import { Pressable, Switch, View } from "react-native";
+import { Switch, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
+import { Panel } from "./Panel";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 
-const ROW = "min-h-16 flex-row items-center gap-3 rounded-[20px] border-2 border-line bg-panel p-3";
+const ROW = "min-h-16 flex-row items-center gap-3";
 
 function RowWords({ icon, tone, label, detail }) {
     return (
@@ -29,26 +30,25 @@ function RowWords({ icon, tone, label, detail }) {
 export function SettingsRow({ onPress, isBusy = false, children, ...words }) {
     if (!onPress) {
         return (
-            <View className={ROW}>
+            <Panel className={ROW}>
                 <RowWords {...words} />
                 {children}
-            </View>
+            </Panel>
         );
     }
     return (
-        <Pressable
-            role="button"
+        <Panel
             aria-label={words.label}
             aria-busy={isBusy}
             accessibilityHint={words.detail}
             disabled={isBusy}
             onPress={onPress}
-            className={`active:opacity-70 ${ROW}`}
+            className={ROW}
         >
             <RowWords {...words} />
             {children}
             {isBusy ? <Spinner aria-hidden /> : <Icon name="chevron-forward" tone="muted" />}
-        </Pressable>
+        </Panel>
     );
 }
 
@@ -56,14 +56,14 @@ export function SettingsRow({ onPress, isBusy = false, children, ...words }) {
 export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
     const palette = usePalette();
     return (
-        <Pressable
+        <Panel
             role="switch"
             aria-label={words.label}
             aria-checked={Boolean(value)}
             accessibilityHint={words.detail}
             disabled={isDisabled}
             onPress={() => onChange(!value)}
-            className={`active:opacity-70 ${ROW}`}
+            className={ROW}
         >
             <RowWords {...words} />
             <View aria-hidden inert className="pointer-events-none">
@@ -75,6 +75,6 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
                     activeThumbColor={palette.white}
                 />
             </View>
-        </Pressable>
+        </Panel>
     );
 }

@@ -21,6 +21,7 @@ export { List } from "./List";
 export { ModalWindow } from "./ModalWindow";
 export { Notice } from "./Notice";
 export { PagedList } from "./PagedList";
+export { Panel } from "./Panel";
 export { Photo } from "./Photo";
 export { Screen } from "./Screen";
 export { ScrollBody } from "./ScrollBody";

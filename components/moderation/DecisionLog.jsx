@@ -1,7 +1,7 @@
 import { DELETED_MEMBER } from "@goodturn/rules/messages";
 import { View } from "react-native";
 import { formatDayAndClock } from "../../utils/format";
-import { EmptyState, IconTile, LoadingState, PagedList, Text } from "../kit";
+import { EmptyState, IconTile, LoadingState, PagedList, Panel, Text } from "../kit";
 
 const ACTIONS = {
     auto_hide: { actor: "Reports", words: "hid a post by", icon: "flag", tone: "amber" },
@@ -16,11 +16,7 @@ const ACTIONS = {
 function renderEntry({ item: { action, moderator, subject, post, reason, createdAt } }) {
     const { actor = moderator?.displayName ?? DELETED_MEMBER, words, icon, tone } = ACTIONS[action];
     return (
-        <View
-            accessible
-            tabIndex={0}
-            className="flex-row gap-3 rounded-[20px] border-2 border-line bg-panel p-3"
-        >
+        <Panel accessible tabIndex={0} className="flex-row gap-3">
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1 gap-0.5">
                 <Text variant="smallStrong">{`${actor} ${words} ${subject?.businessName ?? DELETED_MEMBER}`}</Text>
@@ -34,7 +30,7 @@ function renderEntry({ item: { action, moderator, subject, post, reason, created
                     {formatDayAndClock(createdAt)}
                 </Text>
             </View>
-        </View>
+        </Panel>
     );
 }
 

@@ -1,13 +1,13 @@
 import { Pressable, View } from "react-native";
 import { useSavedSearches } from "../../hooks/useSavedSearches";
 import { POST_KINDS } from "../../utils/postKinds";
-import { IconButton, IconTile, Notice, Section, ShortList, Text } from "../kit";
+import { IconButton, IconTile, Notice, Panel, Section, ShortList, Text } from "../kit";
 
 function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
     const kind = POST_KINDS[search.type];
     const scope = kind ? `${kind.label} posts` : "All posts";
     return (
-        <View className="flex-row items-center rounded-[20px] border-2 border-line bg-panel pr-1">
+        <Panel isFlush className="flex-row items-center pr-1">
             <Pressable
                 role="button"
                 aria-label={`${search.q}, ${scope}`}
@@ -29,7 +29,7 @@ function SavedSearchRow({ search, onOpen, onRemove, isBusy }) {
                 isDisabled={isBusy}
                 onPress={onRemove}
             />
-        </View>
+        </Panel>
     );
 }
 
