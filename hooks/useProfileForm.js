@@ -1,6 +1,7 @@
 import { profileSchema } from "@goodturn/rules/members";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useAccount } from "../context/StoresContext";
+import { pick } from "../utils/pick";
 import { useDraftForm } from "./useDraftForm";
 import { useSession } from "./useSession";
 
@@ -15,16 +16,17 @@ const toChanges = ({ location, ...details }) => ({
 });
 
 /** A `useDraftForm` that checks and saves those fields of the member's profile which `startValues` names. */
-export function useProfileForm({ name, startValues, onDone = () => {} }) {
+export function useProfileForm({ name, startValues, isEdit, onDone = () => {} }) {
     const { saveProfile } = useSession();
     const { uploads } = useAccount().photos;
     const fields = Object.fromEntries(Object.keys(startValues).map((field) => [field, true]));
 
-    function write(_send, values) {
-        const changes = toChanges(values);
-        if (!values.photoUrl) return saveProfile(changes);
-        return uploads.withUrls([values.photoUrl], ([photoUrl]) => saveProfile({ ...changes, photoUrl }));
+    function write(_send, values, { edited }) {
+        const changes = toChanges(isEdit ? pick(values, edited) : values);
+        if (!changes.photoUrl) return saveProfile(changes);
+        return uploads.withUrls([changes.photoUrl], ([photoUrl]) => saveProfile({ ...changes, photoUrl }));
     }
 
-    return useDraftForm({ name, startValues, resolver: zodResolver(formSchema.pick(fields)), write, onDone });
+    const resolver = zodResolver(formSchema.pick(fields));
+    return useDraftForm({ name, startValues, isEdit, resolver, write, onDone });
 }

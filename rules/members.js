@@ -56,3 +56,14 @@ export const profileSchema = z.object({
     inDirectory: flag.optional(),
     notifyPrefs: z.partialRecord(choice(Object.keys(DEFAULT_NOTIFY_PREFS)), flag).optional(),
 });
+
+const PLACE_FIELDS = ["lat", "lng", "atHome"];
+
+/** Any part of a profile. The place comes whole, since the answer about a home is about that very point. */
+export const profileChangeSchema = profileSchema.partial().superRefine((changes, parse) => {
+    const missing = PLACE_FIELDS.filter((field) => changes[field] === undefined);
+    if (missing.length === PLACE_FIELDS.length) return;
+    for (const field of missing) {
+        parse.addIssue({ code: "custom", path: [field], message: "Send lat, lng and atHome together." });
+    }
+});

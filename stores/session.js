@@ -9,15 +9,6 @@ const SAVED_MEMBER = "signed-in-member";
 // Owns the locker of someone who has signed in but has no profile yet.
 const NEWCOMER = "newcomer";
 
-const requiredFieldsOf = ({ displayName, businessName, category, lat, lng, atHome }) => ({
-    displayName,
-    businessName,
-    category,
-    lat,
-    lng,
-    atHome,
-});
-
 /** Who is signed in. `status` is "restoring", "signedOut", "needsProfile" or "signedIn". */
 export function createSessionStore(services) {
     const { api, chat, files, keychain, photoCache, photoFiles, storage } = services;
@@ -178,10 +169,10 @@ export function createSessionStore(services) {
 
             closePasskeyOffer: () => store.setState({ offersPasskey: false }),
 
-            async saveProfile(changes) {
+            /** Takes a whole profile at first. After that, only what is to change. */
+            async saveProfile(body) {
                 const { member, token } = store.getState();
-                const body = { ...(member && requiredFieldsOf(member)), ...changes };
-                const saved = await api.request("PUT", OWN_RECORD, { body });
+                const saved = await api.request(member ? "PATCH" : "PUT", OWN_RECORD, { body });
                 memberReads.adopted = ++memberReads.begun;
                 if (store.getState().token === token) await adoptMember(saved);
                 return saved;

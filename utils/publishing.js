@@ -1,10 +1,16 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { hasPassed, HOUR, later } from "@goodturn/rules/time";
+import { pick } from "./pick";
 import { placeOf } from "./postForm";
 
 /** An edit that names no place would leave the post where it is, so the business is named outright. */
-export const sendEdit = (send, member, post, fields) =>
-    send("PATCH", `/posts/${post.id}`, { ...placeOf(member), ...fields });
+const withPlace = (member, fields) => ({ ...placeOf(member), ...fields });
+
+/** Those of a post's `fields` that come from the form's `edited` inputs. */
+export function editedFields(member, fields, edited) {
+    const names = edited.flatMap((name) => (name === "place" ? Object.keys(placeOf(member)) : name));
+    return pick(withPlace(member, fields), names);
+}
 
 // A draft that is found days later and rewritten must not replace the post that it once made.
 function isCorrectionOf(post, fields, now) {
@@ -30,7 +36,7 @@ export async function publishOnce(send, member, fields, { key, renewKey }) {
             ? await send("GET", `/posts/${error.recordId}`).catch(nullIfDeleted)
             : nullIfDeleted(error);
         return earlierPost && isCorrectionOf(earlierPost, fields, new Date())
-            ? { post: await sendEdit(send, member, earlierPost, fields) }
+            ? { post: await send("PATCH", `/posts/${earlierPost.id}`, withPlace(member, fields)) }
             : { post: await create(renewKey()), earlierPost };
     }
 }

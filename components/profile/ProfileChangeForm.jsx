@@ -11,6 +11,7 @@ export function ProfileChangeForm({ title, draftName, values, Fields }) {
     const form = useProfileForm({
         name: draftName,
         startValues: values,
+        isEdit: true,
         onDone() {
             showToast({ title: "Changes saved" });
             goBack();

@@ -1,4 +1,4 @@
-import { profileSchema } from "@goodturn/rules/members";
+import { profileChangeSchema, profileSchema } from "@goodturn/rules/members";
 import { readCard } from "../actions/members/cards.js";
 import { readProfile, saveProfile } from "../actions/members/profile.js";
 
@@ -19,6 +19,13 @@ export const memberRoutes = [
             profile: await saveProfile(context, session, body),
         }),
         reply: (response, { status, profile }) => response.status(status).json(profile),
+    },
+    {
+        method: "PATCH",
+        path: "/members/me",
+        access: "member",
+        body: profileChangeSchema,
+        handle: (context, { session, body }) => saveProfile(context, session, body),
     },
     {
         method: "GET",

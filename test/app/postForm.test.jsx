@@ -148,12 +148,13 @@ test("an edit starts from the post, cannot change its type, and shows at once", 
     expect(server.db.posts).toMatchObject([{ lat: 51.45, lng: -2.59 }]);
 });
 
-test("an edit can move a post back to the business", async () => {
+test("an edit can move a post back to the business, and leaves what another phone has changed", async () => {
     const post = ada.post({ lat: 51.45, lng: -2.59 });
     await openApp(server, { as: ada, url: `/post/${post.id}/edit` });
     await press("Use my business location");
+    server.db.posts[0].title = "Edited elsewhere";
     await press("Save");
-    expect(server.db.posts).toMatchObject([{ lat: ada.lat, lng: ada.lng }]);
+    expect(server.db.posts).toMatchObject([{ lat: ada.lat, lng: ada.lng, title: "Edited elsewhere" }]);
 });
 
 test("a swap that has reached 60 days can be posted again", async () => {

@@ -76,6 +76,18 @@ describe("Profile setup", () => {
 });
 
 describe("Settings", () => {
+    const FROM_ANOTHER_PHONE = { displayName: "Ada L", lat: 51.5, lng: -2.5, atHome: true };
+
+    test("a new radius, even from an old draft, leaves a move made on another phone", async () => {
+        const url = "/screens/location";
+        const app = await openAsMember(url);
+        await choose("10 km");
+        Object.assign(saved(), FROM_ANOTHER_PHONE);
+        await app.restart({ url });
+        await press("Save");
+        expect(saved()).toMatchObject({ ...FROM_ANOTHER_PHONE, radiusKm: 10 });
+    });
+
     test("a new location asks the home question again", async () => {
         await openAsMember("/screens/location");
         expect(screen.getByRole("radio", { name: "No" })).toBeChecked();
@@ -89,7 +101,7 @@ describe("Settings", () => {
         await fill("Business name", "The Corner");
         await press("Back");
         await press("Keep editing");
-        const recover = server.reply("PUT /members/me", apiError("unavailable"));
+        const recover = server.reply("PATCH /members/me", apiError("unavailable"));
         await press("Save");
         recover();
         await press("Retry");
@@ -99,12 +111,14 @@ describe("Settings", () => {
 
     test("a toggle that could not be saved moves back, and Retry changes it alone", async () => {
         await openAsMember("/screens/notifications");
-        const recover = server.reply("PUT /members/me", apiError("unavailable"));
+        const recover = server.reply("PATCH /members/me", apiError("unavailable"));
         await toggle("Messages");
         expect(screen.getByRole("switch", { name: "Messages" })).toBeChecked();
         recover();
+        Object.assign(saved(), FROM_ANOTHER_PHONE);
         await press("Retry");
         expect(saved().notifyPrefs).toMatchObject({ responses: true, messages: false, nearbyHelp: true });
+        expect(saved()).toMatchObject(FROM_ANOTHER_PHONE);
     });
 
     test("signing out counts what would be lost", async () => {

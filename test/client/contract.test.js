@@ -91,7 +91,7 @@ describe.each([
         await expectRefusal(call("GET", "/conversations"), 403, "profile_required");
 
         await call("PUT", "/members/me", { ...PROFILE, radiusKm: 5 });
-        const self = await call("PUT", "/members/me", { ...PROFILE, notifyPrefs: { messages: false } });
+        const self = await call("PATCH", "/members/me", { notifyPrefs: { messages: false } });
         expect(self).toMatchObject({ email, radiusKm: 5, notifyPrefs: { messages: false, responses: true } });
         expectShape("self", self);
         expectShape("card", await ben.call("GET", `/members/${self.id}`));

@@ -35,6 +35,19 @@ test("optional fields that are left out keep their values", async () => {
     assert.deepEqual([responses, messages, nearbyHelp], [true, false, false]);
 });
 
+test("a change touches only what it names, and a place comes whole", async () => {
+    const member = await join(server, { ...newStreet(), atHome: true, inDirectory: true });
+    const before = await member.get("/members/me");
+    assert.deepEqual(await member.patch("/members/me", { radiusKm: 1 }), { ...before, radiusKm: 1 });
+
+    const { fields } = await assertRefused(
+        member.request("PATCH", "/members/me", newStreet()),
+        400,
+        "invalid",
+    );
+    assert.deepEqual(Object.keys(fields), ["atHome"]);
+});
+
 test("a member cannot set their own role", async () => {
     const member = await join(server, { role: "moderator" });
     assert.equal((await member.get("/members/me")).role, "member");

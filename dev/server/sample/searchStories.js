@@ -1,6 +1,5 @@
-import { profileSchema } from "@goodturn/rules/members";
 import { savedSearchSchema } from "@goodturn/rules/search";
-import { readProfile, saveProfile } from "../../../server/actions/members/profile.js";
+import { saveProfile } from "../../../server/actions/members/profile.js";
 import { invite } from "../../../server/actions/search/invitations.js";
 import { saveSearch } from "../../../server/actions/search/savedSearches.js";
 import { item } from "./script.js";
@@ -8,10 +7,7 @@ import { item } from "./script.js";
 const savesSearch = (context, { member }, _story, search) =>
     saveSearch(context, member, savedSearchSchema.parse(search));
 
-async function joinsDirectory(context, { member, session }) {
-    const profile = await readProfile(context, await context.db.Member.findByPk(member.id));
-    await saveProfile(context, session, profileSchema.parse({ ...profile, inDirectory: true }));
-}
+const joinsDirectory = (context, { session }) => saveProfile(context, session, { inDirectory: true });
 
 const invites = (context, { member }, story, name) =>
     invite(context, member, story.post.id, { memberId: story.cast[name].member.id });

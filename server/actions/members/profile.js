@@ -1,6 +1,6 @@
 import { publicPlace } from "@goodturn/rules/postPlace";
 import { notFound } from "../../errors.js";
-import { presentSelf } from "../../presenters/members.js";
+import { presentSelf, truePlaceOf } from "../../presenters/members.js";
 import { lockStayingAccount } from "../accounts/lockAccount.js";
 import { restoreRestrictions } from "../deletion/restrictions.js";
 import { MEMBER_READING, readingOf } from "../readings.js";
@@ -33,9 +33,8 @@ async function blurEarlierPosts(context, authorId, transaction) {
     }
 }
 
-/** Creates or updates the member. Optional fields that are left out keep their values. */
-export async function saveProfile(context, { accountId: id }, profile) {
-    const { lat, lng, atHome, notifyPrefs, acceptsRules, inDirectory, ...fields } = profile;
+/** Creates or updates the member. Fields that are left out keep their values. */
+export async function saveProfile(context, { accountId: id }, changes) {
     const { db, clock, events } = context;
     const saved = await db.transaction(async (transaction) => {
         const locked = { lock: transaction.LOCK.NO_KEY_UPDATE, transaction };
@@ -44,6 +43,10 @@ export async function saveProfile(context, { accountId: id }, profile) {
         const member =
             (await db.Member.findByPk(id, locked)) ?? db.Member.build({ id, createdAt: clock.now() });
 
+        const { lat, lng, atHome, notifyPrefs, acceptsRules, inDirectory, ...fields } = {
+            ...truePlaceOf(member),
+            ...changes,
+        };
         member.set({
             ...fields,
             ...(await withAreaLabel(context, publicPlace({ lat, lng, atHome }), transaction)),

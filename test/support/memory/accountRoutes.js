@@ -1,5 +1,10 @@
 import { geohashOf } from "@goodturn/rules/geohash";
-import { DEFAULT_NOTIFY_PREFS, DEFAULT_RADIUS_KM, profileSchema } from "@goodturn/rules/members";
+import {
+    DEFAULT_NOTIFY_PREFS,
+    DEFAULT_RADIUS_KM,
+    profileChangeSchema,
+    profileSchema,
+} from "@goodturn/rules/members";
 import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
 import { randomInt, randomUUID } from "node:crypto";
 import { claimPhotos } from "./photoRoutes";
@@ -24,6 +29,14 @@ const newMember = (email, now) => ({
     createdAt: now.toISOString(),
 });
 
+function saveProfile({ db, member, email, now }, { acceptsRules, ...fields }) {
+    if (fields.photoUrl) claimPhotos({ db, email }, "photoUrl", [fields.photoUrl]);
+    const saved = member ?? { ...newMember(email, now), inDirectory: !fields.atHome };
+    if (!member) db.members.push(saved);
+    const notifyPrefs = { ...saved.notifyPrefs, ...fields.notifyPrefs };
+    return Object.assign(saved, fields, { notifyPrefs, geohash: geohashOf({ ...saved, ...fields }) });
+}
+
 export const accountRoutes = {
     "POST /auth/email/start": ({ db, body }) => {
         const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
@@ -41,14 +54,9 @@ export const accountRoutes = {
 
     "GET /members/me": ({ member }) => found(member),
 
-    "PUT /members/me": ({ db, member, email, body, now }) => {
-        const { acceptsRules, ...fields } = parse(profileSchema, body);
-        if (fields.photoUrl) claimPhotos({ db, email }, "photoUrl", [fields.photoUrl]);
-        const saved = member ?? { ...newMember(email, now), inDirectory: !fields.atHome };
-        if (!member) db.members.push(saved);
-        const notifyPrefs = { ...saved.notifyPrefs, ...fields.notifyPrefs };
-        return Object.assign(saved, fields, { notifyPrefs, geohash: geohashOf(fields) });
-    },
+    "PUT /members/me": (call) => saveProfile(call, parse(profileSchema, call.body)),
+
+    "PATCH /members/me": (call) => saveProfile(call, parse(profileChangeSchema, call.body)),
 
     "GET /members/:id": (call) => found(isUnblocked(call, call.params.id) && cardOf(call.db, call.params.id)),
 };

@@ -7,7 +7,7 @@ import { useMember } from "../../../../hooks/useMember";
 import { useNow } from "../../../../hooks/useNow";
 import { useWhyNotWrite } from "../../../../hooks/useWhyNotWrite";
 import { postDraftName, valuesOf } from "../../../../utils/postForm";
-import { sendEdit } from "../../../../utils/publishing";
+import { editedFields } from "../../../../utils/publishing";
 import { showToast } from "../../../../utils/toast";
 
 const TITLE = "Edit post";
@@ -34,7 +34,10 @@ export default function EditPost() {
                     disabledReason={whyNotEdit(member, post, now)?.message ?? whyNotSave}
                     name={postDraftName(post)}
                     startValues={valuesOf(post, member)}
-                    write={(send, fields) => sendEdit(send, member, post, fields)}
+                    isEdit
+                    write={(send, fields, { edited }) =>
+                        send("PATCH", `/posts/${post.id}`, editedFields(member, fields, edited))
+                    }
                     onDone={handleSaved}
                 />
             )}

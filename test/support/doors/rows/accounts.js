@@ -1,5 +1,5 @@
 import { latestCode, newAddress, profileOf } from "../../members.js";
-import { ANY_SESSION, ANYONE, UNLESS_BLOCKED } from "../outcomes.js";
+import { ANY_MEMBER, ANY_SESSION, ANYONE, UNLESS_BLOCKED } from "../outcomes.js";
 
 export default [
     { route: "GET /health", outcomes: ANYONE },
@@ -21,6 +21,11 @@ export default [
             body: profileOf({ radiusKm: 5, timeZone: "Europe/London", notifyPrefs: { messages: false } }),
         }),
         outcomes: ANY_SESSION,
+    },
+    {
+        route: "PATCH /members/me",
+        example: () => ({ body: { displayName: "Samira", radiusKm: 5, notifyPrefs: { messages: false } } }),
+        outcomes: ANY_MEMBER,
     },
     {
         route: "GET /members/:id",
