@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useServices } from "../context/ServicesContext";
 import { ApiError } from "../utils/apiError";
 import { showToast } from "../utils/toast";
@@ -32,11 +33,19 @@ export function usePasskeySignIn() {
 export function useAddPasskey() {
     const { passkeys } = useServices();
     const { closePasskeyOffer } = useSession();
+    // Sent again as it is. If the server did store it, the phone would refuse to make a second.
+    const unanswered = useRef(null);
     return useAction(
         async (send) => {
-            const credential = credentialOf(await passkeys.create(await send("POST", "/passkeys/options")));
+            const credential =
+                unanswered.current ??
+                credentialOf(await passkeys.create(await send("POST", "/passkeys/options")));
             if (!credential) return;
-            await send("POST", "/passkeys", { ...credential, name: passkeys.deviceName });
+            unanswered.current = null;
+            await send("POST", "/passkeys", { ...credential, name: passkeys.deviceName }).catch((error) => {
+                if (error.isTemporary) unanswered.current = credential;
+                throw error;
+            });
             closePasskeyOffer();
             showToast({ icon: "finger-print", title: "Passkey added" });
         },

@@ -33,7 +33,7 @@ export const passkeyRoutes = [
         access: "member",
         status: 201,
         body: newPasskeySchema,
-        handle: (context, { member, body }) => addPasskey(context, member, body),
+        handle: (context, { member, body, attempt }) => addPasskey(context, member, body, attempt),
     },
     {
         method: "GET",

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fill, press, pressLast } from "../support/app/gestures";
+import { loseNextReply } from "../support/app/lostReply";
 import { apiError, createMemoryServer, openApp } from "../support/app/openApp";
 
 let server, member;
@@ -49,10 +50,18 @@ describe("passkeys", () => {
         expect(screen.getByRole("alert")).toHaveTextContent(/Continue with e-mail, then add one/);
     });
 
-    test("are listed and removed in Settings", async () => {
-        await openApp(server, { as: member, url: "/screens/passkeys" });
+    test("are added once despite a lost reply, and listed and removed in Settings", async () => {
+        const { services } = await openApp(server, { as: member, url: "/screens/passkeys" });
+        services.passkeys.create.mockImplementation(async () => {
+            loseNextReply(server);
+            return { credential: { id: "made-by-the-phone" } };
+        });
+        await press("Add a passkey");
+        expect(screen.getByRole("alert")).toBeOnTheScreen();
         await press("Add a passkey");
         await screen.findByText("iPhone");
+        expect(services.passkeys.create).toHaveBeenCalledTimes(1);
+
         await press("Remove iPhone");
         await press("Remove");
         expect(server.db.passkeys).toEqual([]);

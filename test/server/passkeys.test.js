@@ -66,6 +66,18 @@ test("a passkey belongs to one account, and signs no one in once removed", async
     await assertProofRefused(await prove());
 });
 
+test("adding a passkey can be retried with its key, though its challenge works only once", async () => {
+    const member = await join(server);
+    const credential = createAuthenticator().create(await member.post("/passkeys/options"));
+    const [first, retry] = await Promise.all(
+        [1, 2].map(() => member.post("/passkeys", credential, { "Idempotency-Key": "same" })),
+    );
+    assert.deepEqual([retry, await member.getAll("/passkeys")], [first, [first]]);
+
+    await member.delete(`/passkeys/${first.id}`);
+    await assertRefused(member.request("POST", "/passkeys", credential), 400, "invalid");
+});
+
 test(`a member keeps ${MAX_PASSKEYS} passkeys at most`, async () => {
     const member = await join(server);
     const oneTooMany = createAuthenticator().create(await member.post("/passkeys/options"));

@@ -23,17 +23,18 @@ export async function issueChallenge({ db, clock }, accountId, options) {
 }
 
 // The challenge comes out of the caller's own JSON, where it could be an array or an object.
-const spendChallenge = async ({ db, clock }, accountId, challenge) =>
+const spendChallenge = async ({ db, clock }, accountId, challenge, transaction) =>
     typeof challenge === "string" &&
     (await db.PasskeyChallenge.destroy({
         where: { challenge, accountId, expiresAt: { [Op.gt]: clock.now() } },
+        transaction,
     })) > 0;
 
-/** Runs one of the library's two checks, which uses up the challenge whether or not it passes. */
-export async function checkCeremony(context, accountId, verify, options) {
+/** Runs one of the library's two checks, which uses up the challenge. */
+export async function checkCeremony(context, accountId, verify, options, transaction) {
     const result = await verify({
         ...options,
-        expectedChallenge: (challenge) => spendChallenge(context, accountId, challenge),
+        expectedChallenge: (challenge) => spendChallenge(context, accountId, challenge, transaction),
         expectedOrigin: originsOf(context),
         expectedRPID: relyingPartyOf(context),
     }).catch((error) => {

@@ -7,6 +7,7 @@ import { notFound, Refusal, refuseIf } from "../../errors.js";
 import { presentPasskey } from "../../presenters/passkeys.js";
 import { lockStayingAccount } from "../accounts/lockAccount.js";
 import { spendAllowance } from "../allowances.js";
+import { createOnce } from "../createOnce.js";
 import { checkCeremony, issueChallenge, relyingPartyOf } from "./ceremony.js";
 
 export async function startAddingPasskey(context, { id: accountId }) {
@@ -35,26 +36,28 @@ function refuseIfKnown(error) {
         : error;
 }
 
-export async function addPasskey(context, { id: accountId }, { name, ...response }) {
+export async function addPasskey(context, { id: accountId }, { name, ...response }, attempt) {
     const { db, clock } = context;
-    const { registrationInfo } = await checkCeremony(context, accountId, verifyRegistrationResponse, {
-        response,
-    });
-    const { id: credentialId, publicKey, counter } = registrationInfo.credential;
-    const fields = {
-        accountId,
-        credentialId,
-        publicKey: Buffer.from(publicKey),
-        counter,
-        name,
-        createdAt: clock.now(),
-    };
-
-    return db.transaction(async (transaction) => {
+    const passkeyId = await createOnce(context, attempt, async (id, transaction) => {
         await lockStayingAccount(context, accountId, transaction);
+        const proof = await checkCeremony(
+            context,
+            accountId,
+            verifyRegistrationResponse,
+            { response },
+            transaction,
+        );
         refuseIf(whyNotAddPasskey(await db.Passkey.count({ where: { accountId }, transaction })));
-        return presentPasskey(await db.Passkey.create(fields, { transaction }).catch(refuseIfKnown));
+
+        const { id: credentialId, publicKey, counter } = proof.registrationInfo.credential;
+        const key = { credentialId, publicKey: Buffer.from(publicKey), counter };
+        const fields = { ...key, id, accountId, name, createdAt: clock.now() };
+        await db.Passkey.create(fields, { transaction }).catch(refuseIfKnown);
     });
+
+    const passkey = await db.Passkey.findByPk(passkeyId);
+    if (!passkey) throw notFound("passkey");
+    return presentPasskey(passkey);
 }
 
 export const listPasskeys = ({ db }, member, page) =>
