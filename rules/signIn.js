@@ -23,3 +23,7 @@ export const codeCheckSchema = codeRequestSchema.extend({
         .trim()
         .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`)),
 });
+
+export const revocationSchema = z.object({
+    tokenDigest: z.hash("sha256", { error: "Give the token's SHA-256, in hexadecimal." }),
+});

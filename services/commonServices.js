@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { randomUUID } from "expo-crypto";
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from "expo-crypto";
 import { Linking } from "react-native";
 import { createConnectivity } from "./connectivity";
 import { deviceLocation } from "./deviceLocation";
@@ -20,4 +20,5 @@ export const createCommonServices = ({ serverUrl, openSocket, sendPhoto }) => ({
     photoPicker,
     openUrl: (url) => Linking.openURL(url),
     newId: randomUUID,
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
 });

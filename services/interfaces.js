@@ -51,6 +51,8 @@
  *
  * @typedef {(url: string) => Promise<unknown>} OpenUrl Shows a web page in the phone's browser.
  *
+ * @typedef {(text: string) => Promise<string>} Sha256 The digest, in hexadecimal.
+ *
  * @typedef {object} Haptics
  * @property {() => void} tap
  * @property {() => void} success

@@ -11,6 +11,7 @@ export function createAppStores(services) {
     function resume() {
         chat.wake();
         session.getState().account.catchUp();
+        session.tidyUp();
     }
 
     function handleConnectivity(isOnline) {
@@ -22,7 +23,7 @@ export function createAppStores(services) {
     }
 
     function start() {
-        session.restore();
+        session.restore().then(session.tidyUp);
         return unsubscribeAll([
             connectivity.onChange(handleConnectivity),
             connectivity.onForeground(connectivity.recheck),

@@ -6,7 +6,7 @@ const MOST_CHARACTERS = 600_000;
 
 const prefixOf = (ownerId) => `${ALL_LOCKERS}${ownerId}/`;
 
-async function keysUnder(storage, prefix) {
+export async function keysUnder(storage, prefix) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 

@@ -2,7 +2,9 @@ import { createStore } from "zustand";
 import { unsubscribeAll } from "../utils/emitter";
 import { isUnder } from "../utils/paths";
 import { createAccount } from "./account";
+import { createDeletionWatch } from "./deletionWatch";
 import { closedLocker, openLocker, wipeLockers } from "./locker";
+import { createRevocations } from "./revocations";
 
 const OWN_RECORD = "/members/me";
 const SAVED_MEMBER = "signed-in-member";
@@ -20,6 +22,8 @@ export function createSessionStore(services) {
         offersPasskey: false,
         ...nobody(),
     }));
+    const revocations = createRevocations(services);
+    const deletionWatch = createDeletionWatch(services);
     let stopAccount = () => {};
     let turn = 0;
     // Reads of the member can overlap each other and a save. The one that began last is the truth.
@@ -73,13 +77,25 @@ export function createSessionStore(services) {
             keychain.clear(),
             storage.multiRemove([SAVED_MEMBER]),
             wipePhone({ except: hasLapsed && member?.id }),
+            hasLapsed && member ? deletionWatch.start(member) : deletionWatch.stop(),
             photoCache.clear(),
             files.clear(),
         ]);
     }
 
+    async function wipeIfDeleted() {
+        if (!(await deletionWatch.isDeleted()) || store.getState().status !== "signedOut") return;
+        // Only someone who saw the session end is told why. Later, the phone may be in other hands.
+        if (store.getState().hasLapsed) store.setState({ hasLapsed: false, wasDeleted: true });
+        await wipePhone({});
+        await deletionWatch.stop();
+    }
+
+    /** Finishes what earlier sessions left undone. Whatever fails is still there for the next call. */
+    const tidyUp = () => Promise.allSettled([revocations.retry(), wipeIfDeleted()]);
+
     /** The server ended the session. Unsent messages and drafts wait for the same member to return. */
-    const lapse = () => leave(intendedExit ?? { hasLapsed: true });
+    const lapse = () => leave(intendedExit ?? { hasLapsed: true }).then(tidyUp);
 
     /** The socket may close before the reply comes, or the reply be lost. Neither is then taken for a lapse. */
     async function endEverySession(path, exit) {
@@ -126,7 +142,7 @@ export function createSessionStore(services) {
         intendedExit = null;
         api.setSession({ token, onLapse: () => {} });
         const member = await readMember().finally(() => api.setSession(null));
-        await wipePhone({ except: member?.id });
+        await Promise.all([wipePhone({ except: member?.id }), deletionWatch.stop()]);
         await rememberMember(member);
         await keychain.write(token);
         await enter(token, member);
@@ -135,6 +151,7 @@ export function createSessionStore(services) {
     return {
         ...store,
         stop,
+        tidyUp,
 
         async restore() {
             const ownTurn = turn;
@@ -179,9 +196,8 @@ export function createSessionStore(services) {
             },
 
             signOut() {
-                // The phone forgets the token whether or not the server can be told.
-                api.request("POST", "/auth/sign-out").catch(() => {});
-                return leave();
+                const { token } = store.getState();
+                return Promise.all([token && revocations.add(token), leave()]);
             },
 
             signOutEverywhere: () => endEverySession("/auth/sign-out-everywhere", { wasDeleted: false }),

@@ -1,4 +1,4 @@
-import { createHmac, hash } from "node:crypto";
+import { createHmac, hash, timingSafeEqual } from "node:crypto";
 
 /** For values too random to guess, such as tokens. */
 export const plainHash = (value) => hash("sha256", value, "base64url");
@@ -8,3 +8,9 @@ export const keyedHash = ({ settings }, purpose, value) =>
     createHmac("sha256", settings.SECRET_KEY).update(`${purpose}\n${value}`).digest("base64url");
 
 export const hashOfEmail = (context, email) => keyedHash(context, "email", email);
+
+/** Takes as long however much of it is right. */
+export function isSameHash(given, expected) {
+    const [one, other] = [given, expected].map((text) => Buffer.from(text));
+    return one.length === other.length && timingSafeEqual(one, other);
+}

@@ -29,13 +29,14 @@ export const hasLeft = (member) => !member || member.status === "deleting";
 /** Premises are listed until the member leaves the directory, and a home only once they opt in. */
 export const isInDirectory = ({ directoryChoice, atHome }) => directoryChoice ?? !atHome;
 
-export const presentSelf = (member, { email, blockedIds, contactEmail }) => ({
+export const presentSelf = (member, { email, blockedIds, contactEmail, deletionCheckPath }) => ({
     ...pick(member, OWN_FIELDS),
     ...truePlaceOf(member),
     geohash: geohashOf(truePlaceOf(member)),
     authId: member.id,
     email,
     blockedIds,
+    deletionCheckPath,
     inDirectory: isInDirectory(member),
     suspension: member.suspendedAt && {
         since: member.suspendedAt,

@@ -3,6 +3,7 @@ import { SIGN_IN_STEPS_PER_NETWORK } from "@goodturn/rules/rateLimits";
 import { codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
 import { sendCode } from "../actions/accounts/codes.js";
 import { signOutEverywhere } from "../actions/accounts/sessions.js";
+import { checkDeletion } from "../actions/deletion/check.js";
 import { requestDeletion, requestDeletionByCode } from "../actions/deletion/request.js";
 import { gatherOwnData } from "../actions/personalData/download.js";
 import { answerForm } from "../http/answerForm.js";
@@ -60,6 +61,12 @@ export const accountRoutes = [
         access: "session",
         status: 201,
         handle: (context, { session }) => requestDeletion(context, session.accountId),
+    },
+    {
+        method: "GET",
+        path: "/deletion-checks/:memberId/:signature",
+        access: "anyone",
+        handle: (context, { params }) => checkDeletion(context, params),
     },
     pageRoute(PUBLIC_PAGES.privacy, privacyPage),
     pageRoute(PUBLIC_PAGES.rules, rulesPage),

@@ -1,7 +1,7 @@
 import { SIGN_IN_STEPS_PER_NETWORK } from "@goodturn/rules/rateLimits";
-import { codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
+import { codeCheckSchema, codeRequestSchema, revocationSchema } from "@goodturn/rules/signIn";
 import { sendCode } from "../actions/accounts/codes.js";
-import { signOut } from "../actions/accounts/sessions.js";
+import { revokeSession, signOut } from "../actions/accounts/sessions.js";
 import { signInByEmail } from "../actions/accounts/signInByEmail.js";
 
 export const authRoutes = [
@@ -26,5 +26,12 @@ export const authRoutes = [
         path: "/auth/sign-out",
         access: "session",
         handle: (context, { session }) => signOut(context, session),
+    },
+    {
+        method: "POST",
+        path: "/auth/revoke",
+        access: "anyone",
+        body: revocationSchema,
+        handle: (context, { body }) => revokeSession(context, body),
     },
 ];

@@ -17,7 +17,14 @@ jest.mock("expo-constants", () => ({
     __esModule: true,
     default: { expoConfig: { scheme: "goodturn", extra: { serverUrl: "https://goodturn.example" } } },
 }));
-jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-crypto", () => {
+    const { hash, randomUUID } = require("node:crypto");
+    return {
+        ...jest.requireActual("expo-crypto"),
+        randomUUID,
+        digestStringAsync: async (...input) => hash(...input),
+    };
+});
 jest.mock("expo-secure-store", () => require("../support/app/secureStore"));
 jest.mock("react-native-passkeys", () => ({ isSupported: () => true }));
 jest.mock("@react-native-community/netinfo", () =>
@@ -79,5 +86,6 @@ test("on the entry's services a member signs in, comes back, chats and signs out
     await pressLast("Sign out");
     expect(await screen.findByText("Continue with e-mail")).toBeOnTheScreen();
     expect(keychain.size).toBe(0);
+    expect([...server.db.sessions.keys()]).toEqual([ada.token, ben.token]);
     expect(await AsyncStorage.getAllKeys()).toEqual(["installed"]);
 });

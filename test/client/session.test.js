@@ -32,12 +32,21 @@ async function lapse() {
     await settle();
 }
 
-test("sign-out counts what is unsent, then wipes the phone, even offline", async () => {
+test("sign-out offline counts what is unsent, wipes the phone, and ends the session once online", async () => {
+    const { token } = app.state();
     await leaveWorkUnsent();
     expect(app.countUnsent()).toEqual({ messages: 1, drafts: 1 });
 
     await app.signOut();
     expect(app.state()).toMatchObject({ status: "signedOut", hasLapsed: false });
+    expect(app.stored()).toMatch(/^revocations\/[0-9a-f]{64},waiting$/);
+
+    await app.restart();
+    await settle();
+    expect(server.db.sessions.has(token)).toBe(true);
+    app.phone.setOnline(true);
+    await settle();
+    expect(server.db.sessions.has(token)).toBe(false);
     expect(app.stored()).toBe("");
 });
 
@@ -62,6 +71,32 @@ test("a lapsed session drops the saved copies, and keeps unsent work for the sam
     await settle();
     expect(delivered()).toEqual(["An unsent message"]);
     expect(app.countUnsent()).toEqual({ messages: 0, drafts: 1 });
+});
+
+describe("deleting the account elsewhere wipes unsent work", () => {
+    function deleteElsewhere() {
+        server.db.sessions.set("another phone", ADA);
+        server.answer({ method: "POST", path: "/deletion-requests", token: "another phone" });
+    }
+
+    test("from a phone that is signed in", async () => {
+        await leaveWorkUnsent();
+        deleteElsewhere();
+        app.phone.setOnline(true);
+        await settle();
+        expect(app.state()).toMatchObject({ status: "signedOut", hasLapsed: false, wasDeleted: true });
+        expect(app.stored()).toBe("");
+    });
+
+    test("from a phone whose session had lapsed before, which says nothing of it", async () => {
+        await leaveWorkUnsent();
+        await lapse();
+        deleteElsewhere();
+        await app.restart();
+        await settle();
+        expect(app.state()).toMatchObject({ status: "signedOut", wasDeleted: false });
+        expect(app.stored()).toBe("");
+    });
 });
 
 test.each(["a member", "a newcomer"])(

@@ -29,6 +29,18 @@ async function submit(path, fields) {
     return { status: reply.status, page: await reply.text() };
 }
 
+test("a member's own link, and no other, tells of their deletion, also after the purge", async () => {
+    const [leaver, neighbour] = await joinStreet(server, 2);
+    const { deletionCheckPath: path } = await leaver.get("/members/me");
+    assert.deepEqual(await visitor.get(path), { isRequested: false });
+    await assertRefused(visitor.request("GET", path.replace(leaver.id, neighbour.id)), 404, "not_found");
+
+    await leave(leaver);
+    assert.deepEqual(await visitor.get(path), { isRequested: true });
+    await purge();
+    assert.deepEqual(await visitor.get(path), { isRequested: true });
+});
+
 test("a request ends sessions, sockets and live responses, and hides the member at once", async () => {
     const { author, responder, post, response } = await startChat(server);
     const theirPost = await responder.publish();

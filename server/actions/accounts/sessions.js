@@ -42,6 +42,13 @@ export async function signOut({ db, events }, session) {
     events.signOut({ memberId: session.accountId, sessionId: session.id });
 }
 
+/** Signs out for a phone that no longer holds the token. Its digest can end the session, and do nothing else. */
+export async function revokeSession(context, { tokenDigest }) {
+    const tokenHash = Buffer.from(tokenDigest, "hex").toString("base64url");
+    const session = await context.db.Session.findOne({ where: { tokenHash } });
+    if (session) await signOut(context, session);
+}
+
 export async function signOutEverywhere({ db, events }, accountId, transaction) {
     await db.Session.destroy({ where: { accountId }, transaction });
     events.signOut({ memberId: accountId }, transaction);

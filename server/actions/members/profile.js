@@ -2,13 +2,15 @@ import { publicPlace } from "@goodturn/rules/postPlace";
 import { notFound } from "../../errors.js";
 import { presentSelf, truePlaceOf } from "../../presenters/members.js";
 import { lockStayingAccount } from "../accounts/lockAccount.js";
+import { deletionCheckPath } from "../deletion/check.js";
 import { restoreRestrictions } from "../deletion/restrictions.js";
 import { MEMBER_READING, readingOf } from "../readings.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 import { directoryChoiceAfter } from "../search/directory.js";
 
-export async function readProfile({ db, settings }, member) {
+export async function readProfile(context, member) {
+    const { db, settings } = context;
     if (!member) throw notFound("profile");
     const [{ email }, blocks] = await Promise.all([
         db.Account.findByPk(member.id),
@@ -18,6 +20,7 @@ export async function readProfile({ db, settings }, member) {
         email,
         blockedIds: blocks.map(({ blockedId }) => blockedId),
         contactEmail: settings.CONTACT_EMAIL,
+        deletionCheckPath: deletionCheckPath(context, member.id),
     });
 }
 

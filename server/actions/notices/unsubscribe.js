@@ -1,5 +1,4 @@
-import { timingSafeEqual } from "node:crypto";
-import { keyedHash } from "../hashes.js";
+import { isSameHash, keyedHash } from "../hashes.js";
 
 const signatureOf = (context, { memberId, toggle }) =>
     keyedHash(context, "unsubscribe", `${memberId} ${toggle}`);
@@ -8,10 +7,7 @@ const signatureOf = (context, { memberId, toggle }) =>
 export const unsubscribeUrl = (context, { memberId, toggle }) =>
     `${context.settings.PUBLIC_URL}/unsubscribe/${memberId}/${toggle}/${signatureOf(context, { memberId, toggle })}`;
 
-export function isGenuineLink(context, link) {
-    const [given, expected] = [link.signature, signatureOf(context, link)].map((text) => Buffer.from(text));
-    return given.length === expected.length && timingSafeEqual(given, expected);
-}
+export const isGenuineLink = (context, link) => isSameHash(link.signature, signatureOf(context, link));
 
 /** Turns the link's toggle off, and says whether the link was genuine. */
 export async function unsubscribe(context, link) {

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { createStorageKeychain } from "../../../dev/app/storageKeychain";
 import { createEmitter } from "../../../utils/emitter";
 import { createFakePhotos } from "./fakePhotos";
@@ -35,6 +35,7 @@ export function createFakePhone() {
             keychain: createStorageKeychain(storage),
             files: { save: jest.fn(async () => {}), clear: jest.fn() },
             newId: randomUUID,
+            sha256: async (text) => hash("sha256", text),
             haptics: { tap: jest.fn(), success: jest.fn() },
             connectivity: {
                 onChange(listener) {

@@ -6,14 +6,14 @@ import {
     profileSchema,
 } from "@goodturn/rules/members";
 import { CODE_DIGITS, codeCheckSchema, codeRequestSchema } from "@goodturn/rules/signIn";
-import { randomInt, randomUUID } from "node:crypto";
+import { hash, randomInt, randomUUID } from "node:crypto";
 import { claimPhotos } from "./photoRoutes";
 import { openSession } from "./privacyRoutes";
 import { apiError, found, parse } from "./refusals";
 import { cardOf, isUnblocked } from "./views";
 
-const newMember = (email, now) => ({
-    id: randomUUID(),
+const newMember = (email, now, id = randomUUID()) => ({
+    id,
     authId: randomUUID(),
     email,
     servicesOffered: "",
@@ -24,6 +24,7 @@ const newMember = (email, now) => ({
     status: "active",
     suspension: null,
     blockedIds: [],
+    deletionCheckPath: `/deletion-checks/${id}/unsigned`,
     notifyPrefs: DEFAULT_NOTIFY_PREFS,
     timeZone: "UTC",
     createdAt: now.toISOString(),
@@ -51,6 +52,9 @@ export const accountRoutes = {
     },
 
     "POST /auth/sign-out": ({ token, endSession }) => endSession(token),
+
+    "POST /auth/revoke": ({ db, body, endSession }) =>
+        db.sessions.forEach((_, token) => hash("sha256", token) === body.tokenDigest && endSession(token)),
 
     "GET /members/me": ({ member }) => found(member),
 

@@ -53,6 +53,10 @@ export const privacyRoutes = {
 
     "POST /auth/sign-out-everywhere": endEverySession,
 
+    "GET /deletion-checks/:memberId/:signature": ({ db, params }) => ({
+        isRequested: db.members.some(({ id, status }) => id === params.memberId && status === "deleting"),
+    }),
+
     "POST /deletion-requests": (call) => {
         const { db, email, member, now } = call;
         db.leavers.add(email);

@@ -20,8 +20,8 @@ const ROUTES = {
     ...safetyRoutes,
 };
 
-const NEEDS_NO_SESSION = /^\/auth\/(?!sign-out)/;
-const NEEDS_NO_PROFILE = /^\/(auth\/|members\/me$|geocode|photos|deletion-requests)/;
+const NEEDS_NO_SESSION = /^\/(auth\/(?!sign-out)|deletion-checks)/;
+const NEEDS_NO_PROFILE = /^\/(auth\/|members\/me$|geocode|photos|deletion-)/;
 
 const overTheWire = (value) => (value instanceof Promise ? value : JSON.parse(JSON.stringify(value ?? null)));
 

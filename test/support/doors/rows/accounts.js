@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { latestCode, newAddress, profileOf } from "../../members.js";
 import { ANY_MEMBER, ANY_SESSION, ANYONE, UNLESS_BLOCKED } from "../outcomes.js";
 
@@ -14,6 +15,11 @@ export default [
         outcomes: ANYONE,
     },
     { route: "POST /auth/sign-out", outcomes: ANY_SESSION },
+    {
+        route: "POST /auth/revoke",
+        example: ({ author }) => ({ body: { tokenDigest: hash("sha256", author.token) } }),
+        outcomes: ANYONE,
+    },
     { route: "GET /members/me", outcomes: { ...ANY_SESSION, newcomer: "not_found" } },
     {
         route: "PUT /members/me",

@@ -41,6 +41,16 @@ export default [
     { route: "POST /auth/sign-out-everywhere", outcomes: ANY_SESSION },
     { route: "GET /members/me/export", outcomes: ANY_MEMBER },
     { route: "POST /deletion-requests", outcomes: ANY_SESSION },
+    {
+        route: "GET /deletion-checks/:memberId/:signature",
+        async example({ responder }) {
+            const [memberId, signature] = (await responder.get("/members/me")).deletionCheckPath
+                .split("/")
+                .slice(-2);
+            return { params: { memberId, signature } };
+        },
+        outcomes: ANYONE,
+    },
     { route: "GET /privacy", outcomes: ANYONE },
     { route: "GET /community-rules", outcomes: ANYONE },
     { route: "GET /contact", outcomes: ANYONE },
