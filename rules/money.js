@@ -23,15 +23,6 @@ export const amount = z
     .min(0, "A value can't be negative.")
     .max(MAX_AMOUNT, "That value is too large.");
 
-/** Reads "12.50" or "12,50". Null for anything else, so "1,250" is never taken for one pound twenty-five. */
-export function parseAmount(typed, currency) {
-    const [, whole, fraction = ""] = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/.exec(typed.trim()) ?? [];
-    const decimals = decimalsOf(currency);
-    return whole === undefined || fraction.length > decimals
-        ? null
-        : Number(whole + fraction.padEnd(decimals, "0"));
-}
-
 /** "12.50", made without dividing. */
 export function toDecimal(minorUnits, currency) {
     const decimals = decimalsOf(currency);

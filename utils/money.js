@@ -1,4 +1,5 @@
-import { amount, currencyCode, decimalsOf, parseAmount, toDecimal } from "@goodturn/rules/money";
+import { amount, currencyCode, decimalsOf, toDecimal } from "@goodturn/rules/money";
+import { readAmount } from "@goodturn/rules/typedAmounts";
 
 /** "£120.50", to the last minor unit, though the phone's locale may be used to fewer. */
 export function formatMoney(minorUnits, currency) {
@@ -12,22 +13,20 @@ export function formatMoney(minorUnits, currency) {
     return Number(toDecimal(minorUnits, currency)).toLocaleString(undefined, style);
 }
 
-const problem = (message) => ({ type: "invalid", message });
+const invalid = (message) => ({ type: "invalid", message });
 
 /** A react-hook-form resolver that turns each typed amount into minor units of the typed currency. */
 export function resolveValuation({ currency: typedCurrency, ...typedAmounts }) {
     const { data: currency, error } = currencyCode.safeParse(typedCurrency);
-    if (error) return { values: {}, errors: { currency: problem(error.issues[0].message) } };
+    if (error) return { values: {}, errors: { currency: invalid(error.issues[0].message) } };
 
     const values = { currency };
     const errors = {};
     for (const [side, typed] of Object.entries(typedAmounts)) {
-        values[side] = parseAmount(typed, currency);
-        const message =
-            values[side] === null
-                ? `Write it like ${toDecimal(125000, currency)}.`
-                : amount.safeParse(values[side]).error?.issues[0].message;
-        if (message) errors[side] = problem(message);
+        const { minorUnits, problem } = readAmount(typed, currency);
+        const message = problem ?? amount.safeParse(minorUnits).error?.issues[0].message;
+        if (message) errors[side] = invalid(message);
+        else values[side] = minorUnits;
     }
     return { values, errors };
 }

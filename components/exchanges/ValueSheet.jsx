@@ -1,5 +1,5 @@
-import { toDecimal } from "@goodturn/rules/money";
 import { awaitsAnswerFrom } from "@goodturn/rules/proposals";
+import { writeAmount } from "@goodturn/rules/typedAmounts";
 import { useState } from "react";
 import { useServices } from "../../context/ServicesContext";
 import { useAction } from "../../hooks/useAction";
@@ -37,7 +37,7 @@ export function ValueSheet({ scene, exchange, onClose }) {
         showToast({ title });
     }
 
-    const typed = (side) => [side, valuation ? toDecimal(valuation[side], valuation.currency) : ""];
+    const typed = (side) => [side, valuation ? writeAmount(valuation[side], valuation.currency) : ""];
     const form = useDraftForm({
         name: `valuation/${scene.response.id}`,
         startValues: {
