@@ -7,16 +7,14 @@ import { notAllowed, refusal, whyNotContribute, wrongState } from "./refusals.js
 const MAX_RESPONSES_PER_POST = 3;
 export const LIVE_STATES = ["pending", "accepted"];
 
-/** Why a response ended, by its `endReason`. A block is never named, so that it cannot be detected. */
+/** What ended a response that neither party turned down, by its `endReason`. A block is never named. */
 export const END_REASON_LABELS = {
-    declined: "Declined by the author",
-    withdrawn: "Withdrawn by the responder",
     post_closed: "Post closed",
     post_expired: "Post expired",
     post_deleted: "Post deleted",
     post_reopened: "Post reopened",
     no_show: "Handover missed",
-    member_unavailable: "Member no longer available",
+    member_unavailable: "Ended",
 };
 
 /** Any response may carry a note. */
@@ -30,6 +28,12 @@ export const responseSchemaFor = (post) => (post.type === "swap" ? swapResponseS
 export function standingAt({ state, endReason }, post, now) {
     const hasLapsed = state === "pending" && stageAt(post, now) === "expired";
     return hasLapsed ? { state: "declined", endReason: "post_expired" } : { state, endReason };
+}
+
+/** What members are shown: the state, or "ended" where "declined" or "withdrawn" would blame one of them. */
+export function outcomeAt(response, post, now) {
+    const { state, endReason } = standingAt(response, post, now);
+    return endReason in END_REASON_LABELS ? "ended" : state;
 }
 
 /** `ownResponses` are all that this member has made to the post. */
@@ -48,14 +52,16 @@ export function whyNotRespond(member, post, ownResponses, now) {
     return whyNotContribute(member);
 }
 
+const OUTCOME_SENTENCES = {
+    pending: "This response has not been accepted yet.",
+    ended: "This response has ended.",
+};
+
 export function whyNotIn(states, { response, post, now }) {
-    const { state } = standingAt(response, post, now);
-    if (states.includes(state)) return null;
-    return wrongState(
-        state === "pending"
-            ? "This response has not been accepted yet."
-            : `This response is already ${state}.`,
-    );
+    const outcome = outcomeAt(response, post, now);
+    return states.includes(outcome)
+        ? null
+        : wrongState(OUTCOME_SENTENCES[outcome] ?? `This response is already ${outcome}.`);
 }
 
 const OBSTACLES = {

@@ -31,6 +31,7 @@ export const RESPONSE_STATE_LOOKS = {
     completed: { label: "Completed", icon: "checkmark-done", tone: "purple" },
     declined: { label: "Declined", icon: "close", tone: "grey" },
     withdrawn: { label: "Withdrawn", icon: "arrow-undo", tone: "grey" },
+    ended: { label: "Ended", tone: "grey" },
 };
 
 /** One of the tables above as the options of a choice. */

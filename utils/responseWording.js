@@ -1,13 +1,32 @@
-import { confirmationFlagOf, END_REASON_LABELS, standingAt } from "@goodturn/rules/responses";
+import { confirmationFlagOf, standingAt } from "@goodturn/rules/responses";
 
 export const otherPartyOf = ({ member, post, response }) =>
     (member.id === response.responderId ? post.author : response.responder).displayName;
+
+const ENDINGS = {
+    declined: ({ author }) => `${author} declined this response.`,
+    withdrawn: ({ responder }) => `${responder} withdrew this response.`,
+    post_closed: () => "The post closed while this was still waiting.",
+    post_expired: () => "The post expired while this was still waiting.",
+    post_deleted: ({ author }) => `${author} deleted the post.`,
+    post_reopened: ({ author }) => `${author} reopened the post, which ended this exchange.`,
+    no_show: ({ author }) => `${author} ended this after the agreed time had passed.`,
+    member_unavailable: () => "This ended when one of you was no longer available.",
+};
+
+function describeEnding(endReason, scene) {
+    const nameOf = (id) => (id === scene.member.id ? "You" : otherPartyOf(scene));
+    return ENDINGS[endReason]({
+        author: nameOf(scene.post.authorId),
+        responder: nameOf(scene.response.responderId),
+    });
+}
 
 /** What a response's state does not say: why it ended, or whose confirmation is missing. */
 export function describeProgress(scene) {
     const { member, post, response, now } = scene;
     const { state, endReason } = standingAt(response, post, now);
-    if (endReason) return END_REASON_LABELS[endReason];
+    if (endReason) return describeEnding(endReason, scene);
     if (state !== "accepted" || !(response.authorConfirmed || response.responderConfirmed)) return null;
     return response[confirmationFlagOf(member, response)]
         ? `You marked this completed. Waiting for ${otherPartyOf(scene)} to confirm.`

@@ -1,5 +1,5 @@
 import { stateAt } from "@goodturn/rules/postLife";
-import { standingAt } from "@goodturn/rules/responses";
+import { outcomeAt } from "@goodturn/rules/responses";
 import { POST_STATE_LOOKS, RESPONSE_STATE_LOOKS } from "./postKinds";
 
 /** `{label, items}` for each state that has any, in the order of `looks`. */
@@ -15,8 +15,4 @@ export const postsByState = (posts, now) =>
     groupByState(posts, POST_STATE_LOOKS, (post) => stateAt(post, now));
 
 export const responsesByState = (responses, now) =>
-    groupByState(
-        responses,
-        RESPONSE_STATE_LOOKS,
-        (response) => standingAt(response, response.post, now).state,
-    );
+    groupByState(responses, RESPONSE_STATE_LOOKS, (response) => outcomeAt(response, response.post, now));

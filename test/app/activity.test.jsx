@@ -76,10 +76,10 @@ test("groups responses by state, says why one ended, and opens its chat", async 
         "Lunch for a logo",
         "Pending",
         "Move a fridge",
-        "Declined",
+        "Ended",
         "Six café chairs",
     ]);
-    expect(button(/Six café chairs/)).toHaveTextContent(/Ben's Bikes.*Post closed/);
+    expect(button(/Six café chairs/)).toHaveTextContent(/Ben's Bikes.*The post closed/);
     await press(/Six café chairs/);
     expect(app.pathname()).toBe(`/chat/${ended.id}`);
 });

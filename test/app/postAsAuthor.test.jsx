@@ -65,7 +65,7 @@ test("both confirmations complete the response and close the post", async () => 
 });
 
 test.each([
-    ["Decline", "Decline response", "Declined by the author"],
+    ["Decline", "Decline response", "You declined this response."],
     ["Reopen", "Reopen post", "Post reopened"],
 ])("%s releases a member who never turned up", async (action, confirmation, reason) => {
     const post = ada.post();
@@ -77,12 +77,13 @@ test.each([
     expect(screen.getByText("Open")).toBeOnTheScreen();
 });
 
-test("closing declines those who are waiting", async () => {
+test("closing ends the responses that are waiting, and does not call them declined", async () => {
     const response = ben.respond(ada.post());
     await openPost(response.post);
     await press("Close");
     await press("Close post");
     expect(screen.getByText("Post closed")).toBeOnTheScreen();
+    expect([stateOf(response), screen.queryByText(/declined/i)]).toEqual(["declined", null]);
     expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
 });
 
