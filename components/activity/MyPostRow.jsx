@@ -1,16 +1,12 @@
 import { isLive } from "@goodturn/rules/postLife";
-import { DAY, hasPassed, later } from "@goodturn/rules/time";
 import { View } from "react-native";
 import { formatAge } from "../../utils/format";
 import { RESPONSE_STATE_LOOKS } from "../../utils/postKinds";
 import { describeLifetime } from "../../utils/postWording";
+import { isRecentSurplus } from "../../utils/surplus";
 import { Tag } from "../kit";
 import { PostAgainButton } from "../posts/PostAgainButton";
 import { ActivityRow } from "./ActivityRow";
-
-// Long enough for Friday's surplus to be there on Monday.
-const isRecentSurplus = (post, now) =>
-    post.itemKind === "food" && !isLive(post, now) && !hasPassed(later(post.createdAt, 4 * DAY), now);
 
 export function MyPostRow({ post, now }) {
     const counts = Object.entries({

@@ -23,6 +23,7 @@ export { Notice } from "./Notice";
 export { PagedList } from "./PagedList";
 export { Panel } from "./Panel";
 export { Photo } from "./Photo";
+export { QuickChoices } from "./QuickChoices";
 export { Screen } from "./Screen";
 export { ScrollBody } from "./ScrollBody";
 export { Section } from "./Section";

@@ -2,7 +2,7 @@ import { postSchemaAt } from "@goodturn/rules/postFields";
 import { earlier, MINUTE } from "@goodturn/rules/time";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
-import { bestBeforeChoices, neededByOn } from "../../utils/deadlines";
+import { bestBeforeChoices, handoverChoices, neededByOn, urgentNeededBy } from "../../utils/deadlines";
 import { button, choose, fill, press } from "../support/app/gestures";
 import { createMemoryServer, openApp, passTime } from "../support/app/openApp";
 import { startPost } from "../support/app/postForm";
@@ -16,10 +16,10 @@ async function openForm(type) {
     return server;
 }
 
-test("help needed today, asked for at 19:30 in Los Angeles, is open until midnight there", () =>
+test("urgent help, asked for at 19:30 in Los Angeles, is open until midnight there", () =>
     travelTo("America/Los_Angeles", "2027-01-15T19:30:00-08:00", async () => {
         const server = await openForm("Help");
-        await choose("Today");
+        await choose("Urgent");
         await press("Publish");
 
         expect(server.db.posts).toMatchObject([{ expiresAt: "2027-01-16T07:59:59.999Z" }]);
@@ -62,6 +62,21 @@ test.each([
     travelTo("Europe/London", `2027-03-27T${time}Z`, () => {
         const values = bestBeforeChoices(new Date()).map(({ value }) => value);
         expect(values).toEqual(minutes.map((minute) => `${minute}:00.000Z`));
+    }),
+);
+
+test("urgent help that is asked for just before midnight lasts through the next day", () =>
+    travelTo("Europe/London", "2027-01-15T23:30:00Z", () => {
+        expect(urgentNeededBy(new Date())).toBe("2027-01-16T23:59:59.999Z");
+    }));
+
+test.each([
+    [{}, ["27T14:15", "27T15:00", "27T17:00", "28T09:00"]],
+    [{ bestBefore: "2027-03-27T17:00:00Z" }, ["27T14:15", "27T15:00", "27T17:00"]],
+])("the quick handover times for %j are round, and within its deadline", (post, minutes) =>
+    travelTo("Europe/London", "2027-03-27T14:01:30Z", () => {
+        const values = handoverChoices(post, new Date()).map(({ value }) => value);
+        expect(values).toEqual(minutes.map((minute) => `2027-03-${minute}:00.000Z`));
     }),
 );
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { surplusToRepeat } from "../../utils/surplus";
 import { choose, fill, press } from "../support/app/gestures";
 import { createMemoryServer, openApp, passTime } from "../support/app/openApp";
 import { startPost } from "../support/app/postForm";
@@ -42,10 +43,11 @@ test("Post again keeps the time on the clock and the allergens, but no use-by da
         });
     }));
 
-test("Post again asks when that time has passed today", () =>
-    afterSaturdaysPost(async (server, cafe, post) => {
+test("a new post offers Post again, which asks when that time has passed today", () =>
+    afterSaturdaysPost(async (server, cafe) => {
         jest.setSystemTime(new Date("2027-03-28T16:30:00Z"));
-        await openApp(server, { as: cafe, url: `/post/new?from=${post.id}` });
+        await openApp(server, { as: cafe, url: "/post/new" });
+        await press("Post again");
         await press("Publish");
         expect(screen.getByText(/has passed\. Until when/)).toBeOnTheScreen();
         expect(server.db.posts).toHaveLength(1);
@@ -54,6 +56,19 @@ test("Post again asks when that time has passed today", () =>
         await press("Publish");
         expect(server.db.posts[0].bestBefore).toBe("2027-03-28T18:30:00.000Z");
     }));
+
+test("only the last whole batch of each food is offered again, and none that is on offer now", () => {
+    const now = new Date("2027-03-28T14:00:00Z");
+    const batch = { itemKind: "food", stage: "closed", createdAt: now, expiresAt: "2027-03-28T17:00:00Z" };
+    const posts = [
+        { id: "today's soup", title: "Soup", stage: "open" },
+        { id: "the rest", title: "Buns" },
+        { id: "yesterday's buns", title: "Buns", remainderId: "the rest" },
+        { id: "yesterday's soup", title: "Soup" },
+        { id: "older buns", title: "Buns" },
+    ].map((post) => ({ ...batch, ...post }));
+    expect(surplusToRepeat(posts, now)).toMatchObject([{ id: "yesterday's buns" }]);
+});
 
 test("unticking the last allergen says nothing, rather than none", async () => {
     const server = createMemoryServer();

@@ -1,5 +1,4 @@
 import { startOfDay } from "date-fns/startOfDay";
-import { useState } from "react";
 import { View } from "react-native";
 import { useNow } from "../../../hooks/useNow";
 import {
@@ -11,7 +10,7 @@ import {
     neededByChoices,
     neededByOn,
 } from "../../../utils/deadlines";
-import { DateTimeField, Pill } from "../../kit";
+import { DateTimeField, QuickChoices } from "../../kit";
 
 const DEADLINES = {
     bestBefore: {
@@ -33,15 +32,6 @@ const DEADLINES = {
 export function DeadlineField({ deadline, value, onChange, error }) {
     const { label, mode, toInstant, choicesAt } = DEADLINES[deadline];
     const now = useNow();
-    // "In 2 hours" moves with the clock, and has to stay lit when it does.
-    const [tapped, setTapped] = useState(null);
-    const isChosen = (choice) =>
-        choice.value === value || (choice.label === tapped?.label && tapped.value === value);
-
-    function handleChoice(choice) {
-        setTapped(choice);
-        onChange(choice.value);
-    }
 
     return (
         <View className="gap-2">
@@ -54,21 +44,7 @@ export function DeadlineField({ deadline, value, onChange, error }) {
                 maximumDate={latestDeadline(deadline, now)}
                 error={error}
             />
-            <View
-                role="radiogroup"
-                aria-label={`Quick choices: ${label}`}
-                className="flex-row flex-wrap gap-2"
-            >
-                {choicesAt(now).map((choice) => (
-                    <Pill
-                        key={choice.label}
-                        label={choice.label}
-                        isSelected={isChosen(choice)}
-                        onPress={() => handleChoice(choice)}
-                        className="grow"
-                    />
-                ))}
-            </View>
+            <QuickChoices label={label} choices={choicesAt(now)} value={value} onChange={onChange} />
         </View>
     );
 }

@@ -7,6 +7,10 @@ import { resolvePost, withoutDatesOf } from "../../../utils/postForm";
 import { Button, FormBody, InnerScreen, Notice, SubmitButton } from "../../kit";
 import { FoodCheck } from "./FoodCheck";
 import { PostFields } from "./PostFields";
+import { RecentSurplus } from "./RecentSurplus";
+
+// Looking round a new post's types is not yet writing one. Urgent brings its own date.
+const FIRST_CHOICES = ["type", "itemKind", "urgency", "neededBy"];
 
 const DISCARD_QUESTION = {
     title: "Discard this draft?",
@@ -29,11 +33,12 @@ export function PostComposer({
 }) {
     const { confirm } = useDialog();
     const { uploads } = useAccount().photos;
+    const isBlank = !isTypeFixed && !original;
     const form = useDraftForm({
         ...draft,
         write: (send, fields, keys) =>
             uploads.withUrls(fields.photoUrls, (photoUrls) => write(send, { ...fields, photoUrls }, keys)),
-        incidental: ["type"],
+        incidental: isBlank ? FIRST_CHOICES : ["type"],
         restore: original && withoutDatesOf(original),
         resolver: resolvePost,
     });
@@ -66,6 +71,7 @@ export function PostComposer({
             }
         >
             <FormBody form={form}>
+                {isBlank && <RecentSurplus />}
                 <Notice
                     icon="document-text"
                     message={form.isRestored && "Your draft is as you left it."}

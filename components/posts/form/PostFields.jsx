@@ -1,7 +1,8 @@
 import { POST_LENGTHS } from "@goodturn/rules/postFields";
-import { useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
+import { urgentNeededBy } from "../../../utils/deadlines";
 import { ITEM_KIND_LOOKS, optionsOf, POST_KINDS, URGENCY_LOOKS } from "../../../utils/postKinds";
-import { ChoicePills, FormField, FormTextField, SegmentedControl } from "../../kit";
+import { FormField, FormTextField, SegmentedControl } from "../../kit";
 import { PostPhotosField } from "../../photos/PostPhotosField";
 import { DeadlineField } from "./DeadlineField";
 import { FoodFields } from "./FoodFields";
@@ -32,17 +33,22 @@ function SwapFields({ control }) {
     );
 }
 
+function ItemKindField({ control }) {
+    return (
+        <FormField
+            as={SegmentedControl}
+            control={control}
+            name="itemKind"
+            label="Item category"
+            options={optionsOf(ITEM_KIND_LOOKS)}
+        />
+    );
+}
+
 function ShareFields({ control }) {
     const isFood = useWatch({ control, name: "itemKind" }) === "food";
     return (
         <>
-            <FormField
-                as={ChoicePills}
-                control={control}
-                name="itemKind"
-                label="Item category"
-                options={optionsOf(ITEM_KIND_LOOKS)}
-            />
             <PostText
                 control={control}
                 name="quantity"
@@ -54,44 +60,59 @@ function ShareFields({ control }) {
     );
 }
 
-function HelpFields({ control }) {
+function UrgencyField({ control }) {
+    const urgency = useController({ control, name: "urgency" }).field;
+    const neededBy = useController({ control, name: "neededBy" }).field;
+
+    function handleChange(choice) {
+        urgency.onChange(choice);
+        if (choice === "urgent" && !neededBy.value) neededBy.onChange(urgentNeededBy(new Date()));
+    }
+
     return (
-        <>
-            <FormField
-                as={ChoicePills}
-                control={control}
-                name="urgency"
-                label="Urgency"
-                options={optionsOf(URGENCY_LOOKS)}
-            />
-            <FormField as={DeadlineField} control={control} name="neededBy" deadline="neededBy" />
-        </>
+        <SegmentedControl
+            label="Urgency"
+            options={optionsOf(URGENCY_LOOKS)}
+            hint={urgency.value === "urgent" && "For what can't wait. Neighbours can get it by e-mail."}
+            value={urgency.value}
+            onChange={handleChange}
+        />
     );
 }
 
+function HelpFields({ control }) {
+    return <FormField as={DeadlineField} control={control} name="neededBy" deadline="neededBy" />;
+}
+
+/** A type's `FirstChoice` shapes the rest of the form, so it is made before anything is typed. */
 const TYPES = {
-    swap: {
-        OwnFields: SwapFields,
-        purpose: "Trade your service for a neighbour's, one to one.",
-        titlePrompt: "e.g. Lunches for a new logo",
-        descriptionPrompt: "How much work is it, and when suits you?",
-    },
+    swap: { purpose: "Trade your service for a neighbour's, one to one.", OwnFields: SwapFields },
     share: {
-        OwnFields: ShareFields,
         purpose: "Give away items or food that you no longer need.",
-        titlePrompt: "e.g. Six café chairs",
-        descriptionPrompt: "What state is it in, and when can it be collected?",
+        FirstChoice: ItemKindField,
+        OwnFields: ShareFields,
     },
     help: {
-        OwnFields: HelpFields,
         purpose: "Ask the businesses around you for a hand.",
-        titlePrompt: "e.g. Help moving a fridge",
-        descriptionPrompt: "What needs doing, and how long will it take?",
+        FirstChoice: UrgencyField,
+        OwnFields: HelpFields,
     },
 };
 
+const PROMPTS = {
+    swap: { title: "e.g. Lunches for a new logo", description: "How much work is it, and when suits you?" },
+    item: {
+        title: "e.g. Six café chairs",
+        description: "What state is it in, and when can it be collected?",
+    },
+    food: { title: "e.g. Today's pastries", description: "What is there, and when was it made?" },
+    help: { title: "e.g. Help moving a fridge", description: "What needs doing, and how long will it take?" },
+};
+
 export function PostFields({ control, isTypeFixed }) {
-    const { OwnFields, purpose, titlePrompt, descriptionPrompt } = TYPES[useWatch({ control, name: "type" })];
+    const [type, itemKind] = useWatch({ control, name: ["type", "itemKind"] });
+    const { purpose, FirstChoice, OwnFields } = TYPES[type];
+    const prompts = PROMPTS[type === "share" ? itemKind : type];
     return (
         <>
             {!isTypeFixed && (
@@ -104,12 +125,13 @@ export function PostFields({ control, isTypeFixed }) {
                     hint={purpose}
                 />
             )}
-            <PostText control={control} name="title" label="Title" placeholder={titlePrompt} />
+            {FirstChoice && <FirstChoice control={control} />}
+            <PostText control={control} name="title" label="Title" placeholder={prompts.title} />
             <PostText
                 control={control}
                 name="description"
                 label="Description"
-                placeholder={descriptionPrompt}
+                placeholder={prompts.description}
                 multiline
             />
             <FormField as={PostPhotosField} control={control} name="photoUrls" />
