@@ -1,12 +1,14 @@
 import { hasPassed } from "@goodturn/rules/time";
 import { useRouter } from "expo-router";
 import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { usePagedList } from "../../hooks/usePagedList";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
 import { Button, Section, SettingsRow } from "../kit";
 
-const SHOWN_AT_FIRST = 3;
+// On a shorter screen, a second task would push the member's posts out of sight.
+const TALL_SCREEN = 760;
 
 const TASKS = {
     response: { label: "Answer a response", ...lookOfSymbol("response") },
@@ -20,13 +22,26 @@ export function WaitingForYou() {
     const { items } = usePagedList("/members/me/waiting");
     const now = useNow(items.flatMap(({ endsAt }) => endsAt ?? []));
     const [isWhole, setIsWhole] = useState(false);
+    const shownAtFirst = useWindowDimensions().height < TALL_SCREEN ? 1 : 2;
 
     const tasks = items.filter(({ endsAt }) => !endsAt || !hasPassed(endsAt, now));
     if (tasks.length === 0) return null;
-    const shown = isWhole ? tasks : tasks.slice(0, SHOWN_AT_FIRST);
+    const shown = isWhole ? tasks : tasks.slice(0, shownAtFirst);
 
     return (
-        <Section title="Waiting for you">
+        <View className="gap-2">
+            <View className="flex-row items-center">
+                <Section title="Waiting for you" className="flex-1" />
+                {tasks.length > shownAtFirst && (
+                    <Button
+                        variant="quiet"
+                        isCompact
+                        label={isWhole ? "Fewer" : `${tasks.length - shownAtFirst} more`}
+                        aria-expanded={isWhole}
+                        onPress={() => setIsWhole(!isWhole)}
+                    />
+                )}
+            </View>
             {shown.map(({ id, kind, businessName, title, responseId }) => (
                 <SettingsRow
                     key={id}
@@ -35,14 +50,6 @@ export function WaitingForYou() {
                     onPress={() => router.push(`/chat/${responseId}`)}
                 />
             ))}
-            {shown.length < tasks.length && (
-                <Button
-                    variant="quiet"
-                    isCompact
-                    label={`Show all ${tasks.length}`}
-                    onPress={() => setIsWhole(true)}
-                />
-            )}
-        </Section>
+        </View>
     );
 }

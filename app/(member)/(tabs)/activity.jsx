@@ -1,17 +1,11 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
+import { View } from "react-native";
+import { ExchangesTile } from "../../../components/activity/ExchangesTile";
 import { MyPostRow } from "../../../components/activity/MyPostRow";
 import { MyResponseRow } from "../../../components/activity/MyResponseRow";
 import { WaitingForYou } from "../../../components/activity/WaitingForYou";
-import {
-    Button,
-    EmptyState,
-    Heading,
-    List,
-    Section,
-    SegmentedControl,
-    SettingsRow,
-} from "../../../components/kit";
+import { Button, EmptyState, Heading, List, Section, SegmentedControl } from "../../../components/kit";
 import { useActivity } from "../../../hooks/useActivity";
 import { useTabList } from "../../../hooks/useTabList";
 import { optionsOf } from "../../../utils/postKinds";
@@ -63,15 +57,11 @@ export default function MyActivity() {
             estimatedItemSize={90}
             header={
                 <>
-                    <Heading label="Given and received" title="My activity" />
+                    <View className="flex-row flex-wrap items-start justify-between gap-3">
+                        <Heading label="Given and received" title="My activity" className="max-w-full" />
+                        <ExchangesTile />
+                    </View>
                     <WaitingForYou />
-                    <SettingsRow
-                        icon="receipt"
-                        tone="green"
-                        label="My exchanges"
-                        detail="Totals and a record for your books"
-                        onPress={() => router.push("/screens/exchanges")}
-                    />
                     <SegmentedControl options={optionsOf(VIEWS)} value={view} onChange={setView} />
                 </>
             }
