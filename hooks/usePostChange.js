@@ -2,22 +2,18 @@ import { keepsAcceptedOnReopen, whyConfirmDeletion } from "@goodturn/rules/postL
 import { useNavigation } from "expo-router";
 import { useDialog } from "../context/DialogContext";
 import { postDraftName } from "../utils/postForm";
+import { CLOSING_QUESTION } from "../utils/postWording";
 import { showToast } from "../utils/toast";
 import { useAction } from "./useAction";
 import { useDraft } from "./useDraft";
 import { useGoBack } from "./useGoBack";
 
 const QUESTIONS = {
-    close: () => ({
-        title: "Close this post?",
-        message: "It leaves the feed, and any pending responses are declined. You can post it again later.",
-        confirmLabel: "Close post",
-        icon: "lock-closed",
-    }),
+    close: () => CLOSING_QUESTION,
     reopen: (post) =>
         !keepsAcceptedOnReopen(post) && {
             title: "Reopen this post?",
-            message: "It goes back in the feed, and the response you accepted is declined.",
+            message: "It goes back in the feed, and the response you accepted ends.",
             confirmLabel: "Reopen post",
             icon: "refresh",
         },

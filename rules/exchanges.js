@@ -4,7 +4,7 @@ import { amount, currencyCode } from "./money.js";
 import { POST_LENGTHS } from "./postFields.js";
 import { stateAt, whyNotManage } from "./postLife.js";
 import { whyNotContribute, wrongState } from "./refusals.js";
-import { whyNotIn } from "./responses.js";
+import { confirmationFlagOf, whyNotIn } from "./responses.js";
 
 const GIFTS = {
     swap: (post, response) => ({
@@ -17,6 +17,10 @@ const GIFTS = {
 
 /** What each party gives, or null. In a leg of a ring the author gives to someone else. */
 export const giftsOf = (post, response) => GIFTS[post.type](post, response);
+
+/** A member's own "Mark completed" says so, whether or not the other has confirmed yet. */
+export const hasReceivedSwap = (member, post, response) =>
+    post.type === "swap" && response[confirmationFlagOf(member, response)];
 
 /** From the caller's side. In a leg of a ring, one of the two amounts is left out. */
 export const valuationSchema = z.object({

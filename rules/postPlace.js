@@ -14,3 +14,10 @@ export function placeOfPost(business, { lat = business.lat, lng = business.lng, 
     const isOwnHome = business.atHome && distanceKm(business, { lat, lng }) < SAME_BUILDING_KM;
     return publicPlace({ lat, lng, atHome: atHome || isOwnHome });
 }
+
+/** Whether a post is the member's own, and stands where their business is now. */
+export function isAtBusinessOf(member, { authorId, lat, lng }) {
+    if (authorId !== member.id) return false;
+    const business = publicPoint(member);
+    return lat === business.lat && lng === business.lng;
+}

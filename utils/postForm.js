@@ -1,7 +1,7 @@
 import { messagesByField } from "@goodturn/rules/fields";
-import { publicPoint } from "@goodturn/rules/geohash";
 import { profileSchema } from "@goodturn/rules/members";
 import { MAX_DAYS_AHEAD, POST_TYPES, postSchemaAt } from "@goodturn/rules/postFields";
+import { isAtBusinessOf } from "@goodturn/rules/postPlace";
 import { sameTimeToday } from "./deadlines";
 
 // The form holds every type's fields at once, so that trying another type loses nothing.
@@ -34,12 +34,10 @@ export const postDraftName = (post) => `post/${post?.id ?? "new"}`;
 export const blankValues = (type) => ({ ...BLANK_VALUES, ...(POST_TYPES.includes(type) && { type }) });
 
 export function valuesOf(post, member) {
-    const business = publicPoint(member);
-    const isAtBusiness = post.lat === business.lat && post.lng === business.lng;
     const written = Object.entries(BLANK_VALUES).map(([name, blank]) => [name, post[name] ?? blank]);
     return {
         ...Object.fromEntries(written),
-        place: isAtBusiness ? null : { ...placeOf(post), label: post.areaLabel },
+        place: isAtBusinessOf(member, post) ? null : { ...placeOf(post), label: post.areaLabel },
     };
 }
 

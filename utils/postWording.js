@@ -1,13 +1,24 @@
 import { describeAllergens } from "@goodturn/rules/allergens";
 import { distanceKm } from "@goodturn/rules/distance";
 import { isLive } from "@goodturn/rules/postLife";
+import { isAtBusinessOf } from "@goodturn/rules/postPlace";
 import { formatDay, formatDayAndClock, formatDistance } from "./format";
 import { ITEM_KIND_LOOKS, URGENCY_LOOKS } from "./postKinds";
 
 export const NO_POSTS_YET = "No posts near you yet. Be the first.";
 
-/** How far a post or a business is from the member. */
-export const describeDistance = (member, place) => formatDistance(distanceKm(member, place), place.atHome);
+export const CLOSING_QUESTION = {
+    title: "Close this post?",
+    message: "It leaves the feed, and any pending responses end. You can post it again later.",
+    confirmLabel: "Close post",
+    icon: "lock-closed",
+};
+
+/** How far a post or a business is from the member. Their own home is not as far as its stand-in point. */
+export const describeDistance = (member, place) =>
+    isAtBusinessOf(member, place)
+        ? `Here (${formatDistance(0)})`
+        : formatDistance(distanceKm(member, place), place.atHome);
 
 // "Today" and "Tomorrow" are ordinary words inside a phrase; a month keeps its capital.
 const inPhrase = (when) => when.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase());

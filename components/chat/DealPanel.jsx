@@ -7,6 +7,8 @@ import { MATCH_LOOKS } from "../../utils/matchWording";
 import { POST_KINDS } from "../../utils/postKinds";
 import { describeLeg } from "../../utils/ringWording";
 import { ExchangePanel, ExchangeSheet } from "../exchanges/ExchangePanel";
+import { MetSwaps } from "../exchanges/MetSwaps";
+import { RemainderLink } from "../exchanges/RemainderLink";
 import { Icon, Text } from "../kit";
 import { ResponseActions } from "../responses/ResponseActions";
 import { ResponseStateTag } from "../responses/ResponseStateTag";
@@ -20,6 +22,8 @@ export function DealPanel({ response }) {
     const [openTask, setOpenTask] = useState(null);
     const { post, ringLeg } = response;
     const { label, icon, tone } = ringLeg ? MATCH_LOOKS.ring : POST_KINDS[post.type];
+    const isAgreed = ["accepted", "completed"].includes(response.state);
+    const hasMissedOut = !isAgreed && member.id === response.responderId;
 
     return (
         <>
@@ -46,10 +50,10 @@ export function DealPanel({ response }) {
                         </Text>
                     </Pressable>
                     <BrokenRingNote response={response} />
+                    {hasMissedOut && post.remainderId && <RemainderLink remainderId={post.remainderId} />}
                     <ResponseActions response={response} />
-                    {["accepted", "completed"].includes(response.state) && (
-                        <ExchangePanel response={response} onOpen={setOpenTask} />
-                    )}
+                    <MetSwaps response={response} />
+                    {isAgreed && <ExchangePanel response={response} onOpen={setOpenTask} />}
                 </ScrollView>
             </View>
             {/* A phone unmounts whatever is inside a hidden view, so a sheet that is typed in stays outside it. */}

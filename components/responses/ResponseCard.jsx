@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { formatAge } from "../../utils/format";
 import { describeDistance } from "../../utils/postWording";
+import { MetSwaps } from "../exchanges/MetSwaps";
 import { Card, IconButton, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
 import { ResponseActions } from "./ResponseActions";
@@ -35,6 +36,7 @@ export function ResponseCard({ member, response, now }) {
                 </Text>
             </View>
             <ResponseActions response={response} />
+            <MetSwaps response={response} />
         </Card>
     );
 }

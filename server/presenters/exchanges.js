@@ -29,7 +29,7 @@ export const presentBookedSide = (entry) => ({
     businessName: entry.businessName ?? DELETED_MEMBER,
 });
 
-export function presentExchange({ entries, handover, valuation, references }, viewer, now) {
+export function presentExchange({ entries, handover, valuation, references, metSwaps }, viewer, now) {
     const own = references.find(({ authorId }) => authorId === viewer.id);
     const other = references.find((each) => each !== own && !each.isHidden && hasPassed(each.shownAt, now));
     return {
@@ -41,5 +41,6 @@ export function presentExchange({ entries, handover, valuation, references }, vi
         valuation: valuation && presentValuation(valuation, viewer),
         ownReference: own ? presentReference(own) : null,
         otherReference: other ? presentReference(other) : null,
+        metSwaps: metSwaps.map((post) => pick(post, ["id", "title"])),
     };
 }

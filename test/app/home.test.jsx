@@ -27,12 +27,15 @@ test("tells the first member of a neighbourhood what to do", async () => {
 });
 
 test("a card shows who, how far, how old, and the facts of its type", async () => {
-    ada.post();
+    const homeWorker = server.addMember({ atHome: true });
+    homeWorker.post();
     ben.post({ type: "help", urgency: "urgent" });
     server.addMember({ atHome: true }).post({ type: "share", itemKind: "food" });
-    await openApp(server, { as: ada });
+    await openApp(server, { as: homeWorker });
 
-    expect(button(/Lunch for a logo/)).toHaveTextContent(/Swap.*Yours.*A week of lunches.*A new logo/);
+    expect(button(/Lunch for a logo/)).toHaveTextContent(
+        /Here \(0\.0 km\).*Swap.*Yours.*A week of lunches.*A new logo/,
+    );
     expect(button(/Move a fridge/)).toHaveTextContent(
         /Ben's Bikes.2\.0 km.just now.*Help.*Urgent.*Needed by/,
     );

@@ -2,7 +2,16 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MATCH_NOTICES_A_DAY } from "@goodturn/rules/matches";
 import { assertRefused } from "../support/caller.js";
-import { joinRing, joinWithSwap, matchesOf, matchKindsOf, SERVICES, swapOf } from "../support/matches.js";
+import { complete, partOf } from "../support/exchanges.js";
+import {
+    agreedRing,
+    joinRing,
+    joinWithSwap,
+    matchesOf,
+    matchKindsOf,
+    SERVICES,
+    swapOf,
+} from "../support/matches.js";
 import { join, newStreet, northOf } from "../support/members.js";
 import { kindsOf, subjectsOf } from "../support/notices.js";
 import { idsOf, itemPost, swapPost } from "../support/posts.js";
@@ -166,4 +175,30 @@ test("a member hears of only so many matches a day", async () => {
         await ben.publish(swapOf("photos", "books"));
     await server.runQueuedJobs();
     assert.equal((await kindsOf(ada)).length, MATCH_NOTICES_A_DAY.max);
+});
+
+const metSwapsOf = async (member, chat) => idsOf((await member.get(partOf(chat, "exchange"))).metSwaps);
+
+test("a swap that is completed on the other's post names one's own that still asks for the same", async () => {
+    const { ada, ben } = await joinPair();
+    await ada.publish(swapOf("books", "plumbing"));
+    const chat = { response: await ada.respond(ben.swap, SERVICES.books.offer) };
+    await ben.act(chat.response, "accept");
+    await ben.act(chat.response, "complete");
+    assert.deepEqual(await metSwapsOf(ada, chat), []);
+
+    await ada.act(chat.response, "complete");
+    server.clock.advance(1000);
+    await ada.publish(swapOf("books", "photos"));
+    assert.deepEqual([await metSwapsOf(ada, chat), await metSwapsOf(ben, chat)], [[ada.swap.id], []]);
+
+    await ada.patch(`/posts/${ada.swap.id}`, { action: "close" });
+    assert.deepEqual(await metSwapsOf(ada, chat), []);
+});
+
+test("a ring's leg closes the receiver's swap, and names their other one that asks for the same", async () => {
+    const { ada, ben, legs } = await agreedRing(server);
+    const other = await ben.publish(swapOf("web", "books"));
+    const chat = await complete({ author: ben, responder: ada, response: legs.ada });
+    assert.deepEqual([await metSwapsOf(ben, chat), await metSwapsOf(ada, chat)], [[other.id], []]);
 });

@@ -5,6 +5,7 @@ import { useMember } from "../../../hooks/useMember";
 import { useNow } from "../../../hooks/useNow";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { POST_KINDS } from "../../../utils/postKinds";
+import { RemainderLink } from "../../exchanges/RemainderLink";
 import { InnerScreen, Section } from "../../kit";
 import { PostMatches } from "../../matches/PostMatches";
 import { BusinessCard } from "../../members/BusinessCard";
@@ -45,6 +46,7 @@ export function PostPage({ post, suggestedOffer }) {
         >
             <Gallery photos={post.photoUrls} />
             <PostStory {...scene} />
+            {post.remainderId && <RemainderLink remainderId={post.remainderId} />}
             <PostTerms {...scene} />
             <PostNotices post={post} isAuthor={isAuthor} />
             <PostResponses {...scene} responses={responses} />

@@ -8,6 +8,7 @@ export const exchangeView = (fields) => ({
     valuation: null,
     ownReference: null,
     otherReference: null,
+    metSwaps: [],
     ...fields,
 });
 
