@@ -31,7 +31,19 @@ function FollowAccount() {
         const exactly = (wanted) => whose((path) => path === wanted);
         const holding = (isUnwanted) =>
             whose((path) => isUnwanted(path, cache.get(serialize([key, path])).data));
+
+        function revise({ path, change }) {
+            const { data, error, isValidating } = cache.get(serialize([key, path])) ?? {};
+            // A read that is under way may be older than the change, and one that failed has missed others.
+            if (isValidating || error) return false;
+            if (!data) return true;
+            const value = data.value && change(data.value);
+            if (value) mutate([key, path], { value }, false);
+            return Boolean(value);
+        }
+
         return unsubscribeAll([
+            reads.on("revised", revise),
             reads.on("stale", (paths) => mutate(under(paths))),
             reads.on("written", ({ path, record }) => mutate(exactly(path), { value: record }, false)),
             reads.on("unwanted", (isUnwanted) => mutate(holding(isUnwanted), undefined)),

@@ -6,15 +6,11 @@ import { useIsInView } from "./useIsInView";
 import { useIsOffline } from "./useIsOffline";
 
 /** While a chat is in view, marks what it shows as read and has the screen reader say what arrives. */
-export function useChatReading({ id, unread, lastSeq, otherMember }, { messages, syncedSeq }) {
+export function useChatReading({ id, unread, otherMember }, { syncedSeq }) {
     const { api, chat } = useServices();
     const isInView = useIsInView();
     const isOffline = useIsOffline();
-
-    // A message reaches the thread a moment before it is counted in the conversation.
-    const hasUnread =
-        unread > 0 || messages.findLast(({ senderId }) => senderId === otherMember?.id)?.seq > lastSeq;
-    const seqToMark = isInView && !isOffline && hasUnread ? syncedSeq : null;
+    const seqToMark = isInView && !isOffline && unread > 0 ? syncedSeq : null;
 
     useEffect(() => {
         if (seqToMark === null) return;

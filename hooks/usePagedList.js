@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { useServices } from "../context/ServicesContext";
 import { useAccount } from "../context/StoresContext";
 import { asApiError } from "../utils/apiError";
-import { readList, readNextPage } from "../utils/pages";
+import { readList, readNextPage, withPage } from "../utils/pages";
 import { useSavedRead } from "./useSavedRead";
 
 const NO_ITEMS = [];
@@ -50,8 +50,12 @@ export function usePagedList(path) {
         if (!current.nextCursor) return;
         const longer = await readNextPage(api, current);
         if (latestRead.current !== basis) return shown.current?.path === path ? readMore() : undefined;
-        latestRead.current = saved(longer);
-        await mutate({ value: longer }, { revalidate: false });
+        // Rows that a frame has revised since they were read stay as they are.
+        const adding = mutate((answer) => ({ value: withPage(answer?.value ?? current, longer) }), {
+            revalidate: false,
+        });
+        latestRead.current = saved(adding.then(({ value }) => value));
+        await latestRead.current;
     }
 
     async function loadMore() {

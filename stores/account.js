@@ -1,5 +1,6 @@
 import { unsubscribeAll } from "../utils/emitter";
 import { EVERYTHING } from "../utils/paths";
+import { reviseChatSummary } from "./chatSummaries";
 import { createCourier } from "./courier";
 import { createDraftStore } from "./drafts";
 import { createFeedStore } from "./feed";
@@ -57,7 +58,7 @@ export function createAccount(services, locker, memberId) {
         if (frame.type === "error") uploads.forgetMissing(frame);
         if (frame.type === "message") threads.receive(frame);
         if (frame.type === "member") threads.reloadWatched();
-        markStaleSoon(STALE_PATHS[frame.type]?.(frame, memberId) ?? []);
+        markStaleSoon([...reviseChatSummary(reads, frame), ...(STALE_PATHS[frame.type]?.(frame) ?? [])]);
     }
 
     function catchUp() {

@@ -85,6 +85,17 @@ export function createReads(copies) {
             }
         },
 
+        /**
+         * Replaces what is known of a path with `change(data)`, which gives null if it cannot tell.
+         * Says whether that brought every screen up to date.
+         */
+        revise(path, change) {
+            const [row, copy] = [glimpsed.get(path), copies.read(path)].map((data) => data && change(data));
+            if (row) glimpsed.set(path, row);
+            if (copy) copies.save(path, copy);
+            return events.emit("revised", { path, change }).every(Boolean);
+        },
+
         forget,
 
         /** Drops each record, and each row of a list, for which `isUnwanted(path, data)` holds. */

@@ -17,9 +17,7 @@ const dealsOf = (postId) => [
 
 /** For each type of socket frame, the paths that it makes stale. A path stands for all beneath it too. */
 export const STALE_PATHS = {
-    // The other member's message comes with an `unread` frame, and one refresh does for both.
-    message: ({ senderId }, memberId) => (senderId === memberId ? ["/conversations"] : []),
-    unread: () => ["/conversations"],
+    unread: () => ["/conversations/unread"],
     response: ({ postId }) => dealsOf(postId),
     post: ({ id }) => dealsOf(id),
     match: ({ postId }) => [`/posts/${postId}/matches`, "/members/me/matches"],

@@ -1,13 +1,16 @@
 import { PAGE_SIZE } from "@goodturn/rules/fields";
 import { withQuery } from "./paths";
 
-/** The list with its next page added. A row that moved between the two reads appears once. */
-export async function readNextPage(api, list, limit) {
-    const page = await api.request("GET", withQuery(list.path, { cursor: list.nextCursor, limit }));
+/** A row that moved between the two reads appears once. */
+export function withPage(list, page) {
     const knownIds = new Set(list.items.map(({ id }) => id));
     const added = page.items.filter(({ id }) => id === undefined || !knownIds.has(id));
     return { ...list, ...page, items: [...list.items, ...added] };
 }
+
+/** The list with its next page added. */
+export const readNextPage = async (api, list, limit) =>
+    withPage(list, await api.request("GET", withQuery(list.path, { cursor: list.nextCursor, limit })));
 
 /**
  * Reads a list afresh, by default as far as the `shown` rows reach so that it does not jump under the reader.

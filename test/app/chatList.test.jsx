@@ -24,6 +24,33 @@ test("is empty at first, then follows responses and messages as they happen", as
     expect(screen.getByRole("tab", { name: /Chats.*2/ })).toBeOnTheScreen();
 });
 
+test("an arriving message costs one request, and a sent one none", async () => {
+    const chat = ben.respond(ada.post());
+    server.addMember({ businessName: "Cy's Cakes" }).respond(ada.post());
+    const app = await openChats();
+    async function requestsFor(event) {
+        server.requests.length = 0;
+        await app.meanwhile(event);
+        return server.requests.map(({ method, path }) => `${method} ${path}`);
+    }
+
+    const inList = await requestsFor(() => ben.say(chat, "Hello"));
+    await app.meanwhile(() => fireEvent.press(row()));
+    const inChat = await requestsFor(() => ben.say(chat, "Tuesday?"));
+    const sent = await requestsFor(() => ada.say(chat, "Yes"));
+    expect({ inList, inChat, sent }).toEqual({
+        inList: ["GET /conversations/unread"],
+        inChat: [`POST /conversations/${chat.id}/read`],
+        sent: [],
+    });
+
+    await app.setOnline(false);
+    await app.restart({ url: "/chats" });
+    expect(screen.getAllByRole("button", { name: /Lunch for a logo/ })[0]).toHaveAccessibleName(
+        "Ben's Bikes, Lunch for a logo, Yes, just now",
+    );
+});
+
 test("a listed chat opens before any reply arrives", async () => {
     ben.respond(ada.post());
     await openChats();
