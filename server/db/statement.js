@@ -22,3 +22,9 @@ export const jsonColumnsOf = (table, fields, attributes) =>
                 : columnsOf(table, [field]),
         )
         .join();
+
+/** A subquery's one row as a JSON object. */
+export const jsonRow = (select) => `(SELECT row_to_json(item) FROM (${select}) item)`;
+
+/** A subquery's rows as a JSON array. */
+export const jsonRows = (select) => `(SELECT coalesce(json_agg(item), '[]') FROM (${select}) item)`;

@@ -1,7 +1,7 @@
 import { distanceKm } from "@goodturn/rules/distance";
 import { MATCH_KINDS } from "@goodturn/rules/matches";
+import { groupBy } from "../groupBy.js";
 import { fitOf, sharedWordCount } from "./fit.js";
-import { groupBy } from "./groupBy.js";
 
 // A swap here is `{id, authorId, lat, lng, radiusKm}` with the keys and stems that `readSwap` gives it.
 // In a match, the `supplier` meets my want and the `receiver` takes my offer. Outside a ring they are one.

@@ -1,5 +1,5 @@
+import { groupBy } from "../groupBy.js";
 import { hasMeaning, isRare, looksDescribing } from "./english.js";
-import { groupBy } from "./groupBy.js";
 import { WORK_PHRASES } from "./vocabulary.js";
 import { GRAMMAR, isFullStop, isJoiner, opensSetting } from "./words.js";
 

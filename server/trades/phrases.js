@@ -1,4 +1,4 @@
-import { groupBy } from "./groupBy.js";
+import { groupBy } from "../groupBy.js";
 import { GRAMMAR, tokensOf } from "./words.js";
 
 const DROPPED_LETTER = /(?<![aeiou])[ey]$/;

@@ -1,10 +1,12 @@
 import { DAY, earlier, later } from "@goodturn/rules/time";
 import { cursorAt, pageOf, readCursor } from "../../db/paging.js";
-import { COMPLETED_ENTRIES } from "../../db/queries/exchanges.js";
+import { COMPLETED_ENTRIES, COMPLETED_SUMS } from "../../db/queries/exchanges.js";
+import { groupBy } from "../../groupBy.js";
 import { presentBookedSide } from "../../presenters/exchanges.js";
 import { exchangesCsv } from "../../presenters/files/exchangesCsv.js";
 
-const ALL_TIME = { from: "-infinity", until: "infinity" };
+// Swedish writes dates as ISO 8601 does.
+const datesFor = ({ timeZone }) => new Intl.DateTimeFormat("sv", { timeZone });
 
 const yearOf = ({ date }) => Number(date.slice(0, 4));
 
@@ -14,10 +16,11 @@ function canShareRow(row, entry) {
     return yearOf(row) === yearOf(entry) && (!currency || !entry.currency || currency === entry.currency);
 }
 
-/** Completed exchanges, newest first. Each row has what was given and received, and its date where the member is. */
-async function findRows({ db }, member, span) {
-    // Swedish writes dates as ISO 8601 does.
-    const dates = new Intl.DateTimeFormat("sv", { timeZone: member.timeZone });
+/** A year's exchanges, newest first. Each row has what was given and received, and its date where the member is. */
+async function findRowsOfYear({ db }, member, year) {
+    // No time zone is a whole day from UTC.
+    const span = { from: earlier(Date.UTC(year), DAY), until: later(Date.UTC(year + 1), DAY) };
+    const dates = datesFor(member);
     const rows = [];
     const rowByExchange = new Map();
     for (const entry of await db.run(COMPLETED_ENTRIES, { memberId: member.id, ...span })) {
@@ -31,37 +34,26 @@ async function findRows({ db }, member, span) {
         }
         row[entry.direction] = presentBookedSide(entry);
     }
-    return rows;
+    return rows.filter((row) => yearOf(row) === year);
 }
 
-async function findRowsOfYear(context, member, year) {
-    // No time zone is a whole day from UTC.
-    const span = { from: earlier(Date.UTC(year), DAY), until: later(Date.UTC(year + 1), DAY) };
-    return (await findRows(context, member, span)).filter((row) => yearOf(row) === year);
+function addUp(sums, field) {
+    const sides = { given: 0, received: 0 };
+    for (const sum of sums) sides[sum.direction] += sum[field];
+    return sides;
 }
 
-function summarise(year, rows) {
-    const [given, received] = ["given", "received"].map((direction) =>
-        rows.flatMap((row) => row[direction] ?? []),
-    );
-    const sumIn = (currency, sides) =>
-        sides.filter((side) => side.currency === currency).reduce((sum, { amount }) => sum + amount, 0);
-    const currencies = new Set([...given, ...received].flatMap(({ currency }) => currency ?? []));
-    return {
-        year,
-        counts: { given: given.length, received: received.length },
-        totals: [...currencies].sort().map((currency) => ({
-            currency,
-            given: sumIn(currency, given),
-            received: sumIn(currency, received),
-        })),
-    };
+function summarise([year, sums]) {
+    const byCurrency = groupBy(sums, ({ currency }) => (currency ? [currency] : []));
+    const totalIn = (currency) => ({ currency, ...addUp(byCurrency.get(currency), "amount") });
+    return { year, counts: addUp(sums, "count"), totals: [...byCurrency.keys()].sort().map(totalIn) };
 }
 
-export async function summariseYears(context, member) {
-    const rows = await findRows(context, member, ALL_TIME);
-    const rowsOf = (year) => rows.filter((row) => yearOf(row) === year);
-    return { years: [...new Set(rows.map(yearOf))].map((year) => summarise(year, rowsOf(year))) };
+export async function summariseYears({ db }, member) {
+    const dates = datesFor(member);
+    const sums = await db.run(COMPLETED_SUMS, { memberId: member.id });
+    const byYear = groupBy(sums, ({ completedAt }) => [yearOf({ date: dates.format(completedAt) })]);
+    return { years: [...byYear].map(summarise) };
 }
 
 const isOlderThan =

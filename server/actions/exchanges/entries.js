@@ -15,18 +15,19 @@ function entriesFor(post, response) {
 }
 
 /** Copies the terms as a response is accepted, dates them as it completes, and drops them if it falls through. */
-export async function keepEntries({ db }, { post, now }, updates, transaction) {
+export async function keepEntries({ db }, updates, transaction) {
     const { ExchangeEntry } = db;
-    const thatBecame = (...states) =>
-        updates.filter(({ changes }) => states.includes(changes.state)).map(({ response }) => response);
+    const thatBecame = (...states) => updates.filter(({ changes }) => states.includes(changes.state));
 
-    for (const response of thatBecame("accepted")) {
-        await ExchangeEntry.bulkCreate(entriesFor(post, response), { returning: false, transaction });
+    const entries = thatBecame("accepted").flatMap(({ deal, response }) => entriesFor(deal.post, response));
+    await ExchangeEntry.bulkCreate(entries, { returning: false, transaction });
+    for (const { deal, response } of thatBecame("completed")) {
+        await ExchangeEntry.update(
+            { completedAt: deal.now },
+            { where: { responseId: response.id }, transaction },
+        );
     }
-    for (const { id } of thatBecame("completed")) {
-        await ExchangeEntry.update({ completedAt: now }, { where: { responseId: id }, transaction });
-    }
-    const endedIds = thatBecame("declined", "withdrawn").map(({ id }) => id);
+    const endedIds = thatBecame("declined", "withdrawn").map(({ response }) => response.id);
     if (endedIds.length > 0) await ExchangeEntry.destroy({ where: { responseId: endedIds }, transaction });
 }
 

@@ -4,7 +4,7 @@ import { findPage } from "../../db/paging.js";
 import { refuseIf } from "../../errors.js";
 import { presentHiddenPost } from "../../presenters/reports.js";
 import { announcePost, lockDeal } from "../responses/deal.js";
-import { lapseRingsOfPost } from "../rings/follow.js";
+import { lapseRingsOfPosts } from "../rings/follow.js";
 import { closeReports } from "./closeReports.js";
 import { recordDecision } from "./recordDecision.js";
 
@@ -15,7 +15,7 @@ async function changeHiding(context, deal, decision, transaction) {
     const hiddenBy = HIDDEN_BY[decision.action];
     const isHidden = hiddenBy !== null;
     await post.update({ isHidden, hiddenBy, hiddenAt: isHidden ? now : null }, { transaction });
-    if (isHidden) await lapseRingsOfPost(context, post, transaction);
+    if (isHidden) await lapseRingsOfPosts(context, [post], transaction);
     announcePost(context, deal, isHidden ? "hidden" : "unhidden", transaction);
     await recordDecision(context, { ...decision, subjectId: post.authorId, postId: post.id }, transaction);
 }

@@ -1,20 +1,28 @@
+import { Op } from "sequelize";
 import { whereNotBlocked } from "../../db/conditions.js";
+import { updateTogether } from "../../db/updateTogether.js";
 import { notFound } from "../../errors.js";
 import { keepEntries } from "../exchanges/entries.js";
 import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
-import { followOutcome } from "../rings/follow.js";
+import { followLegs, lapseRingsOfPosts } from "../rings/follow.js";
 
 // A deal is a post with its responses, held under the post's row lock. Every change of state passes
 // through this file, so that no order of concurrent requests can break a limit.
 
 /** Responses across a block are left out: the block has ended them, and their senders must hear nothing. */
-async function withResponses({ db, clock }, post, transaction) {
-    const responses = await db.Response.findAll({
-        where: { postId: post.id, ...whereNotBlocked(db, { id: post.authorId }, "responder_id") },
-        transaction,
+async function withResponses({ db, clock }, posts, transaction) {
+    const isTo = (post) => ({
+        postId: post.id,
+        ...whereNotBlocked(db, { id: post.authorId }, "responder_id"),
     });
-    return { post, responses, now: clock.now() };
+    const responses = await db.Response.findAll({ where: { [Op.or]: posts.map(isTo) }, transaction });
+    const now = clock.now();
+    return posts.map((post) => ({
+        post,
+        responses: responses.filter(({ postId }) => postId === post.id),
+        now,
+    }));
 }
 
 const postLock = ({ db }, transaction) => ({
@@ -22,15 +30,26 @@ const postLock = ({ db }, transaction) => ({
     transaction,
 });
 
+/** Posts are locked in id order, so that two requests cannot wait for each other. */
+export async function lockDeals(context, postIds, transaction) {
+    const posts = await context.db.Post.findAll({
+        where: { id: postIds },
+        order: ["id"],
+        ...postLock(context, transaction),
+    });
+    if (posts.length < postIds.length) throw notFound("post");
+    return withResponses(context, posts, transaction);
+}
+
 export async function lockDeal(context, postId, transaction) {
-    const post = await context.db.Post.findByPk(postId, postLock(context, transaction));
-    if (!post) throw notFound("post");
-    return withResponses(context, post, transaction);
+    const [deal] = await lockDeals(context, [postId], transaction);
+    return deal;
 }
 
 export async function lockVisibleDeal(context, member, postId, transaction) {
     const post = await findVisiblePost(context, member, postId, postLock(context, transaction));
-    return withResponses(context, post, transaction);
+    const [deal] = await withResponses(context, [post], transaction);
+    return deal;
 }
 
 export function announcePost({ events }, { post, responses }, change, transaction) {
@@ -47,40 +66,57 @@ function countsOf({ responses }) {
     return { acceptedCount: count("accepted"), pendingCount: count("pending") };
 }
 
-/** Stores an outcome of the state table, and tells those whom it concerns. */
-export async function settleDeal(context, deal, { stage, updates }, transaction) {
-    for (const { response, changes } of updates) {
-        await response.update(changes, { transaction });
-        announceResponse(context, response, transaction);
-    }
-    await keepEntries(context, deal, updates, transaction);
+/** Stores outcomes of the state table, each `{deal, stage, updates}`, and tells those whom they concern. */
+export async function settleDeals(context, outcomes, transaction) {
+    const { Post, Response } = context.db;
+    const updates = outcomes.flatMap(({ deal, updates }) => updates.map((update) => ({ ...update, deal })));
+    const moves = outcomes.filter(({ deal, stage }) => stage !== deal.post.stage);
+    const noLongerOpen = moves.map(({ deal }) => deal.post).filter(({ stage }) => stage === "open");
+
+    const responseRows = updates.map(({ response, changes }) => ({ row: response, changes }));
+    await updateTogether(Response, responseRows, transaction);
+    for (const { response } of updates) announceResponse(context, response, transaction);
+
+    await keepEntries(context, updates, transaction);
     await noticeResponseUpdates(context, updates, transaction);
-    await followOutcome(context, deal.post, { stage, updates }, transaction);
-    if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);
-    await deal.post.update({ stage, ...countsOf(deal) }, { transaction });
+    await lapseRingsOfPosts(context, noLongerOpen, transaction);
+    await followLegs(context, updates, transaction);
+
+    const postRows = outcomes.map(({ deal, stage }) => ({
+        row: deal.post,
+        changes: { stage, ...countsOf(deal) },
+    }));
+    await updateTogether(Post, postRows, transaction);
+    for (const { deal, stage } of moves) announcePost(context, deal, stage, transaction);
 }
 
-/** Adds a pending response to the deal, with its conversation. */
-export async function addResponse(context, deal, fields, transaction) {
-    const { db } = context;
-    const { post, now } = deal;
-    const response = await db.Response.create(
-        { ...fields, postId: post.id, postAuthorId: post.authorId, createdAt: now },
-        { transaction },
-    );
-    await db.Conversation.create(
-        {
-            id: response.id,
-            postId: post.id,
-            authorId: post.authorId,
-            responderId: response.responderId,
-            lastMessage: response.offerText ?? "",
-            lastAt: now,
-        },
-        { transaction },
-    );
-    deal.responses.push(response);
-    await post.update(countsOf(deal), { transaction });
-    announceResponse(context, response, transaction);
-    return response;
+export const settleDeal = (context, deal, outcome, transaction) =>
+    settleDeals(context, [{ deal, ...outcome }], transaction);
+
+const conversationOf = ({ id, postId, postAuthorId, responderId, offerText, createdAt }) => ({
+    id,
+    postId,
+    authorId: postAuthorId,
+    responderId,
+    lastMessage: offerText ?? "",
+    lastAt: createdAt,
+});
+
+/** Adds a pending response, with its conversation, for each `{deal, ...fields}`, and returns them. */
+export async function addResponses(context, additions, transaction) {
+    const { Conversation, Post, Response } = context.db;
+    const rows = additions.map(({ deal: { post, now }, ...fields }) => ({
+        ...fields,
+        postId: post.id,
+        postAuthorId: post.authorId,
+        createdAt: now,
+    }));
+    const responses = await Response.bulkCreate(rows, { transaction });
+    await Conversation.bulkCreate(responses.map(conversationOf), { returning: false, transaction });
+    additions.forEach(({ deal }, index) => deal.responses.push(responses[index]));
+
+    const postRows = additions.map(({ deal }) => ({ row: deal.post, changes: countsOf(deal) }));
+    await updateTogether(Post, postRows, transaction);
+    for (const response of responses) announceResponse(context, response, transaction);
+    return responses;
 }

@@ -4,7 +4,7 @@ import { parseInput, Refusal, refuseIf } from "../../errors.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
 import { noticeNewResponse } from "../notices/responseNotices.js";
-import { addResponse, lockVisibleDeal } from "./deal.js";
+import { addResponses, lockVisibleDeal } from "./deal.js";
 import { readResponse } from "./read.js";
 
 export async function respondToPost(context, member, postId, input, attempt) {
@@ -17,8 +17,8 @@ export async function respondToPost(context, member, postId, input, attempt) {
             throw new Refusal(notAllowed("This post isn't taking responses."));
 
         const offerText = parseInput(responseSchemaFor(deal.post), input).offerText || null;
-        const fields = { id, responderId: responder.id, offerText };
-        const response = await addResponse(context, deal, fields, transaction);
+        const addition = { deal, id, responderId: responder.id, offerText };
+        const [response] = await addResponses(context, [addition], transaction);
         await noticeNewResponse(context, response, transaction);
     });
     return readResponse(context, member, responseId);

@@ -8,8 +8,7 @@ const setState = ({ db }, { id }, state, transaction) =>
     db.Ring.update({ state }, { where: { id }, transaction });
 
 async function agree(context, { ring, seat, locked }, transaction) {
-    await seat.update({ answer: "agreed" }, { transaction });
-    if (ring.seats.some(({ answer }) => answer !== "agreed")) return;
+    if (ring.seats.some((other) => other !== seat && other.answer !== "agreed")) return;
 
     // First, because each post that becomes matched lapses the proposals that it is still in.
     await setState(context, ring, "agreed", transaction);
@@ -18,7 +17,6 @@ async function agree(context, { ring, seat, locked }, transaction) {
 }
 
 async function decline(context, { ring, seat }, transaction) {
-    await seat.update({ answer: "declined" }, { transaction });
     await setState(context, ring, "declined", transaction);
 
     // It is suggested to none of the three again, so no one is asked twice.
@@ -42,6 +40,10 @@ export async function giveAnswer(context, { memberId, ring, locked }, action, tr
     if (isRepeat) return;
 
     refuseIf(whyNotAnswer(action, { member: locked.members.get(memberId), ring, now: context.clock.now() }));
+    await context.db.RingSeat.update(
+        { answer: stored },
+        { where: { ringId: ring.id, memberId }, transaction },
+    );
     await give(context, { ring, seat, locked }, transaction);
     announceRing(context, ring, transaction);
 }

@@ -1,4 +1,6 @@
 import { hasFallenThrough } from "@goodturn/rules/rings";
+import { PROPOSALS_OF_MEMBER, PROPOSALS_OF_POSTS, RINGS_BY_ID } from "../../db/queries/rings.js";
+import { groupBy } from "../../groupBy.js";
 import { recordNotices } from "../notices/record.js";
 
 // What becomes of rings when something happens to one of their posts, legs or members.
@@ -19,13 +21,6 @@ export function tellOthers(context, { id, seats }, { kind, actorId, causerId = a
     return recordNotices(context, notices, transaction);
 }
 
-/** The rings that are stored as proposed and have such a seat, each with all of its seats. */
-async function proposalsWith({ db }, where, transaction) {
-    const include = { association: "ring", where: { state: "proposed" }, include: "seats" };
-    const seats = await db.RingSeat.findAll({ where, include, order: ["ringId"], transaction });
-    return seats.map(({ ring }) => ring);
-}
-
 // A lapse is stored so that reopening the post, or lifting the block, does not bring the proposal back.
 async function lapse(context, rings, transaction) {
     for (const ring of rings) {
@@ -37,17 +32,18 @@ async function lapse(context, rings, transaction) {
     }
 }
 
-export async function lapseRingsOfPost(context, post, transaction) {
-    if (post.type !== "swap") return;
-    await lapse(context, await proposalsWith(context, { postId: post.id }, transaction), transaction);
+export async function lapseRingsOfPosts(context, posts, transaction) {
+    const postIds = posts.filter(({ type }) => type === "swap").map(({ id }) => id);
+    if (postIds.length === 0) return;
+    await lapse(context, await context.db.run(PROPOSALS_OF_POSTS, { postIds }, transaction), transaction);
 }
 
 export async function lapseRingsOfMember(context, memberId, transaction) {
-    await lapse(context, await proposalsWith(context, { memberId }, transaction), transaction);
+    await lapse(context, await context.db.run(PROPOSALS_OF_MEMBER, { memberId }, transaction), transaction);
 }
 
 export async function lapseRingsBetween(context, memberId, otherId, transaction) {
-    const rings = await proposalsWith(context, { memberId }, transaction);
+    const rings = await context.db.run(PROPOSALS_OF_MEMBER, { memberId }, transaction);
     const shared = rings.filter(({ seats }) => seats.some((seat) => seat.memberId === otherId));
     await lapse(context, shared, transaction);
 }
@@ -56,18 +52,14 @@ export async function lapseRingsBetween(context, memberId, otherId, transaction)
 const enderOf = ({ state, endReason, responderId, postAuthorId }) =>
     state === "withdrawn" && endReason !== "post_deleted" ? responderId : postAuthorId;
 
-async function followLeg(context, leg, transaction) {
-    const ring = await context.db.Ring.findByPk(leg.ringId, { include: "seats", transaction });
-    announceRing(context, ring, transaction);
-    // The notice names no one, so it reaches both sides of a block and gives none away.
-    if (hasFallenThrough(leg.state))
-        await tellOthers(context, ring, { kind: "ring_broken", causerId: enderOf(leg) }, transaction);
-}
-
-/** Carries an outcome of the state table through to the rings that its post is in. */
-export async function followOutcome(context, post, { stage, updates }, transaction) {
-    if (post.stage === "open" && stage !== "open") await lapseRingsOfPost(context, post, transaction);
-    for (const { response } of updates) {
-        if (response.ringId) await followLeg(context, response, transaction);
+/** Carries the state table's updates through to the rings whose legs they change. */
+export async function followLegs(context, updates, transaction) {
+    const legs = updates.map(({ response }) => response).filter(({ ringId }) => ringId);
+    for (const [ringId, changedLegs] of groupBy(legs, (leg) => [leg.ringId])) {
+        const [ring] = await context.db.run(RINGS_BY_ID, { ids: [ringId] }, transaction);
+        announceRing(context, ring, transaction);
+        // The notice names no one, so it reaches both sides of a block and gives none away.
+        for (const leg of changedLegs.filter(({ state }) => hasFallenThrough(state)))
+            await tellOthers(context, ring, { kind: "ring_broken", causerId: enderOf(leg) }, transaction);
     }
 }

@@ -3,7 +3,7 @@ import { whyNotAct, whyNotRespond } from "@goodturn/rules/responses";
 import { seatAfter } from "@goodturn/rules/rings";
 import { accepting } from "@goodturn/rules/transitions";
 import { refuseIf } from "../../errors.js";
-import { addResponse, lockDeal, settleDeal } from "../responses/deal.js";
+import { addResponses, lockDeals, settleDeals } from "../responses/deal.js";
 
 export const RING_IMPOSSIBLE = wrongState("This ring is no longer possible.");
 
@@ -15,11 +15,12 @@ export async function lockSeats(context, seats, transaction) {
         lock: transaction.LOCK.NO_KEY_UPDATE,
         transaction,
     });
-    const deals = new Map();
-    for (const postId of seats.map((seat) => seat.postId).sort()) {
-        deals.set(postId, await lockDeal(context, postId, transaction));
-    }
-    return { deals, members: new Map(members.map((member) => [member.id, member])) };
+    const postIds = seats.map(({ postId }) => postId);
+    const deals = await lockDeals(context, postIds, transaction);
+    return {
+        deals: new Map(deals.map((deal) => [deal.post.id, deal])),
+        members: new Map(members.map((member) => [member.id, member])),
+    };
 }
 
 /** A leg is the giver's response to the receiver's post. One that is already pending there serves as it. */
@@ -36,13 +37,22 @@ export function legsOf(seats, { members, deals }) {
     });
 }
 
-export async function acceptLegs(context, ring, locked, transaction) {
-    for (const { deal, pending, giverId, receiver, gives } of legsOf(ring.seats, locked)) {
+/** Gives every leg a pending response on the ring's terms. */
+async function offerLegs(context, ring, locked, transaction) {
+    const additions = [];
+    for (const { deal, pending, giverId, gives } of legsOf(ring.seats, locked)) {
         const terms = { ringId: ring.id, offerText: gives };
-        const response = pending
-            ? await pending.update(terms, { transaction })
-            : await addResponse(context, deal, { ...terms, responderId: giverId }, transaction);
-        refuseIf(whyNotAct("accept", { ...deal, member: receiver, response }));
-        await settleDeal(context, deal, accepting(deal, response), transaction);
+        if (pending) await pending.update(terms, { transaction });
+        else additions.push({ deal, ...terms, responderId: giverId });
     }
+    await addResponses(context, additions, transaction);
+}
+
+export async function acceptLegs(context, ring, locked, transaction) {
+    await offerLegs(context, ring, locked, transaction);
+    const outcomes = legsOf(ring.seats, locked).map(({ deal, pending, receiver }) => {
+        refuseIf(whyNotAct("accept", { ...deal, member: receiver, response: pending }));
+        return { deal, ...accepting(deal, pending) };
+    });
+    await settleDeals(context, outcomes, transaction);
 }

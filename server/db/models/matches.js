@@ -6,8 +6,6 @@ const { DATE, INTEGER, TEXT, UUID } = DataTypes;
 const keyPart = (type) => ({ type, primaryKey: true });
 
 export function defineMatches(sequelize) {
-    const { Member, Post, Response } = sequelize.models;
-
     sequelize.define("Dismissal", {
         postId: keyPart(UUID),
         kind: keyPart(TEXT),
@@ -15,9 +13,9 @@ export function defineMatches(sequelize) {
         receiverPostId: keyPart(UUID),
     });
 
-    const Ring = sequelize.define("Ring", { id: primaryId(), state: TEXT, createdAt: DATE, expiresAt: DATE });
+    sequelize.define("Ring", { id: primaryId(), state: TEXT, createdAt: DATE, expiresAt: DATE });
 
-    const RingSeat = sequelize.define("RingSeat", {
+    sequelize.define("RingSeat", {
         ringId: keyPart(UUID),
         // The proposer has place 0, and each place gives to the next.
         place: keyPart(INTEGER),
@@ -27,9 +25,4 @@ export function defineMatches(sequelize) {
         gives: TEXT,
         answer: TEXT,
     });
-    RingSeat.belongsTo(Ring, { as: "ring", foreignKey: "ringId" });
-    RingSeat.belongsTo(Member, { as: "member", foreignKey: "memberId" });
-    RingSeat.belongsTo(Post, { as: "post", foreignKey: "postId" });
-    Ring.hasMany(RingSeat, { as: "seats", foreignKey: "ringId" });
-    Ring.hasMany(Response, { as: "legs", foreignKey: "ringId" });
 }

@@ -61,6 +61,19 @@ export const COMPLETED_ENTRIES = statement(
     ORDER BY entry.completed_at DESC, entry.id DESC`,
 );
 
+/**
+ * The member's completed entries, added up by year, newest first. The year of one within a day of New Year
+ * depends on the member's time zone, so those are kept apart for the caller to date.
+ */
+export const COMPLETED_SUMS = statement(
+    "completed-sums",
+    `SELECT max(completed_at) AS "completedAt", direction, currency, count(*)::int, sum(amount)::float8 AS amount
+    FROM exchange_entries WHERE member_id = $memberId AND completed_at IS NOT NULL
+    GROUP BY direction, currency, CASE WHEN to_char(completed_at, 'MM-DD') IN ('12-31', '01-01')
+        THEN completed_at ELSE date_trunc('year', completed_at) END
+    ORDER BY "completedAt" DESC`,
+);
+
 /** Only a member's latest word on another counts, however many times the two have dealt. */
 export const isCurrentReference = (reference, subjectId, now) => `${reference}.id = ANY (ARRAY(
     SELECT DISTINCT ON (author_id) id FROM member_references

@@ -3,7 +3,14 @@ import { LISTED_POST_FIELDS } from "../../presenters/posts.js";
 import { distanceKm, GIVEN_POINT, isListed, notBlocked, pointOf } from "../conditions.js";
 import { MEMBER_ATTRIBUTES } from "../models/members.js";
 import { POST_ATTRIBUTES } from "../models/posts.js";
-import { jsonColumnsOf, statement } from "../statement.js";
+import { jsonColumnsOf, jsonRow, statement } from "../statement.js";
+
+const AUTHOR_OF_POST = `SELECT ${jsonColumnsOf("author", CARD_FIELDS, MEMBER_ATTRIBUTES)}
+    FROM members author WHERE author.id = post.author_id`;
+
+const POST_OF_PAGE = `SELECT ${jsonColumnsOf("post", LISTED_POST_FIELDS, POST_ATTRIBUTES)},
+        post.stage AS state, ${jsonRow(AUTHOR_OF_POST)} AS author
+    FROM posts post WHERE post.id = page.id`;
 
 /**
  * Turns `found`, a query for the id and created_at of up to `$limit + 1` listed posts, into one row that
@@ -14,18 +21,7 @@ export const pageOfPosts = (found) => `
     page AS (SELECT * FROM found ORDER BY created_at DESC, id DESC LIMIT $limit::int)
     SELECT
         array_to_string(ARRAY(
-            SELECT (
-                SELECT row_to_json(item) FROM (
-                    SELECT ${jsonColumnsOf("post", LISTED_POST_FIELDS, POST_ATTRIBUTES)}, post.stage AS state, (
-                        SELECT row_to_json(card) FROM (
-                            SELECT ${jsonColumnsOf("author", CARD_FIELDS, MEMBER_ATTRIBUTES)}
-                            FROM members author WHERE author.id = post.author_id
-                        ) card
-                    ) AS author
-                    FROM posts post WHERE post.id = page.id
-                ) item
-            )
-            FROM page ORDER BY created_at DESC, id DESC
+            SELECT ${jsonRow(POST_OF_PAGE)} FROM page ORDER BY created_at DESC, id DESC
         ), ',') AS items,
         last.created_at AS "lastTime",
         last.id AS "lastId"
