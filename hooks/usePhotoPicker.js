@@ -1,6 +1,14 @@
 import { usePathname } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "../context/StoresContext";
+import { showToast } from "../utils/toast";
+
+const TOO_MANY = {
+    title: "There wasn't room for all of those",
+    message: "Only the first were added.",
+    tone: "amber",
+    icon: "images",
+};
 
 /** The state of a PhotoSourceSheet. `onPicked` gets up to `limit` photos, shrunk and safe on the phone. */
 export function usePhotoPicker({ limit = 1, onPicked }) {
@@ -18,9 +26,9 @@ export function usePhotoPicker({ limit = 1, onPicked }) {
                 () => {},
             );
         if (kept.length > 0) onPicked(kept);
+        if (shots.length > limit) showToast(TOO_MANY);
 
-        const problem =
-            refusal || (kept.length < wanted.length && "unreadable") || (shots.length > limit && "tooMany");
+        const problem = refusal || (kept.length < wanted.length && "unreadable");
         setState({ isOpen: Boolean(problem), failure: problem });
     }
 

@@ -8,7 +8,6 @@ const FAILURES = {
         "The camera is turned off for Goodturn. Choose from your library, or allow it in your phone's settings.",
     unavailable: "Your phone couldn't open that. Try again, or add the photo the other way.",
     unreadable: "A photo couldn't be added. Check that your phone has free space, or try another.",
-    tooMany: "There wasn't room for all of those, so only the first were added.",
 };
 
 /** Offers the camera and the library, for a `usePhotoPicker`. iOS can open neither over a closing sheet. */

@@ -10,17 +10,16 @@ const FAILURES = {
 };
 
 /** Asks the phone where it is, and gives `onFound` a `{lat, lng, label, isApproximate}`. */
-export function DeviceLocationButton({ onFound }) {
+export function DeviceLocationButton({ failure, onFailure, onFound }) {
     const { location } = useServices();
     const [isBusy, setIsBusy] = useState(false);
-    const [failure, setFailure] = useState(null);
 
     async function handlePress() {
-        setFailure(null);
+        onFailure(null);
         setIsBusy(true);
         const found = await location.locate();
         setIsBusy(false);
-        if (found.failure) setFailure(found.failure);
+        if (found.failure) onFailure(found.failure);
         else onFound({ ...found, label: "Where you are now" });
     }
 

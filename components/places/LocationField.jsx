@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { describeRoughness } from "../../utils/placeWording";
@@ -14,7 +15,12 @@ import { PinMover } from "./PinMover";
 export function LocationField({ label = "Location", hint, value, onChange, error }) {
     const hasMap = Boolean(useServices().MapSurface);
     const hasPoint = Number.isFinite(value?.lat);
-    const handlePlace = (place) => onChange({ ...place, atHome: null });
+    const [failure, setFailure] = useState(null);
+
+    function handlePlace(place) {
+        setFailure(null);
+        onChange({ ...place, atHome: null });
+    }
 
     return (
         <View className="gap-5">
@@ -29,7 +35,7 @@ export function LocationField({ label = "Location", hint, value, onChange, error
                 )}
                 <Notice tone="amber" message={hasPoint && describeRoughness(value, { hasMap })} />
                 {hasPoint && hasMap && <PinMover place={value} onMoved={handlePlace} />}
-                <DeviceLocationButton onFound={handlePlace} />
+                <DeviceLocationButton failure={failure} onFailure={setFailure} onFound={handlePlace} />
                 <AddressSearch onFound={handlePlace} />
             </Field>
             {hasPoint && (

@@ -46,6 +46,17 @@ test("a confirmed town is called rough, asks about home again, and is saved", as
     expect(ada.request("GET", "/members/me")).toMatchObject({ lat: TOWN.lat, lng: TOWN.lng });
 });
 
+test("a refused location is no longer complained of once an address is chosen", async () => {
+    const { services } = await openPicker();
+    services.location.locate.mockResolvedValue({ failure: "refused" });
+    await press("Use my location");
+    expect(screen.getByText(/wasn't allowed/)).toBeOnTheScreen();
+
+    await searchFor("Bristol");
+    await press(TOWN.label);
+    expect(screen.queryByText(/wasn't allowed/)).toBeNull();
+});
+
 test("an unknown address says so, and changes no point", async () => {
     server.reply("POST /geocode", answer());
     await openPicker();
