@@ -9,7 +9,7 @@ import { RingMatch } from "./RingMatch";
 /** One match for `post`, the member's own swap. */
 export function MatchCard({ post, match }) {
     const isOffline = useIsOffline();
-    const { kind, posts, reason } = match;
+    const { kind, posts, reason, ringId } = match;
     const dismiss = useConfirmedAction(() => ({
         question: {
             title: "Dismiss this match?",
@@ -26,15 +26,18 @@ export function MatchCard({ post, match }) {
 
     return (
         <Card tone={look.tone} className="gap-3">
-            <View className="-my-2 -mr-2 flex-row items-center justify-between gap-2">
+            <View className="-my-2 -mr-2 min-h-11 flex-row items-center justify-between gap-2">
                 <Tag {...look} className="shrink" />
-                <IconButton
-                    variant="plain"
-                    icon="close"
-                    label={`Dismiss the match with ${posts.map(({ author }) => author.businessName).join(" and ")}`}
-                    isDisabled={isOffline || dismiss.isBusy}
-                    onPress={() => dismiss.run()}
-                />
+                {/* Two others are waiting on a proposal, so it is declined and not dismissed. */}
+                {!ringId && (
+                    <IconButton
+                        variant="plain"
+                        icon="close"
+                        label={`Dismiss the match with ${posts.map(({ author }) => author.businessName).join(" and ")}`}
+                        isDisabled={isOffline || dismiss.isBusy}
+                        onPress={() => dismiss.run()}
+                    />
+                )}
             </View>
             <Text>{reason}</Text>
             <Terms post={post} match={match} />

@@ -43,6 +43,9 @@ function Leg({ heading, seat, isOwn, ringState }) {
     );
 }
 
+// Still round the ring, but from what the reader gets, since that decides their answer.
+const PLACES = [2, 0, 1];
+
 /** Who gives what to whom. A ring that is only suggested has no `ringState`. */
 export function RingLegs({ seats, ringState }) {
     const [, receiver, supplier] = seats.map(businessOf);
@@ -50,11 +53,11 @@ export function RingLegs({ seats, ringState }) {
 
     return (
         <View role="list" className="gap-2">
-            {seats.map((seat, place) => (
+            {PLACES.map((place) => (
                 <Leg
                     key={place}
                     heading={headings[place]}
-                    seat={seat}
+                    seat={seats[place]}
                     isOwn={place === 0}
                     ringState={ringState}
                 />

@@ -14,9 +14,11 @@ const NOTICES = {
     },
 
     async response({ id, state }, memberId, read) {
-        const { responderId, responder, post, authorConfirmed, responderConfirmed } = await read(
+        const { responderId, responder, post, ringLeg, authorConfirmed, responderConfirmed } = await read(
             `/responses/${id}`,
         );
+        // No one responded or accepted: the third agreement made all three legs.
+        if (ringLeg) return null;
         const about = { topic: "responses", body: post.title, href: `/chat/${id}` };
         if (responderId !== memberId) {
             return state === "pending" ? { ...about, title: `${responder.businessName} responded` } : null;

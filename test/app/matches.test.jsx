@@ -88,6 +88,15 @@ test("Home leads to a ring, which says why it cannot be proposed until it can", 
     expect(screen.getByText(/^Waiting for Ben's Bikes and Cy's Studio to agree/)).toBeOnTheScreen();
 });
 
+test("a ring starts with what the reader gets, and cannot be dismissed once others wait on it", async () => {
+    const match = { ...matchOf("ring", supplier, receiver), ringId: "ring-1" };
+    server.reply("GET /posts/:id/matches", pageOf(match));
+    await openApp(server, { as: ada, url: `/post/${own.id}` });
+
+    expect((await screen.findAllByText(/ gives? /))[0]).toHaveTextContent("Cy's Studio gives you");
+    expect(screen.queryByRole("button", { name: /^Dismiss/ })).toBeNull();
+});
+
 test("a member agrees to a ring, and can still back out of it", async () => {
     let ring = proposalWith(null, "agreed", null);
     server.reply("GET /rings/:id", () => ring);

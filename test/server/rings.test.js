@@ -54,7 +54,7 @@ test("a proposal asks the other two, who each see it from their own seat", async
     const mail = inboxOf(server, ben).find(
         ({ subject }) => subject === "Ada's Ledgers proposed a three-way ring",
     );
-    assert.match(mail.text, /Monthly bookkeeping, from Ada's Ledgers/);
+    assert.match(mail.text, /“Monthly bookkeeping” from Ada's Ledgers/);
     assert.equal(await countOf(ada, "ring_proposed"), 0);
 });
 
@@ -228,6 +228,23 @@ test("a hidden post's words leave the proposal", async () => {
         (await ringFor(ada, ring)).seats.map(({ gives }) => gives !== null),
         [true, false, true],
     );
+});
+
+test("a suggested ring's mail says what the reader would get and give, and a broken one's what is off", async () => {
+    const { ada, ben, cy } = await joinRing(server);
+    await server.runQueuedJobs();
+    assert.match(
+        inboxOf(server, ada)[0].text,
+        /You get: “Any plumbing job” from Cy's Pipes\nYou give: “Monthly bookkeeping” to Ben's Lens/,
+    );
+
+    const ring = await proposeRing(ada);
+    await answerRing(ben, ring, "agree");
+    const { seats } = await answerRing(cy, ring, "agree");
+    await cy.act({ id: seats[0].leg.responseId }, "withdraw");
+    await server.runQueuedJobs();
+    assert.match(inboxOf(server, ada).at(-1).text, /What you were to get has been called off/);
+    assert.match(inboxOf(server, ben).at(-1).text, /The part between the other two has been called off/);
 });
 
 const FALLS = {

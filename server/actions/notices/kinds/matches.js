@@ -1,4 +1,6 @@
 import { isListed } from "@goodturn/rules/postLife";
+import { hasFallenThrough } from "@goodturn/rules/rings";
+import { findMatches, postIdsOf } from "../../matches/find.js";
 import { readRing } from "../../rings/read.js";
 
 const onOwnPost =
@@ -9,13 +11,37 @@ const onOwnPost =
         href: `/post/${details.ownPostId}/matches`,
     });
 
-const matchMail = (action) => ({
+const matchMail = (action, content) => ({
     action,
+    content,
     async stillMatters({ post, details, now }, { db }) {
         return isListed(post, now) && isListed(await db.Post.findByPk(details.ownPostId), now);
     },
-    content: ({ post }) => ({ facts: { "They offer": post.offerText, "They want": post.wantText } }),
 });
+
+const pairContent = ({ post }) => ({ facts: { "They offer": post.offerText, "They want": post.wantText } });
+
+/** The reader's seat comes first, and each gives to the next. */
+const termsOf = ([own, receiver, supplier]) => ({
+    facts: {
+        "You get": `“${supplier.gives}” from ${supplier.member.businessName}`,
+        "You give": `“${own.gives}” to ${receiver.member.businessName}`,
+    },
+});
+
+/** The ring is looked for again, so that the mail names no third member who has since dropped out. */
+async function foundRingContent({ member, postId, details }, context) {
+    const { Post } = context.db;
+    const post = await Post.findByPk(details.ownPostId);
+    const { matches } = await findMatches(context, { post, author: member });
+    const ring = matches.find((match) => match.kind === "ring" && postIdsOf(match).includes(postId));
+    if (!ring) return null;
+
+    const posts = await Promise.all(
+        [post, ring.receiver, ring.supplier].map(({ id }) => Post.findByPk(id, { include: "author" })),
+    );
+    return termsOf(posts.map(({ author, offerText }) => ({ member: author, gives: offerText })));
+}
 
 const onRing =
     (titleOf, body) =>
@@ -26,16 +52,17 @@ const ringMail = (action, state) => ({
     action,
     async content({ member, details }, context) {
         const ring = await readRing(context, member, details.ringId);
-        const [own, receiver, supplier] = ring.seats;
-        if (ring.state !== state || !receiver.member || !supplier.member) return null;
-        return {
-            facts: {
-                "You give": `${own.gives}, to ${receiver.member.businessName}`,
-                "You get": `${supplier.gives}, from ${supplier.member.businessName}`,
-            },
-        };
+        return ring.state === state && ring.seats.every((seat) => seat.member) ? termsOf(ring.seats) : null;
     },
 });
+
+const PARTS = ["What you were to give", "The part between the other two", "What you were to get"];
+
+async function brokenRingContent({ member, details }, context) {
+    const { seats } = await readRing(context, member, details.ringId);
+    const fallen = PARTS.filter((_, place) => hasFallenThrough(seats[place].leg?.state));
+    return { paragraphs: fallen.map((part) => `${part} has been called off.`) };
+}
 
 const FOUND = { symbol: "match", toggle: "matches", needsToggle: true };
 
@@ -46,7 +73,7 @@ export const matchKinds = {
             (name) => `${name} is a match for your swap`,
             "They offer what you want, and want what you offer.",
         ),
-        mail: matchMail("See the match"),
+        mail: matchMail("See the match", pairContent),
     },
     ring_found: {
         ...FOUND,
@@ -54,7 +81,7 @@ export const matchKinds = {
             (name) => `${name} makes a three-way ring with your swap`,
             "Each of three businesses gives to the next, and all get what they want.",
         ),
-        mail: matchMail("See the ring"),
+        mail: matchMail("See the ring", foundRingContent),
     },
     ring_proposed: {
         symbol: "match",
@@ -88,6 +115,6 @@ export const matchKinds = {
             () => "Part of your ring fell through",
             "Check with the others before you do any more of your part.",
         ),
-        mail: { action: "See the ring" },
+        mail: { action: "See the ring", content: brokenRingContent },
     },
 };
