@@ -13,6 +13,12 @@ export const STANDARD_REASONS = {
     other: "A moderator found that the community rules were broken.",
 };
 
+/** What a suspended member reads after the reason, in the app and by e-mail. */
+export const explainSuspension = (contactEmail) => [
+    "Your posts are out of the feed, and you can't post, respond or send messages. You can still read, and complete or withdraw from your exchanges.",
+    `If this is a mistake, write to ${contactEmail}.`,
+];
+
 export const decisionSchema = z.object({
     action: choice(["hide", "dismiss", "suspend"], "Choose hide, dismiss or suspend."),
     reason: text(DECISION_REASON_LENGTH).nullish(),

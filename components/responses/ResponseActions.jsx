@@ -6,6 +6,7 @@ import { useNow } from "../../hooks/useNow";
 import { useResponseChange } from "../../hooks/useResponseChange";
 import { describeProgress } from "../../utils/responseWording";
 import { Button, Notice, Text } from "../kit";
+import { SilenceNotice } from "./SilenceNotice";
 
 const BUTTONS = {
     accept: { label: "Accept", icon: "checkmark" },
@@ -36,6 +37,7 @@ export function ResponseActions({ response }) {
 
     return (
         <>
+            <SilenceNotice scene={scene} />
             {note && (
                 <Text variant="small" tone="muted">
                     {note}

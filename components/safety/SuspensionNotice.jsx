@@ -1,10 +1,8 @@
+import { explainSuspension } from "@goodturn/rules/moderation";
 import { useServices } from "../../context/ServicesContext";
 import { useMember } from "../../hooks/useMember";
 import { showToast } from "../../utils/toast";
 import { Notice } from "../kit";
-
-const WHAT_IT_MEANS =
-    "Your posts are out of the feed, and you can't post, respond or send messages. You can still read, and complete or withdraw from your exchanges.";
 
 /** Why the member is suspended and whom to ask. For anyone else it is nothing. */
 export function SuspensionNotice() {
@@ -28,7 +26,7 @@ export function SuspensionNotice() {
             tone="amber"
             icon="pause-circle"
             title="Your account is suspended"
-            message={[reason, WHAT_IT_MEANS, `If this is a mistake, write to ${contactEmail}.`].join("\n\n")}
+            message={[reason, ...explainSuspension(contactEmail)].join("\n\n")}
             actionLabel="Write to us"
             onAction={handleWrite}
         />

@@ -1,4 +1,4 @@
-import { standingAt } from "@goodturn/rules/responses";
+import { LIVE_STATES, standingAt } from "@goodturn/rules/responses";
 import { ringLegOf } from "@goodturn/rules/rings";
 import { presentCard } from "./members.js";
 import { pick } from "./pick.js";
@@ -15,9 +15,16 @@ const RESPONSE_FIELDS = [
     "createdAt",
 ];
 
+/** Only someone who is waiting on a suspended member learns that no reply can come. */
+const silentIdsOf = ({ state }, parties) =>
+    LIVE_STATES.includes(state)
+        ? parties.filter(({ status }) => status === "suspended").map(({ id }) => id)
+        : [];
+
 export const presentResponse = (response, { post, author, responder }, now) => ({
     ...pick(response, RESPONSE_FIELDS),
     ...standingAt(response, post, now),
+    silentIds: silentIdsOf(standingAt(response, post, now), [author, responder]),
     ringLeg: ringLegOf(response),
     responder: presentCard(responder),
     post: presentPost(post, author, now),

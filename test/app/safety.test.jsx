@@ -108,6 +108,17 @@ test("one's own business page has no Report or Block", async () => {
     expect(screen.queryByRole("button", { name: /Report|Block/ })).toBeNull();
 });
 
+test("a member who waits on a suspended one is told that no reply can come", async () => {
+    const cy = server.addMember({ displayName: "Cy" });
+    const { id } = cy.respond(ada.post());
+    server.db.members.find((member) => member.id === cy.id).status = "suspended";
+
+    const app = await openApp(server, { as: ada, url: `/chat/${id}` });
+    expect(screen.getByText(/^Cy can't reply at the moment/)).toBeOnTheScreen();
+    await app.restart({ url: `/chat/${chat.id}` });
+    expect(screen.queryByText(/can't reply at the moment/)).toBeNull();
+});
+
 test("a suspended member sees why, and can write to the contact address", async () => {
     const suspension = { reason: "Asking for deposits.", contactEmail: "help@example.org" };
     const { services } = await openApp(server, { as: server.addMember({ status: "suspended", suspension }) });

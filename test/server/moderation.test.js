@@ -5,6 +5,7 @@ import { MINUTE } from "@goodturn/rules/time";
 import { assertRefused } from "../support/caller.js";
 import { joinStreet, startChat } from "../support/members.js";
 import { block, joinAsModerator, reportMember, reportPost } from "../support/moderation.js";
+import { headerOf, inboxOf, subjectsOf, tick } from "../support/notices.js";
 import { idsOf } from "../support/posts.js";
 import { serverForFile } from "../support/serverForFile.js";
 
@@ -64,6 +65,33 @@ test("a suspended member is told why and whom to contact, at once, until it is l
         [idsOf(await responder.feed()), await isOnList("suspensions", author)],
         [[post.id], false],
     );
+});
+
+test("a suspension and its lifting are e-mailed, with no way to turn that off", async () => {
+    const [member] = await joinStreet(server, 1);
+    await moderator.suspend(member, "Asking for deposits.");
+    await tick(server);
+    await moderator.delete(`/moderation/suspensions/${member.id}`);
+    await tick(server);
+
+    assert.deepEqual(subjectsOf(server, member), [
+        "Your account is suspended",
+        "Your suspension has been lifted",
+    ]);
+    const [mail] = inboxOf(server, member);
+    assert.match(mail.text, /Asking for deposits\..*write to help@goodturn\.test/s);
+    assert.doesNotMatch(mail.text + mail.html, /Ruth|Unsubscribe|undefined/);
+    assert.equal(headerOf(mail, "list-unsubscribe"), undefined);
+});
+
+test("whoever waits on a suspended member learns at once that no reply can come", async () => {
+    const { author, responder, response } = await startChat(server);
+    const socket = await author.connect();
+    await moderator.suspend(responder);
+
+    await socket.next("member");
+    assert.deepEqual((await author.get(`/conversations/${response.id}`)).response.silentIds, [responder.id]);
+    assert.deepEqual((await author.act(response, "decline")).silentIds, []);
 });
 
 test("a post whose reports led to a suspension stays hidden after it", async () => {

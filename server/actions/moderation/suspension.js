@@ -1,4 +1,5 @@
 import { whyNotJudge } from "@goodturn/rules/moderation";
+import { LIVE_STATES } from "@goodturn/rules/responses";
 import { Op } from "sequelize";
 import { findPage } from "../../db/paging.js";
 import { notFound, refuseIf } from "../../errors.js";
@@ -15,10 +16,20 @@ export async function lockSubject({ db }, moderator, id, transaction) {
     return subject;
 }
 
+/** The member, and everyone who has a live response with them. */
+async function idsConcerned({ db }, { id }, transaction) {
+    const responses = await db.Response.findAll({
+        where: { [Op.or]: { responderId: id, postAuthorId: id }, state: LIVE_STATES },
+        attributes: ["responderId", "postAuthorId"],
+        transaction,
+    });
+    return [...new Set([id, ...responses.flatMap((each) => [each.responderId, each.postAuthorId])])];
+}
+
 /** A member who is leaving stays "deleting", and `suspendedAt` alone says that they were suspended. */
 async function changeStanding(context, subject, { status, ...fields }, transaction) {
     await changeStatus(context, subject, hasLeft(subject) ? fields : { ...fields, status }, transaction);
-    context.events.send([subject.id], { type: "member" }, transaction);
+    context.events.send(await idsConcerned(context, subject, transaction), { type: "member" }, transaction);
 }
 
 export async function suspendMember(context, subject, { moderator, reason }, transaction) {

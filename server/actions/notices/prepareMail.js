@@ -22,6 +22,7 @@ export async function loadScenes({ db, clock }, ids) {
 }
 
 function isStillWelcome({ member, actor, post, isUnblocked, expiresAt, now }, toggle) {
+    if (!toggle) return true;
     const statuses = [member.status, actor?.status, post?.authorStatus].filter(Boolean);
     return (
         isUnblocked &&
@@ -30,6 +31,26 @@ function isStillWelcome({ member, actor, post, isUnblocked, expiresAt, now }, to
         statuses.every((status) => status === "active")
     );
 }
+
+const ABOUT_THE_ACCOUNT = {
+    label: "Your account",
+    footnote: "You get this because it changes what you can do on Goodturn.",
+};
+
+/** The parts of a mail that say why it came, and how to stop it. */
+function explainToggle(context, { memberId }, toggle) {
+    const { label } = NOTIFY_TOGGLES[toggle];
+    return {
+        label,
+        footnote: `You get this because “${label}” is on in your Goodturn settings.`,
+        unsubscribeUrl: unsubscribeUrl(context, { memberId, toggle }),
+    };
+}
+
+const oneClickHeaders = (url) => ({
+    "List-Unsubscribe": { prepared: true, value: `<${url}>` },
+    "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+});
 
 /** A notice's mail, ready for the mailer, or null if it should no longer be sent. */
 export async function prepareMail(context, scene) {
@@ -41,24 +62,20 @@ export async function prepareMail(context, scene) {
 
     const { PUBLIC_URL } = context.settings;
     const { title, body, href } = describe(scene);
-    const { label } = NOTIFY_TOGGLES[toggle];
-    const stopUrl = unsubscribeUrl(context, { memberId: scene.memberId, toggle });
+    const why = toggle ? explainToggle(context, scene, toggle) : ABOUT_THE_ACCOUNT;
     return {
         to: scene.member.account.email,
         // A repeat after a crash has the same id, by which mail programs know it.
         messageId: `<${scene.id}@${new URL(PUBLIC_URL).hostname}>`,
         headers: {
-            "List-Unsubscribe": { prepared: true, value: `<${stopUrl}>` },
-            "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+            ...(why.unsubscribeUrl && oneClickHeaders(why.unsubscribeUrl)),
             "Auto-Submitted": "auto-generated",
         },
         ...composeMail({
-            label,
+            ...why,
             heading: title,
             lead: body,
             button: { label: action, url: appLink(PUBLIC_URL, href) },
-            footnote: `You get this because “${label}” is on in your Goodturn settings.`,
-            unsubscribeUrl: stopUrl,
             ...parts,
         }),
     };

@@ -27,7 +27,7 @@ export const privacyPage = ({ CONTACT_EMAIL }) => ({
             ${point("Your business card and posts,", "with their photos and your references, are shown to signed-in members.")}
             ${point("Your location.", "Premises are shown exactly. For a home, neighbours get only the middle of an area about a kilometre across. The app reads your phone's position only when you ask it to.")}
             ${point("Responses and messages", "go to the other member. Moderators see only the messages that someone attaches to a report.")}
-            ${point("Your e-mail address, settings and block list", "are shown to no other member. We use the address for sign-in codes and the notices that you choose.")}
+            ${point("Your e-mail address, settings and block list", "are shown to no other member. We use the address for sign-in codes, the notices that you choose, and to tell you of a suspension.")}
             ${point("Passkeys.", "We hold only the public half. Your face and fingerprint never leave your phone.")}
             ${point("Reports", "go to moderators, with a copy of what was reported. The reported member is not told who sent one.")}
             ${point("Your network address", "is kept as a keyed hash for up to two hours after a sign-in attempt, to limit abuse.")}

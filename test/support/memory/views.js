@@ -47,6 +47,9 @@ export function responseView(db, response) {
     return {
         ...response,
         ...standingAt(response, post, new Date()),
+        silentIds: [post.authorId, response.responderId].filter(
+            (id) => byId(db.members, id)?.status === "suspended",
+        ),
         responder: cardOf(db, response.responderId),
         post: { ...postView(db, post), isDeleted: post.isDeleted },
     };

@@ -14,12 +14,13 @@ import { searchKinds } from "./search.js";
  * @typedef {object} NoticeKind
  * @property {(scene) => {title: string, body: string, href: string}} describe `href` is the app's screen.
  * @property {string} [symbol] Which of the app's icons marks it in Updates.
- * @property {string} [toggle] The key of NOTIFY_TOGGLES that governs its mail.
+ * @property {string} [toggle] The key of NOTIFY_TOGGLES that governs its mail. Mail with none is about the
+ *   account itself: it cannot be turned off, and its `stillMatters` alone says who may get it.
  * @property {boolean} [needsToggle] With the toggle off, it stays out of Updates too.
  * @property {boolean} [isMailOnly]
  * @property {NoticeMail} [mail] Absent for a kind that is only listed in Updates.
  *
- * @typedef {object} NoticeMail Blocks, suspension, the toggle and the daily cap are checked for every kind.
+ * @typedef {object} NoticeMail Under a toggle, blocks and suspension are checked too. All mail has a daily cap.
  * @property {string} action The label of its button.
  * @property {(scene, context) => boolean | Promise<boolean>} [stillMatters] Asked just before sending.
  * @property {(scene, context) => object | Promise<object | null>} [content] Parts for `composeMail`, beyond

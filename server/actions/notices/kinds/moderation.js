@@ -1,4 +1,4 @@
-import { isModerating } from "@goodturn/rules/moderation";
+import { explainSuspension, isModerating } from "@goodturn/rules/moderation";
 import { REASON_LABELS } from "@goodturn/rules/reports";
 
 const aboutPost = (title, sentenceOf) => ({
@@ -10,9 +10,10 @@ const aboutPost = (title, sentenceOf) => ({
     }),
 });
 
-const aboutAccount = (title, bodyOf) => ({
+const aboutAccount = (title, bodyOf, mail) => ({
     symbol: "moderation",
     describe: ({ details }) => ({ title, body: bodyOf(details), href: "/profile" }),
+    mail: { action: "Open Goodturn", ...mail },
 });
 
 // None of these has an actor, so none names a moderator or a reporter, and no block can hold one back.
@@ -20,10 +21,14 @@ export const moderationKinds = {
     post_held: aboutPost("Your post is hidden for now", () => "was reported. A moderator will look at it."),
     post_hidden: aboutPost("A moderator hid your post", ({ reason }) => `is no longer shown. ${reason}`),
     post_restored: aboutPost("Your post is back", () => "has been checked and is no longer hidden."),
-    account_suspended: aboutAccount("Your account is suspended", ({ reason }) => reason),
+    account_suspended: aboutAccount("Your account is suspended", ({ reason }) => reason, {
+        stillMatters: ({ member }) => member.status === "suspended",
+        content: (_scene, { settings }) => ({ paragraphs: explainSuspension(settings.CONTACT_EMAIL) }),
+    }),
     account_reinstated: aboutAccount(
         "Your suspension has been lifted",
         () => "You can post, respond and send messages again.",
+        { stillMatters: ({ member }) => member.status === "active" },
     ),
     report_received: {
         symbol: "moderation",
