@@ -1,4 +1,5 @@
 import { previewOf } from "@goodturn/rules/messages";
+import { keepLeftToRight } from "./textDirection";
 
 const OPENINGS = { swap: "proposed a swap", share: "asked for this", help: "offered to help" };
 
@@ -8,7 +9,7 @@ export const chatDraftName = (conversationId) => `chat/${conversationId}`;
 export const describeOpening = ({ responderId, responder, post, ringLeg }, member) =>
     ringLeg
         ? "All three agreed to the ring"
-        : `${responderId === member.id ? "You" : responder.displayName} ${OPENINGS[post.type]}`;
+        : `${responderId === member.id ? "You" : keepLeftToRight(responder.displayName)} ${OPENINGS[post.type]}`;
 
 /** A chat's line in the list: whatever most needs the member, with a `flag` when it is their own unsent text. */
 export function latestLineOf({ lastMessage, unread }, { unsent, draft }) {

@@ -4,8 +4,15 @@ import { isSameYear } from "date-fns/isSameYear";
 
 // Intl with no locale follows the phone's own.
 const inLocale = (instant, options) => new Date(instant).toLocaleString(undefined, options);
+const WHOLE = new Intl.NumberFormat(undefined, { useGrouping: false });
 const TENTHS = new Intl.NumberFormat(undefined, { minimumFractionDigits: 1, maximumFractionDigits: 1 });
 const NEAR_DAYS = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
+
+/** A whole number in the phone's own digits. */
+export const formatNumber = (number) => WHOLE.format(number);
+
+/** "3 km". */
+export const formatRadius = (km) => `${formatNumber(km)} km`;
 
 /** "2.0 km", or "about 2.0 km" for a home, whose point is blurred. */
 export const formatDistance = (km, isApproximate = false) =>
@@ -35,8 +42,8 @@ export const formatMonth = (instant) => inLocale(instant, { month: "long", year:
 export function formatAge(instant, now = new Date()) {
     const age = now - new Date(instant);
     if (age < MINUTE) return "just now";
-    if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
-    if (age < DAY) return `${Math.floor(age / HOUR)} h ago`;
+    if (age < HOUR) return `${formatNumber(Math.floor(age / MINUTE))} min ago`;
+    if (age < DAY) return `${formatNumber(Math.floor(age / HOUR))} h ago`;
     if (age < 7 * DAY) return `${formatCount(Math.floor(age / DAY), "day")} ago`;
     return formatDate(instant, now);
 }

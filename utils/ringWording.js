@@ -1,5 +1,6 @@
 import { hasFallenThrough, ringStateAt } from "@goodturn/rules/rings";
 import { formatDate } from "./format";
+import { keepLeftToRight } from "./textDirection";
 
 export const RING_LOOKS = {
     proposed: { label: "Proposed", icon: "time", tone: "amber" },
@@ -12,7 +13,7 @@ export const RING_LOOKS = {
 
 // A ring's first seat is always the reader's own.
 
-export const businessOf = ({ member }) => member?.businessName ?? "Unavailable member";
+export const businessOf = ({ member }) => keepLeftToRight(member?.businessName ?? "Unavailable member");
 
 export const awaitsOwnAnswer = (ring, now) => ringStateAt(ring, now) === "proposed" && !ring.seats[0].answer;
 
@@ -51,5 +52,5 @@ export function seatLookOf({ answer, leg }, ringState) {
 /** Who gives what to whom, in the chat of a ring's leg. */
 export const describeLeg = ({ ringLeg, responder, post }, member) =>
     ringLeg.giverId === member.id
-        ? `You give ${post.author.businessName}: ${ringLeg.text}`
-        : `${responder.businessName} gives you: ${ringLeg.text}`;
+        ? `You give ${keepLeftToRight(post.author.businessName)}: ${ringLeg.text}`
+        : `${keepLeftToRight(responder.businessName)} gives you: ${ringLeg.text}`;

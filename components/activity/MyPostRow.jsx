@@ -1,6 +1,6 @@
 import { isLive } from "@goodturn/rules/postLife";
 import { View } from "react-native";
-import { formatAge } from "../../utils/format";
+import { formatAge, formatNumber } from "../../utils/format";
 import { RESPONSE_STATE_LOOKS } from "../../utils/postKinds";
 import { describeLifetime } from "../../utils/postWording";
 import { isRecentSurplus } from "../../utils/surplus";
@@ -30,7 +30,7 @@ export function MyPostRow({ post, now }) {
                             <Tag
                                 key={state}
                                 tone={RESPONSE_STATE_LOOKS[state].tone}
-                                label={`${count} ${state}`}
+                                label={`${formatNumber(count)} ${state}`}
                             />
                         ))}
                     </View>

@@ -4,8 +4,10 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useAccount } from "../../context/StoresContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useChatPhoto } from "../../hooks/useChatPhoto";
 import { useDraft } from "../../hooks/useDraft";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { chatDraftName } from "../../utils/chatWording";
 import { formatCount } from "../../utils/format";
 import { IconButton, Notice, Text } from "../kit";
@@ -23,6 +25,8 @@ export function Composer({ conversationId, onSend }) {
     const attached = useChatPhoto(conversationId);
     const [problem, setProblem] = useState(null);
     const excess = countCharacters(draft) - MESSAGE_LENGTH.max;
+    const isCramped = useIsCramped();
+    useAnnouncement(excess > 0 && "This message is too long to send.");
 
     // Read from the store, where a second tap in the same frame finds nothing left to send.
     const typedText = () => drafts.getState()[draftName]?.trim() ?? "";
@@ -67,7 +71,7 @@ export function Composer({ conversationId, onSend }) {
                 />
                 <GrowingInput
                     label="Message"
-                    placeholder="Write a message"
+                    placeholder={isCramped ? "Write…" : "Write a message"}
                     value={draft}
                     onChangeText={saveDraft}
                 />

@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../context/StoresContext";
 import { useDraft } from "../../hooks/useDraft";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useNow } from "../../hooks/useNow";
 import { chatDraftName, latestLineOf } from "../../utils/chatWording";
 import { formatAge } from "../../utils/format";
@@ -14,6 +15,7 @@ import { Avatar, CountBadge, Icon, Text } from "../kit";
 export const ConversationRow = memo(function ConversationRow({ conversation }) {
     const { id, otherMember, response, unread, lastAt } = conversation;
     const router = useRouter();
+    const isCramped = useIsCramped();
     const age = formatAge(lastAt, useNow());
     const { draft } = useDraft(chatDraftName(id));
     const unsent = useStore(useAccount().outbox, ({ messages }) => {
@@ -35,10 +37,16 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
             onPress={() => router.push(`/chat/${id}`)}
             className={`flex-row items-center gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${unread ? "border-purple-edge bg-card" : "border-line bg-panel"}`}
         >
-            <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} size={52} />
+            {!isCramped && (
+                <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} size={52} />
+            )}
             <View className="flex-1 gap-0.5">
-                <View className="flex-row items-center gap-2">
-                    <Text variant="strong" numberOfLines={1} className="flex-1">
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                    <Text
+                        variant="strong"
+                        numberOfLines={isCramped ? 2 : 1}
+                        className={isCramped ? "w-full" : "flex-1"}
+                    >
                         {name}
                     </Text>
                     <Text variant="caption" tone={unread ? "purple" : "muted"}>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useIsKeyboardOpen } from "../../hooks/useIsKeyboardOpen";
 import { useMember } from "../../hooks/useMember";
 import { MATCH_LOOKS } from "../../utils/matchWording";
@@ -18,6 +19,7 @@ import { BrokenRingNote } from "../rings/BrokenRingNote";
 export function DealPanel({ response }) {
     const router = useRouter();
     const isKeyboardOpen = useIsKeyboardOpen();
+    const mostHeight = useIsCramped() ? "max-h-[42%]" : "max-h-[56%]";
     const member = useMember();
     const [openTask, setOpenTask] = useState(null);
     const { post, ringLeg } = response;
@@ -29,7 +31,7 @@ export function DealPanel({ response }) {
         <>
             {/* With the keyboard open, a small phone has room for this or for the messages. */}
             <View
-                className={`mx-5 mb-2 max-h-[56%] overflow-hidden rounded-3xl border-2 border-line bg-panel ${isKeyboardOpen ? "hidden" : ""}`}
+                className={`mx-5 mb-2 overflow-hidden rounded-3xl border-2 border-line bg-panel ${mostHeight} ${isKeyboardOpen ? "hidden" : ""}`}
             >
                 <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 px-4 py-3">
                     <Pressable
@@ -38,9 +40,9 @@ export function DealPanel({ response }) {
                         onPress={() => router.push(ringLeg ? `/ring/${ringLeg.ringId}` : `/post/${post.id}`)}
                         className="min-h-11 gap-0.5 active:opacity-70"
                     >
-                        <View className="flex-row items-center gap-1.5">
+                        <View className="flex-row flex-wrap items-center gap-1.5">
                             <Icon name={icon} tone={tone} size={14} />
-                            <Text variant="label" tone={tone} className="flex-1">
+                            <Text variant="label" tone={tone} className="max-w-[85%] grow">
                                 {label}
                             </Text>
                             <ResponseStateTag response={response} />

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useServerData } from "../../hooks/useServerData";
-import { formatCount } from "../../utils/format";
+import { formatCount, formatNumber } from "../../utils/format";
 import { Icon, Text } from "../kit";
 
 function Fact({ icon, children }) {
@@ -24,7 +24,7 @@ export function TrackRecord({ memberId }) {
         <View className="gap-1">
             <Fact icon="checkmark-done">{`${formatCount(exchangeCount, "exchange")} completed${partners}`}</Fact>
             {referenceCount > 0 && (
-                <Fact icon="ribbon">{`${wouldDealAgainCount} of ${referenceCount} would deal again`}</Fact>
+                <Fact icon="ribbon">{`${formatNumber(wouldDealAgainCount)} of ${formatNumber(referenceCount)} would deal again`}</Fact>
             )}
         </View>
     );

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { SIDES } from "../../utils/exchangeWording";
+import { formatNumber } from "../../utils/format";
 import { formatMoney } from "../../utils/money";
 import { Card, Text } from "../kit";
 
@@ -32,7 +33,7 @@ function BarPair({ title, figures, format }) {
 export function YearChart({ summary: { year, counts, totals } }) {
     return (
         <Card tone="green" className="gap-5">
-            <BarPair title={`Good turns in ${year}`} figures={counts} format={String} />
+            <BarPair title={`Good turns in ${formatNumber(year)}`} figures={counts} format={formatNumber} />
             {totals.map(({ currency, ...figures }) => (
                 <BarPair
                     key={currency}

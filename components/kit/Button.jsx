@@ -26,7 +26,7 @@ export function Button({
     const isInert = isBusy || isDisabled || Boolean(disabledReason);
     const size = isCompact ? "min-h-11 px-3 py-1.5" : "min-h-14 px-4 py-2";
     return (
-        <View className={`gap-2 ${className}`}>
+        <View className={`max-w-full gap-2 ${className}`}>
             <Pressable
                 role="button"
                 aria-label={label}

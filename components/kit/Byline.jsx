@@ -4,7 +4,7 @@ import { Text } from "./Text";
 /** Short facts with dots between them. It wraps between facts, and clips the dot that would start a line. */
 export function Byline({ parts }) {
     return (
-        <View className="overflow-hidden">
+        <View className="max-w-full overflow-hidden">
             <View className="-ml-4 flex-row flex-wrap">
                 {parts.filter(Boolean).map((fact, index) => (
                     <View key={index} className="max-w-full flex-row">

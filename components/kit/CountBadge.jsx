@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { formatNumber } from "../../utils/format";
 import { Text } from "./Text";
 
 const MOST_SHOWN = 99;
@@ -12,7 +13,7 @@ export function CountBadge({ count, tone = "red", className = "" }) {
             className={`h-5 min-w-5 items-center justify-center rounded-full px-1.5 bg-${tone}-fill ${className}`}
         >
             <Text variant="caption" tone="white" maxFontSizeMultiplier={1.2} numberOfLines={1}>
-                {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+                {count > MOST_SHOWN ? `${formatNumber(MOST_SHOWN)}+` : formatNumber(count)}
             </Text>
         </View>
     );

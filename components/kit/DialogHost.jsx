@@ -1,5 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { useDialogHost } from "../../context/DialogContext";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { Button } from "./Button";
 import { IconTile } from "./IconTile";
 import { Overlay } from "./Overlay";
@@ -25,7 +26,7 @@ export function DialogHost() {
                         {title}
                     </Text>
                     <Text tone="muted" className="text-center">
-                        {message}
+                        {keepLeftToRight(message)}
                     </Text>
                     <View className="mt-4 gap-2 self-stretch">
                         <Button

@@ -9,7 +9,7 @@ export function Heading({ label, title, variant = "heading", hasRule = true, cla
             {label ? (
                 <View className="flex-row items-center gap-2">
                     <View className="h-2 w-2 rounded-full bg-accent" />
-                    <Text variant="label" tone="muted" className="shrink">
+                    <Text variant="label" tone="muted" maxFontSizeMultiplier={1.4} className="shrink">
                         {label}
                     </Text>
                 </View>

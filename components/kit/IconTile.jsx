@@ -1,7 +1,10 @@
 import { View } from "react-native";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Icon } from "./Icon";
 
+/** Decoration, which gives its room to large text. */
 export function IconTile({ icon, tone = "accent", size = 40, isRound = false }) {
+    if (useIsCramped()) return null;
     return (
         <View
             className={`items-center justify-center border bg-${tone}-tint border-${tone}-edge`}

@@ -69,7 +69,9 @@ export function List({
             maintainVisibleContentPosition={false}
             keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
-            ListHeaderComponent={<View className={header ? "gap-4 px-5 py-4" : "h-3"}>{header}</View>}
+            ListHeaderComponent={
+                <View className={header ? "gap-3 px-5 py-3 roomy:gap-4 roomy:py-4" : "h-3"}>{header}</View>
+            }
             ListFooterComponent={
                 <View className="px-5" style={{ paddingBottom: bottomRoom }}>
                     {renderState()}

@@ -4,18 +4,11 @@ import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-/** A message in the page, absent while `message` is. A red one is an error, and is announced. */
-export function Notice({
-    message,
-    title,
-    tone = "accent",
-    icon,
-    actionLabel = "Retry",
-    onAction,
-    className = "",
-}) {
+/** A message in the page, absent while `message` is. A red one, or one that offers Retry, is announced. */
+export function Notice({ message, title, tone = "accent", icon, actionLabel, onAction, className = "" }) {
     const isError = tone === "red";
-    useAnnouncement(isError && message);
+    const offersRetry = Boolean(onAction) && !actionLabel;
+    useAnnouncement((isError || offersRetry) && message);
     if (!message) return null;
     return (
         <View className={`gap-3 rounded-[20px] border p-4 bg-${tone}-tint border-${tone}-edge ${className}`}>
@@ -33,7 +26,12 @@ export function Notice({
                 </View>
             </View>
             {onAction && (
-                <Button variant="secondary" isCompact label={actionLabel} onPress={() => onAction()} />
+                <Button
+                    variant="secondary"
+                    isCompact
+                    label={actionLabel ?? "Retry"}
+                    onPress={() => onAction()}
+                />
             )}
         </View>
     );

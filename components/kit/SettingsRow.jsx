@@ -1,18 +1,20 @@
 import { Switch, View } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Panel } from "./Panel";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 
-const ROW = "min-h-16 flex-row items-center gap-3";
+const ROW = "min-h-16 flex-row flex-wrap content-center items-center gap-3";
 
 function RowWords({ icon, tone, label, detail }) {
+    const isCramped = useIsCramped();
     return (
         <>
             <IconTile icon={icon} tone={tone} />
-            <View className="flex-1">
+            <View className={isCramped ? "shrink grow basis-3/4" : "flex-1"}>
                 <Text variant="strong" tone={tone === "red" ? "red" : "ink"}>
                     {label}
                 </Text>

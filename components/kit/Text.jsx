@@ -17,7 +17,7 @@ const VARIANTS = {
 };
 
 // Headings start large, and at twice the size one word would be wider than a phone.
-const MAX_GROWTH = { display: 1.1, heading: 1.2, headline: 1.4 };
+const MAX_GROWTH = { display: 1.1, heading: 1.2, headline: 1.4, title: 1.6 };
 
 /** All text. `tone` is a palette colour: ink, muted, white, accent, green… `className` is for layout. */
 export function Text({ variant = "body", tone = "ink", className = "", ...props }) {

@@ -2,6 +2,8 @@ import { countCharacters } from "@goodturn/rules/fields";
 import { useState } from "react";
 import { TextInput } from "react-native";
 import { usePalette } from "../../context/PaletteContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
+import { formatNumber } from "../../utils/format";
 import { Field } from "./Field";
 import { Text } from "./Text";
 
@@ -11,7 +13,7 @@ function CharacterCount({ count, max }) {
             variant="caption"
             tone={count > max ? "red" : "muted"}
             className="py-0.5"
-        >{`${count}/${max}`}</Text>
+        >{`${formatNumber(count)}/${formatNumber(max)}`}</Text>
     );
 }
 
@@ -31,6 +33,7 @@ export function TextField({
     const palette = usePalette();
     const [isFocused, setIsFocused] = useState(false);
     const restingBorder = isFocused ? "border-accent" : "border-line";
+    const severalLines = useIsCramped() ? "min-h-52" : "min-h-28";
     const text = value ?? "";
 
     function handleFocus(event) {
@@ -63,7 +66,7 @@ export function TextField({
                 maxFontSizeMultiplier={2}
                 onFocus={handleFocus}
                 onBlur={handleBlur}
-                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none ${multiline ? "min-h-28" : "min-h-14"} ${error ? "border-red" : restingBorder}`}
+                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none ${multiline ? severalLines : "min-h-14"} ${error ? "border-red" : restingBorder}`}
                 {...props}
             />
         </Field>

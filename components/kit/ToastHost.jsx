@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { usePalette } from "../../context/PaletteContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
 
@@ -25,7 +26,7 @@ function ToastCard({ title, message, tone, icon, onPress }) {
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1">
                 <Text variant="strong" numberOfLines={2}>
-                    {title}
+                    {keepLeftToRight(title)}
                 </Text>
                 {message ? (
                     <Text variant="small" tone="muted" numberOfLines={3}>

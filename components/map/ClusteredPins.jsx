@@ -15,8 +15,11 @@ function describeGroup(area, group) {
     return splitsAt ? `${pins.length} posts, ${away}. Zoom in` : `${pins.length} posts at one spot, ${away}`;
 }
 
-/** Pins inside the circle of `area`, the member's point and radius, on a map of this `size`. */
-export function ClusteredPins({ pins, area, size }) {
+/**
+ * Pins inside the circle of `area`, the member's point and radius, on a map of this `size`.
+ * `children` lie on the map while no card does.
+ */
+export function ClusteredPins({ pins, area, size, children }) {
     const map = useRef(null);
     const wholeArea = viewOfCircle(area, size);
     const [view, setView] = useState(wholeArea);
@@ -62,7 +65,7 @@ export function ClusteredPins({ pins, area, size }) {
                 onMarkerPress={handlePress}
                 onPress={handleClose}
             />
-            {openIds.length > 0 && <PinnedPosts ids={openIds} onClose={handleClose} />}
+            {openIds.length > 0 ? <PinnedPosts ids={openIds} onClose={handleClose} /> : children}
         </>
     );
 }

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 import { usePalette } from "../../context/PaletteContext";
+import { formatNumber } from "../../utils/format";
 import { POST_KINDS } from "../../utils/postKinds";
 import { Icon, Text } from "../kit";
 
@@ -47,7 +48,9 @@ export function GroupMark({ pins, isSelected }) {
                 ))}
             </Svg>
             <Text variant="smallStrong" tone={isSelected ? "white" : "ink"} allowFontScaling={false}>
-                {pins.length < 1000 ? pins.length : `${Math.floor(pins.length / 1000)}k`}
+                {pins.length < 1000
+                    ? formatNumber(pins.length)
+                    : `${formatNumber(Math.floor(pins.length / 1000))}k`}
             </Text>
         </View>
     );

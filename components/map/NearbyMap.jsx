@@ -4,7 +4,7 @@ import { useBottomRoom } from "../../context/BottomRoomContext";
 import { useMapPins } from "../../hooks/useMapPins";
 import { useMember } from "../../hooks/useMember";
 import { useTabReselect } from "../../hooks/useTabReselect";
-import { formatCount } from "../../utils/format";
+import { formatCount, formatRadius } from "../../utils/format";
 import { NO_POSTS_YET } from "../../utils/postWording";
 import { Notice, Text } from "../kit";
 import { ClusteredPins } from "./ClusteredPins";
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({ overMap: { pointerEvents: "box-none" } });
 function describePins({ pins, hasMore, isLoading }, radiusKm) {
     if (isLoading) return "Looking for posts…";
     if (pins.length === 0) return NO_POSTS_YET;
-    return `${hasMore ? "The newest " : ""}${formatCount(pins.length, "post")} within ${radiusKm} km`;
+    return `${hasMore ? "The newest " : ""}${formatCount(pins.length, "post")} within ${formatRadius(radiusKm)}`;
 }
 
 /** The feed as a map, under the `filter` row. */
@@ -38,19 +38,20 @@ export function NearbyMap({ type, filter }) {
                         pins={read.pins}
                         area={{ lat, lng, radiusKm }}
                         size={size}
-                    />
-                )}
-                <View className="absolute left-3 right-16 top-3" style={styles.overMap}>
-                    {read.error && read.pins.length === 0 ? (
-                        <Notice tone="grey" message={read.error.message} onAction={read.refresh} />
-                    ) : (
-                        <View className="self-start rounded-[20px] border border-line bg-card px-3.5 py-2">
-                            <Text variant="smallStrong" role="status">
-                                {describePins(read, radiusKm)}
-                            </Text>
+                    >
+                        <View className="absolute left-3 right-16 top-3" style={styles.overMap}>
+                            {read.error && read.pins.length === 0 ? (
+                                <Notice tone="grey" message={read.error.message} onAction={read.refresh} />
+                            ) : (
+                                <View className="self-start rounded-[20px] border border-line bg-card px-3.5 py-2">
+                                    <Text variant="smallStrong" role="status" maxFontSizeMultiplier={1.4}>
+                                        {describePins(read, radiusKm)}
+                                    </Text>
+                                </View>
+                            )}
                         </View>
-                    )}
-                </View>
+                    </ClusteredPins>
+                )}
             </View>
         </View>
     );

@@ -1,7 +1,8 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useServerData } from "../../hooks/useServerData";
+import { formatNumber } from "../../utils/format";
 import { IconButton, LoadingState, Notice, Text } from "../kit";
 import { FeedCard } from "../posts/FeedCard";
 
@@ -24,7 +25,7 @@ export function PinnedPosts({ ids, onClose }) {
 
     return (
         // Google's mark at the foot of the map has to stay in view.
-        <View className="absolute inset-x-2 bottom-9 gap-1.5" style={styles.overMap}>
+        <View className="absolute inset-x-2 bottom-9 top-2 justify-end gap-1.5" style={styles.overMap}>
             <View className="flex-row items-center gap-1.5 px-1" style={styles.overMap}>
                 <IconButton icon="close" label="Close card" onPress={onClose} />
                 {ids.length > 1 && (
@@ -36,7 +37,10 @@ export function PinnedPosts({ ids, onClose }) {
                             tone="ink"
                             onPress={() => step(-1)}
                         />
-                        <Text variant="smallStrong">{`${index + 1} of ${ids.length} here`}</Text>
+                        <Text
+                            variant="smallStrong"
+                            maxFontSizeMultiplier={1.2}
+                        >{`${formatNumber(index + 1)} of ${formatNumber(ids.length)} here`}</Text>
                         <IconButton
                             icon="chevron-forward"
                             label="Next post"
@@ -47,7 +51,9 @@ export function PinnedPosts({ ids, onClose }) {
                     </View>
                 )}
             </View>
-            <PinnedPost id={ids[index]} />
+            <ScrollView alwaysBounceVertical={false} className="grow-0 rounded-[20px]">
+                <PinnedPost id={ids[index]} />
+            </ScrollView>
         </View>
     );
 }

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useConfirmedAction } from "../../hooks/useConfirmedAction";
 import { useIsOffline } from "../../hooks/useIsOffline";
 import { MATCH_LOOKS } from "../../utils/matchWording";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { Card, IconButton, Tag, Text } from "../kit";
 import { PairMatch } from "./PairMatch";
 import { RingMatch } from "./RingMatch";
@@ -39,7 +40,7 @@ export function MatchCard({ post, match }) {
                     />
                 )}
             </View>
-            <Text>{reason}</Text>
+            <Text>{keepLeftToRight(reason)}</Text>
             <Terms post={post} match={match} />
         </Card>
     );

@@ -2,6 +2,7 @@ import { previewOf } from "@goodturn/rules/messages";
 import { REASON_LABELS } from "@goodturn/rules/reports";
 import { View } from "react-native";
 import { formatAge, formatDayAndClock } from "../../utils/format";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { Byline, Icon, Text } from "../kit";
 import { Thumbnails } from "../photos/Thumbnails";
 
@@ -9,7 +10,7 @@ function AttachedMessage({ message, sender, now }) {
     return (
         <View className="mt-1 self-start rounded-2xl rounded-tl-none border border-line bg-panel px-3 py-2">
             <Text variant="caption" tone="muted">
-                {`${sender.displayName} · ${formatDayAndClock(message.sentAt, now)}`}
+                {`${keepLeftToRight(sender.displayName)} · ${formatDayAndClock(message.sentAt, now)}`}
             </Text>
             <Text variant="small" selectable>
                 {previewOf(message)}

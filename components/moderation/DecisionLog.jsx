@@ -1,6 +1,7 @@
 import { DELETED_MEMBER } from "@goodturn/rules/messages";
 import { View } from "react-native";
 import { formatDayAndClock } from "../../utils/format";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { EmptyState, IconTile, LoadingState, PagedList, Panel, Text } from "../kit";
 
 const ACTIONS = {
@@ -19,7 +20,7 @@ function renderEntry({ item: { action, moderator, subject, post, reason, created
         <Panel accessible tabIndex={0} className="flex-row gap-3">
             <IconTile icon={icon} tone={tone} />
             <View className="flex-1 gap-0.5">
-                <Text variant="smallStrong">{`${actor} ${words} ${subject?.businessName ?? DELETED_MEMBER}`}</Text>
+                <Text variant="smallStrong">{`${keepLeftToRight(actor)} ${words} ${subject?.businessName ?? DELETED_MEMBER}`}</Text>
                 {post && <Text variant="small">{`“${post.title}”`}</Text>}
                 {reason ? (
                     <Text variant="small" tone="muted">

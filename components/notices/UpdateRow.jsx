@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../utils/format";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { IconTile, Text } from "../kit";
 
 // The tabs already lie beneath this screen, so it goes back to them and opens no second set.
@@ -21,7 +22,7 @@ export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, cr
         >
             <IconTile {...lookOfSymbol(symbol)} size={44} />
             <View className="flex-1 gap-0.5">
-                <Text variant="strong">{title}</Text>
+                <Text variant="strong">{keepLeftToRight(title)}</Text>
                 <Text variant="small" tone="muted">
                     {body}
                 </Text>

@@ -2,6 +2,7 @@ import { MAX_POST_PHOTOS } from "@goodturn/rules/postFields";
 import { Pressable, ScrollView } from "react-native";
 import { useAccount } from "../../context/StoresContext";
 import { usePhotoPicker } from "../../hooks/usePhotoPicker";
+import { formatNumber } from "../../utils/format";
 import { Field, Icon, Text } from "../kit";
 import { PhotoSourceSheet } from "./PhotoSourceSheet";
 import { PhotoTile } from "./PhotoTile";
@@ -23,7 +24,12 @@ export function PostPhotosField({ value, onChange, error }) {
             label="Photos"
             hint="Optional. The first shows in the feed."
             error={error}
-            aside={<Text variant="small" tone="muted">{`${value.length}/${MAX_POST_PHOTOS}`}</Text>}
+            aside={
+                <Text
+                    variant="small"
+                    tone="muted"
+                >{`${formatNumber(value.length)}/${formatNumber(MAX_POST_PHOTOS)}`}</Text>
+            }
         >
             {value.length > 0 && (
                 <ScrollView

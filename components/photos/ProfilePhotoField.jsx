@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { useAccount } from "../../context/StoresContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { usePhotoPicker } from "../../hooks/usePhotoPicker";
 import { Avatar, Button, Field, IconButton } from "../kit";
 import { PhotoSourceSheet } from "./PhotoSourceSheet";
@@ -7,6 +8,7 @@ import { UploadRing } from "./UploadRing";
 
 export function ProfilePhotoField({ value, onChange, error }) {
     const { uploads } = useAccount().photos;
+    const isCramped = useIsCramped();
     const picker = usePhotoPicker({
         onPicked([photo]) {
             onChange(photo);
@@ -16,7 +18,7 @@ export function ProfilePhotoField({ value, onChange, error }) {
 
     return (
         <Field label="Photo" hint="Optional. Your shopfront, your logo or you." error={error}>
-            <View className="flex-row items-center gap-3">
+            <View className={`flex-row items-center gap-3 ${isCramped ? "flex-wrap" : ""}`}>
                 <View className="overflow-hidden rounded-full">
                     <Avatar photoUrl={value} size={80} />
                     <UploadRing photo={value} name="photo" />

@@ -3,6 +3,7 @@ import Svg, { Circle } from "react-native-svg";
 import { useStore } from "zustand";
 import { usePalette } from "../../context/PaletteContext";
 import { useAccount } from "../../context/StoresContext";
+import { formatNumber } from "../../utils/format";
 import { Icon, Text } from "../kit";
 
 const SIZE = 56;
@@ -55,7 +56,7 @@ export function UploadRing({ photo, name, canRetry = true }) {
                     />
                 </Svg>
             </View>
-            <Text variant="caption" tone="white" allowFontScaling={false}>{`${percent}%`}</Text>
+            <Text variant="caption" tone="white" allowFontScaling={false}>{`${formatNumber(percent)}%`}</Text>
         </View>
     );
 }

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
+import { formatRadius } from "../../utils/format";
 import { POST_KINDS } from "../../utils/postKinds";
 import { NO_POSTS_YET } from "../../utils/postWording";
 import { Button, EmptyState } from "../kit";
@@ -25,7 +26,7 @@ export function EmptyFeed({ type }) {
             icon={`${kind?.icon ?? "storefront"}-outline`}
             tone={kind?.tone}
             message={NO_POSTS_YET}
-            detail={`${idea} Posts within ${radiusKm} km of you will show here.`}
+            detail={`${idea} Posts within ${formatRadius(radiusKm)} of you will show here.`}
         >
             <Button
                 label={action}

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useMember } from "../../hooks/useMember";
 import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../utils/format";
@@ -15,29 +16,31 @@ export function FeedCard({ post, isBrief = false }) {
     const router = useRouter();
     const member = useMember();
     const now = useNow();
+    const isCramped = useIsCramped();
+    const photoSize = isBrief ? "h-14 w-14" : "mb-1 h-16 w-16 roomy:h-[88px] roomy:w-[104px]";
     return (
         <Card
             tone={POST_KINDS[post.type].tone}
             onPress={() => router.push(`/post/${post.id}`)}
-            className="gap-3"
+            className="gap-2 roomy:gap-3"
         >
             <MemberLine
                 member={post.author}
                 details={[describeDistance(member, post), formatAge(post.createdAt, now)]}
                 numberOfLines={2}
             >
-                <PostTypeTag type={post.type} />
-            </MemberLine>
-            <View className="flex-row items-center gap-3">
-                <View className="flex-1 flex-row flex-wrap-reverse items-end gap-x-3 gap-y-1">
-                    <Text variant="title" className="shrink grow basis-[200px]">
-                        {post.title}
-                    </Text>
+                <View className="max-w-full flex-row flex-wrap gap-2">
+                    <PostTypeTag type={post.type} />
                     {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
                 </View>
+            </MemberLine>
+            <View className="flex-row flex-wrap items-center gap-3">
+                <Text variant="title" className={isCramped ? "w-full" : "flex-1"}>
+                    {post.title}
+                </Text>
                 {post.photoUrls.length > 0 && (
                     <View
-                        className={`overflow-hidden rounded-2xl bg-track ${isBrief ? "h-14 w-14" : "mb-1 h-16 w-16 roomy:h-[88px] roomy:w-[104px]"}`}
+                        className={`overflow-hidden rounded-2xl bg-track ${isCramped ? "mb-1 h-32 w-full" : photoSize}`}
                     >
                         <Photo photo={post.photoUrls[0]} />
                     </View>

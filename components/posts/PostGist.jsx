@@ -1,21 +1,27 @@
 import { View } from "react-native";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useNow } from "../../hooks/useNow";
 import { POST_KINDS } from "../../utils/postKinds";
 import { termsOf } from "../../utils/postWording";
 import { Icon, Text } from "../kit";
 
 function SwapSides({ terms }) {
+    const isCramped = useIsCramped();
     return (
         <View className="rounded-2xl bg-blue-tint px-3">
             {terms.map(({ label, value }, index) => (
                 <View
                     key={label}
-                    className={`flex-row gap-2 py-2.5 ${index > 0 ? "border-t border-blue-edge" : ""}`}
+                    className={`flex-row flex-wrap gap-x-2 py-1.5 roomy:py-2.5 ${index > 0 ? "border-t border-blue-edge" : ""}`}
                 >
                     <Text variant="label" tone="blue" className="min-w-14 pt-0.5">
                         {label}
                     </Text>
-                    <Text variant="small" numberOfLines={2} className="flex-1">
+                    <Text
+                        variant="small"
+                        numberOfLines={isCramped ? 3 : 2}
+                        className={isCramped ? "w-full" : "flex-1"}
+                    >
                         {value}
                     </Text>
                 </View>
@@ -31,7 +37,7 @@ export function PostGist({ post }) {
 
     return (
         <>
-            <Text variant="small" tone="muted" numberOfLines={2} className="-mt-2">
+            <Text variant="small" tone="muted" numberOfLines={2} className="-mt-1 roomy:-mt-2">
                 {post.description}
             </Text>
             <View className="flex-row flex-wrap gap-x-4 gap-y-1">

@@ -1,9 +1,10 @@
 import { RADIUS_CHOICES_KM } from "@goodturn/rules/members";
 import { useController } from "react-hook-form";
+import { formatRadius } from "../../utils/format";
 import { FormField, SegmentedControl } from "../kit";
 import { LocationField } from "../places/LocationField";
 
-const RADIUS_OPTIONS = RADIUS_CHOICES_KM.map((km) => ({ value: km, label: `${km} km` }));
+const RADIUS_OPTIONS = RADIUS_CHOICES_KM.map((km) => ({ value: km, label: formatRadius(km) }));
 
 export function NeighbourhoodFields({ control }) {
     const { field, fieldState } = useController({ control, name: "location" });

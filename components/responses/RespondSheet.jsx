@@ -2,6 +2,7 @@ import { POST_LENGTHS } from "@goodturn/rules/postFields";
 import { View } from "react-native";
 import { useResponseForm } from "../../hooks/useResponseForm";
 import { POST_KINDS } from "../../utils/postKinds";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { FormTextField, Sheet, SubmitButton, Text } from "../kit";
 
 const PROMPTS = {
@@ -18,7 +19,7 @@ export function RespondSheet({ post, suggestedOffer, disabledReason, isOpen, onC
         <Sheet title={respondLabel} isOpen={isOpen} onClose={onClose}>
             {post.wantText && (
                 <View className="gap-0.5 rounded-2xl bg-blue-tint px-4 py-3">
-                    <Text variant="smallStrong" tone="blue">{`${displayName} wants`}</Text>
+                    <Text variant="smallStrong" tone="blue">{`${keepLeftToRight(displayName)} wants`}</Text>
                     <Text variant="small" numberOfLines={3}>
                         {post.wantText}
                     </Text>

@@ -2,6 +2,7 @@ import { previewOf } from "@goodturn/rules/messages";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 import { formatDayAndClock } from "../../utils/format";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { Button, Field, Icon, Photo, Text } from "../kit";
 
 const SHOWN_AT_FIRST = 3;
@@ -23,7 +24,7 @@ function MessageChoice({ message, senderName, isChosen, onPress }) {
             />
             <View className="flex-1">
                 <Text variant="caption" tone="muted">
-                    {`${senderName} · ${formatDayAndClock(message.sentAt)}`}
+                    {`${keepLeftToRight(senderName)} · ${formatDayAndClock(message.sentAt)}`}
                 </Text>
                 <Text variant="small" numberOfLines={3}>
                     {previewOf(message)}

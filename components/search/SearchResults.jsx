@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { useBusinesses, usePostSearch } from "../../hooks/useSearch";
+import { formatRadius } from "../../utils/format";
 import { withQuery } from "../../utils/paths";
 import { BusinessRow } from "../directory/BusinessRow";
 import { Button, EmptyState, Section } from "../kit";
@@ -59,7 +60,7 @@ export function SearchResults({ q, filter, onFilter }) {
             empty={
                 <EmptyState
                     icon="search"
-                    message={`No posts for “${q}” within ${radiusKm} km.`}
+                    message={`No posts for “${q}” within ${formatRadius(radiusKm)}.`}
                     detail="Save the search to hear when one appears, or ask your neighbours."
                 >
                     <Button icon="add" label="Write a post" onPress={() => router.push("/post/new")} />

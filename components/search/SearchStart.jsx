@@ -2,6 +2,7 @@ import { CATEGORY_LABELS } from "@goodturn/rules/members";
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 import { useMember } from "../../hooks/useMember";
+import { formatRadius } from "../../utils/format";
 import { withQuery } from "../../utils/paths";
 import { Pill, ScrollBody, Section, SettingsRow } from "../kit";
 import { SavedSearches } from "./SavedSearches";
@@ -18,7 +19,7 @@ export function SearchStart({ onOpenSaved }) {
                 icon="storefront"
                 tone="blue"
                 label="Businesses nearby"
-                detail={`Who does what within ${radiusKm} km`}
+                detail={`Who does what within ${formatRadius(radiusKm)}`}
                 onPress={() => browse(null)}
             />
             <SavedSearches onOpen={onOpenSaved} />

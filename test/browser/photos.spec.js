@@ -50,7 +50,7 @@ test("any picture becomes an upright JPEG under 1 MB, outlives a failed upload, 
     await button(page, "Publish").click();
     await button(page, "Photo 1 of 4").click();
     await button(page, "Next photo").click();
-    await expect(shown(page, "2 / 4")).toBeVisible();
+    await expect(shown(page, "2 of 4")).toBeVisible();
     await expect.poll(() => unsentPhotos(page, author)).toEqual([]);
 });
 

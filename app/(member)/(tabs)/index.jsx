@@ -12,13 +12,14 @@ import { useFeed } from "../../../hooks/useFeed";
 import { useGatheredMatches } from "../../../hooks/useMatches";
 import { useMember } from "../../../hooks/useMember";
 import { useTabList } from "../../../hooks/useTabList";
+import { formatRadius } from "../../../utils/format";
 
 function NearbyList({ type, filter }) {
     const { areaLabel, radiusKm } = useMember();
     const feed = useFeed(type);
     const gathered = useGatheredMatches();
     const refresh = () => Promise.all([feed.refresh(), gathered.refresh()]);
-    const reach = [areaLabel, `Within ${radiusKm} km`].filter(Boolean).join(" · ");
+    const reach = [areaLabel, `Within ${formatRadius(radiusKm)}`].filter(Boolean).join(" · ");
 
     return (
         <List

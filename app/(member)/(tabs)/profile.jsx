@@ -8,7 +8,7 @@ import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour"
 import { SafetySettings } from "../../../components/safety/SafetySettings";
 import { SuspensionNotice } from "../../../components/safety/SuspensionNotice";
 import { useMember } from "../../../hooks/useMember";
-import { formatMonth } from "../../../utils/format";
+import { formatMonth, formatRadius } from "../../../utils/format";
 
 export default function Profile() {
     const router = useRouter();
@@ -33,7 +33,7 @@ export default function Profile() {
                     icon="location"
                     tone="green"
                     label="Location and radius"
-                    detail={[member.areaLabel, `${member.radiusKm} km`].filter(Boolean).join(" · ")}
+                    detail={[member.areaLabel, formatRadius(member.radiusKm)].filter(Boolean).join(" · ")}
                     onPress={open("location")}
                 />
                 <SettingsRow

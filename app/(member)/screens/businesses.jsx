@@ -9,6 +9,7 @@ import { SearchBox } from "../../../components/search/SearchBox";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
 import { useMember } from "../../../hooks/useMember";
 import { useBusinesses, useSettledText } from "../../../hooks/useSearch";
+import { formatRadius } from "../../../utils/format";
 
 export default function BusinessesNearby() {
     const opening = useLocalSearchParams();
@@ -21,7 +22,7 @@ export default function BusinessesNearby() {
 
     return (
         <Screen>
-            <InnerHeader label={`Within ${radiusKm} km`} title="Businesses nearby" />
+            <InnerHeader label={`Within ${formatRadius(radiusKm)}`} title="Businesses nearby" />
             <SearchBox
                 label="Search by name or service"
                 value={text}
@@ -40,7 +41,7 @@ export default function BusinessesNearby() {
                     <>
                         <EmptyState
                             icon="storefront-outline"
-                            message={`No ${q || category ? "such" : "other"} business is listed within ${radiusKm} km.`}
+                            message={`No ${q || category ? "such" : "other"} business is listed within ${formatRadius(radiusKm)}.`}
                             detail="Know one that should be here?"
                         />
                         <InviteNeighbourRow />

@@ -15,6 +15,7 @@ import { useDownload } from "../../../hooks/useDownload";
 import { listPropsOf, usePagedList } from "../../../hooks/usePagedList";
 import { useServerData } from "../../../hooks/useServerData";
 import { useWhyNotNow } from "../../../hooks/useWhyNotWrite";
+import { formatNumber } from "../../../utils/format";
 
 const PATH = "/members/me/exchanges";
 
@@ -33,7 +34,7 @@ function ExportButton({ year }) {
             <Notice tone="red" message={download.error?.message} />
             <Button
                 icon="download-outline"
-                label={`Export ${year} as CSV`}
+                label={`Export ${formatNumber(year)} as CSV`}
                 isBusy={download.isBusy}
                 disabledReason={disabledReason}
                 onPress={() => download.run(file)}
@@ -65,7 +66,10 @@ export default function MyExchanges() {
                             {years.length > 1 && (
                                 <ChoicePills
                                     label="Year"
-                                    options={years.map(({ year }) => ({ value: year, label: String(year) }))}
+                                    options={years.map(({ year }) => ({
+                                        value: year,
+                                        label: formatNumber(year),
+                                    }))}
                                     value={summary.year}
                                     onChange={setChosenYear}
                                 />
