@@ -1,13 +1,14 @@
 import { useServices } from "../context/ServicesContext";
 import { useAction } from "./useAction";
 
-/** An action whose `run({path, name, type, timeout?})` fetches a file and hands it to the member. */
+/** An action whose `run({path, name, type})` fetches a file and hands it to the member. */
 export function useDownload() {
     const { files } = useServices();
     return useAction(
-        async (send, { path, name, type, timeout }) => {
-            const bytes = await send("GET", path, undefined, { fileType: type, timeout });
-            await files.save({ name, type, bytes });
+        async (send, { path, name, type }) => {
+            const { append, offer } = files.create({ name, type });
+            await send("GET", path, undefined, { file: { type, append } });
+            await offer();
         },
         { changes: [] },
     );

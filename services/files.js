@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
@@ -5,13 +6,16 @@ const outgoingFolder = () => new Directory(Paths.cache, "outgoing");
 
 /** The `Files` interface on a phone, whose share sheet offers to save the file or to open it in another app. */
 export const files = {
-    async save({ name, type, bytes }) {
+    create({ name, type }) {
         // The receiving app may read a file after the sheet has closed, so each stays until the next.
         files.clear();
-        const file = new File(outgoingFolder(), name);
+        // In a folder of its own, a download that is cleared halfway fails, and cannot go on without its start.
+        const file = new File(outgoingFolder(), randomUUID(), name);
         file.create({ intermediates: true });
-        file.write(bytes);
-        await shareAsync(file.uri, { mimeType: type, dialogTitle: name });
+        return {
+            append: (bytes) => file.write(bytes, { append: true }),
+            offer: () => shareAsync(file.uri, { mimeType: type, dialogTitle: name }),
+        };
     },
 
     clear() {

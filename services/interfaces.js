@@ -11,7 +11,7 @@
  * @property {object} [body]
  * @property {{uri: string, onProgress: (share: number) => void}} [photo] A file to send in place of a body.
  * @property {string} [idempotencyKey] Makes a repeated create return the first result.
- * @property {string} [fileType] The media type of a file that is expected, and is returned as a Uint8Array.
+ * @property {{type: string, append: (bytes: Uint8Array) => void}} [file] Takes a reply of that media type.
  * @property {number} [timeout] In milliseconds.
  *
  * @typedef {object} Chat The live link. Once connected, it keeps itself up until `disconnect`.
@@ -102,9 +102,12 @@
  *   Opens the share sheet. Closing it without sharing is no failure.
  *
  * @typedef {object} Files
- * @property {(file: {name: string, type: string, bytes: Uint8Array}) => Promise<void>} save
- *   Lets the member keep a file, or send it to another app. Backing out is no failure.
+ * @property {(file: {name: string, type: string}) => OutgoingFile} create
  * @property {() => void} clear Removes the app's own copy of the last one.
+ *
+ * @typedef {object} OutgoingFile
+ * @property {(bytes: Uint8Array) => void} append
+ * @property {() => Promise<void>} offer Lets the member keep it, or send it on. Backing out is no failure.
  *
  * @typedef {() => void} Unsubscribe
  */

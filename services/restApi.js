@@ -3,12 +3,19 @@ import { ApiError, unreachable } from "../utils/apiError";
 
 const USUAL_TIMEOUT = 15 * SECOND;
 
-async function sendJson(url, { fileType, ...init }) {
+async function sendJson(url, { file, ...init }, restartClock) {
     const reply = await fetch(url, init);
     const { status } = reply;
-    return fileType && reply.ok && reply.headers.get("Content-Type")?.startsWith(fileType)
-        ? { status, bytes: new Uint8Array(await reply.arrayBuffer()) }
-        : { status, body: await reply.text() };
+    const isFile = file && reply.ok && reply.headers.get("Content-Type")?.startsWith(file.type);
+    if (!isFile) return { status, body: await reply.text() };
+
+    // In pieces, since years of photos would fit neither in memory nor in one timeout.
+    const reader = reply.body.getReader();
+    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+        restartClock();
+        file.append(piece.value);
+    }
+    return { status, isFile };
 }
 
 /** Runs `send(signal, restartClock)`, and gives up on it when the clock reaches `timeout`. */
@@ -22,9 +29,10 @@ async function exchange(send, timeout) {
 
     try {
         restartClock();
-        const { status, body, bytes } = await send(deadline.signal, restartClock);
-        return { ok: status < 300, status, content: status === 204 ? null : (bytes ?? JSON.parse(body)) };
+        const { status, body, isFile } = await send(deadline.signal, restartClock);
+        return { ok: status < 300, status, content: status === 204 || isFile ? null : JSON.parse(body) };
     } catch {
+        deadline.abort();
         // A reply that is not JSON came from a proxy or a Wi-Fi login page, so it too counts as none.
         throw unreachable();
     } finally {
@@ -37,16 +45,14 @@ export function createRestApi({ serverUrl, sendPhoto }) {
     let currentSession = null;
 
     const sending =
-        (url, { method, headers, body, photo, fileType }) =>
+        (url, { method, headers, body, photo, file }) =>
         (signal, restartClock) => {
             if (!photo)
-                return sendJson(url, {
-                    method,
-                    headers,
-                    signal,
-                    fileType,
-                    body: body && JSON.stringify(body),
-                });
+                return sendJson(
+                    url,
+                    { method, headers, signal, file, body: body && JSON.stringify(body) },
+                    restartClock,
+                );
             // A slow upload may take as long as it needs, so long as it moves.
             function onProgress(share) {
                 restartClock();
@@ -60,15 +66,15 @@ export function createRestApi({ serverUrl, sendPhoto }) {
             currentSession = session;
         },
 
-        async request(method, path, { body, photo, fileType, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
+        async request(method, path, { body, photo, file, idempotencyKey, timeout = USUAL_TIMEOUT } = {}) {
             const session = currentSession;
             const headers = {
-                Accept: fileType ?? "application/json",
+                Accept: file?.type ?? "application/json",
                 ...(session && { Authorization: `Bearer ${session.token}` }),
                 ...(body && { "Content-Type": "application/json" }),
                 ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
             };
-            const send = sending(serverUrl + path, { method, headers, body, photo, fileType });
+            const send = sending(serverUrl + path, { method, headers, body, photo, file });
             const { ok, status, content } = await exchange(send, timeout);
             if (ok) return content;
             if (!content?.error?.code) throw unreachable();

@@ -1,13 +1,7 @@
-import { MINUTE } from "@goodturn/rules/time";
 import { useDownload } from "../../hooks/useDownload";
 import { Notice, SettingsRow } from "../kit";
 
-const FILE = {
-    path: "/members/me/export",
-    name: "goodturn-data.json",
-    type: "application/json",
-    timeout: MINUTE,
-};
+const FILE = { path: "/members/me/export.zip", name: "goodturn-data.zip", type: "application/zip" };
 
 export function DownloadDataRow() {
     const download = useDownload();
@@ -17,7 +11,7 @@ export function DownloadDataRow() {
                 icon="download"
                 tone="green"
                 label="Download my data"
-                detail="A copy, in one file"
+                detail="A copy, with your photos"
                 isBusy={download.isBusy}
                 onPress={() => download.run(FILE)}
             />

@@ -5,9 +5,10 @@ import { sendCode } from "../actions/accounts/codes.js";
 import { signOutEverywhere } from "../actions/accounts/sessions.js";
 import { checkDeletion } from "../actions/deletion/check.js";
 import { requestDeletion, requestDeletionByCode } from "../actions/deletion/request.js";
-import { gatherOwnData } from "../actions/personalData/download.js";
+import { asReadableJson, filesOf, gatherOwnData } from "../actions/personalData/download.js";
 import { answerForm } from "../http/answerForm.js";
 import { replyWithPage } from "../http/replyWithPage.js";
+import { replyWithZip } from "../http/replyWithZip.js";
 import {
     addressPage,
     codePage,
@@ -53,7 +54,17 @@ export const accountRoutes = [
         method: "GET",
         path: "/members/me/export",
         access: "member",
-        handle: async (context, { member }) => JSON.stringify(await gatherOwnData(context, member), null, 2),
+        handle: async (context, { member }) => asReadableJson(await gatherOwnData(context, member)),
+    },
+    {
+        method: "GET",
+        path: "/members/me/export.zip",
+        access: "member",
+        handle: async (context, { member }) => ({
+            name: "goodturn-data.zip",
+            files: filesOf(context, await gatherOwnData(context, member)),
+        }),
+        reply: replyWithZip,
     },
     {
         method: "POST",

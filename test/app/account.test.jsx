@@ -80,10 +80,10 @@ describe("passkeys", () => {
 });
 
 test("Profile saves a copy of the member's data and opens the public pages", async () => {
-    server.reply("GET /members/me/export", { posts: [] });
-    const { services } = await openApp(server, { as: member, url: "/profile" });
+    server.reply("GET /members/me/export.zip", null);
+    const { phone, services } = await openApp(server, { as: member, url: "/profile" });
     await press("Download my data");
-    expect(services.files.save).toHaveBeenCalledWith(expect.objectContaining({ name: "goodturn-data.json" }));
+    expect(phone.offeredFiles).toEqual(["goodturn-data.zip"]);
     await press("Privacy");
     expect(services.openUrl).toHaveBeenCalledWith("https://goodturn.example/privacy");
 });

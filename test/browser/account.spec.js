@@ -1,4 +1,5 @@
-import { json } from "node:stream/consumers";
+import { buffer } from "node:stream/consumers";
+import { strFromU8, unzipSync } from "fflate";
 import { expect, test } from "../support/browser/fixtures.js";
 import { bubble, button, pressTab, shown, signInByEmail } from "../support/browser/steps.js";
 import { join, latestCode, newStreet, startChat } from "../support/members.js";
@@ -55,7 +56,8 @@ test("a member who requests deletion is signed out, and the purge removes their 
         page.waitForEvent("download"),
         button(page, "Download my data").click(),
     ]);
-    expect(await json(await download.createReadStream())).toMatchObject({ posts: [{ title: post.title }] });
+    const files = unzipSync(await buffer(await download.createReadStream()));
+    expect(JSON.parse(strFromU8(files["data.json"]))).toMatchObject({ posts: [{ title: post.title }] });
 
     await button(page, "Request data deletion").click();
     await button(page, "Delete my account").click();

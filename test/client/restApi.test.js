@@ -5,11 +5,14 @@ import { createRestApi } from "../../services/restApi";
 let listener;
 afterEach(() => listener.close().closeAllConnections());
 
-async function apiAnswering(status, body) {
-    listener = createServer((_request, response) => status && response.writeHead(status).end(body));
+async function apiServedBy(answer) {
+    listener = createServer((_request, response) => answer(response));
     await once(listener.listen(0, "127.0.0.1"), "listening");
     return createRestApi({ serverUrl: `http://127.0.0.1:${listener.address().port}` });
 }
+
+const apiAnswering = (status, body) =>
+    apiServedBy((response) => status && response.writeHead(status).end(body));
 
 const refusal = (error) => JSON.stringify({ error });
 const UNREACHABLE = { code: "unreachable", isTemporary: true, isGone: false };
@@ -26,6 +29,19 @@ test.each([200, 401, 404, 502])("a %d page from a proxy or a Wi-Fi login is no v
 test("a server that never answers times out", async () => {
     const api = await apiAnswering(null);
     await expect(api.request("GET", "/posts/1", { timeout: 20 })).rejects.toMatchObject(UNREACHABLE);
+});
+
+test("a file is handed over as it arrives, and one that is cut short fails", async () => {
+    const type = "application/zip";
+    const api = await apiServedBy((response) =>
+        response.writeHead(200, { "Content-Type": type }).write("PK"),
+    );
+    const append = jest.fn(() => listener.closeAllConnections());
+
+    await expect(
+        api.request("GET", "/members/me/export.zip", { file: { type, append } }),
+    ).rejects.toMatchObject(UNREACHABLE);
+    expect(Buffer.concat(append.mock.calls.flat()).toString()).toBe("PK");
 });
 
 test.each([

@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { strFromU8, unzipSync } from "fflate";
 import { hashOfEmail } from "../../server/actions/hashes.js";
 import { PERSONAL_DATA } from "../../server/actions/personalData/tables.js";
 import { liveAFullLife } from "../support/fullLife.js";
+import { joinStreet } from "../support/members.js";
+import { download, upload } from "../support/photos.js";
 import { serverForFile } from "../support/serverForFile.js";
 import { photoFilesOf, tableNames, tablesHolding } from "../support/traces.js";
 
@@ -27,6 +30,22 @@ test("a download fills every section, with no one else's words and no secret", a
         JSON.stringify(data),
         new RegExp(`${theirMark}|${neighbour.email}|Hash"|publicKey|"dismiss"`),
     );
+});
+
+test("the archive holds the data and the member's own photos, and is cut short if the store fails", async (t) => {
+    const [member, neighbour] = await joinStreet(server, 2);
+    const [url] = await Promise.all([upload(server, member), upload(server, neighbour)]);
+    const headers = { Authorization: `Bearer ${member.token}` };
+    const fetchArchive = async () =>
+        (await fetch(`${server.url}/members/me/export.zip`, { headers })).arrayBuffer();
+
+    const { "data.json": json, ...files } = unzipSync(new Uint8Array(await fetchArchive()));
+    const [photo] = JSON.parse(strFromU8(json)).photos;
+    const { bytes } = await download(server, member, url);
+    assert.deepEqual(files, { [`photos/${photo.id}.jpg`]: new Uint8Array(bytes) });
+
+    t.mock.method(server.context.photoStore, "read", () => Promise.reject(new Error("The disk has gone.")));
+    await assert.rejects(fetchArchive());
 });
 
 test("after a purge, no table and no photo file holds anything of the member but their request", async () => {

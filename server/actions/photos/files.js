@@ -18,5 +18,9 @@ export const writeFiles = ({ photoStore }, id, files) =>
 
 export const removeFiles = ({ photoStore }, id) => forEachSize((size) => photoStore.remove(keyOf(id, size)));
 
-export const readFile = ({ photoStore }, id, size) =>
-    photoStore.read(keyOf(id, size)).catch(refuseAsUnavailable);
+/** The JPEG, or null if the store has lost it. */
+export async function readFile({ log, photoStore }, id, size) {
+    const jpeg = await photoStore.read(keyOf(id, size)).catch(refuseAsUnavailable);
+    if (!jpeg) log.error({ photoId: id }, "The photo store has lost a file");
+    return jpeg;
+}

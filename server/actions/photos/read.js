@@ -14,7 +14,6 @@ export async function readPhoto(context, { session, member }, { id, size }) {
     if (!photo) throw notFound("photo");
 
     const jpeg = await readFile(context, id, size);
-    if (jpeg) return jpeg;
-    context.log.error({ photoId: id }, "The photo store has lost a file");
-    throw notFound("photo");
+    if (!jpeg) throw notFound("photo");
+    return jpeg;
 }

@@ -20,9 +20,11 @@ export function createFakePhone() {
     const events = createEmitter();
     const storage = createMemoryStorage();
     const line = { isUp: true };
+    const offeredFiles = [];
 
     return {
         line,
+        offeredFiles,
         setOnline(isOnline) {
             line.isUp = isOnline;
             events.emit("change", isOnline);
@@ -33,7 +35,10 @@ export function createFakePhone() {
             storage,
             ...createFakePhotos(),
             keychain: createStorageKeychain(storage),
-            files: { save: jest.fn(async () => {}), clear: jest.fn() },
+            files: {
+                create: ({ name }) => ({ append: () => {}, offer: async () => void offeredFiles.push(name) }),
+                clear: jest.fn(),
+            },
             newId: randomUUID,
             sha256: async (text) => hash("sha256", text),
             haptics: { tap: jest.fn(), success: jest.fn() },

@@ -40,6 +40,7 @@ export default [
     { route: "GET /.well-known/assetlinks.json", outcomes: ANYONE },
     { route: "POST /auth/sign-out-everywhere", outcomes: ANY_SESSION },
     { route: "GET /members/me/export", outcomes: ANY_MEMBER },
+    { route: "GET /members/me/export.zip", outcomes: ANY_MEMBER },
     { route: "POST /deletion-requests", outcomes: ANY_SESSION },
     {
         route: "GET /deletion-checks/:memberId/:signature",
