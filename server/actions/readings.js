@@ -50,7 +50,7 @@ const rereadBatch = (db, reading) =>
             transaction,
         });
         const rows = records.map((record) => ({ id: record.id, ...readingOf(reading, record) }));
-        if (rows.length > 0) await updateRows(db[reading.model], rows, transaction);
+        await updateRows(db[reading.model], rows, transaction);
         return rows.length;
     });
 

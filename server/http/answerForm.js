@@ -1,7 +1,8 @@
 import { promisify } from "node:util";
+import { STATUS_BY_CODE } from "@goodturn/rules/refusals";
 import express from "express";
 import { parseInput } from "../errors.js";
-import { explainFailure, STATUS_BY_CODE } from "./failures.js";
+import { explainFailure } from "./failures.js";
 
 const readForm = promisify(express.urlencoded({ limit: "2kb" }));
 

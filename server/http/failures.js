@@ -1,27 +1,6 @@
-import { refusal } from "@goodturn/rules/refusals";
+import { refusal, STATUS_BY_CODE } from "@goodturn/rules/refusals";
 import { isOutage } from "../db/outage.js";
 import { invalid, Refusal } from "../errors.js";
-
-export const STATUS_BY_CODE = {
-    invalid: 400,
-    wrong_code: 400,
-    signed_out: 401,
-    own_post: 403,
-    already_responded: 403,
-    accept_limit: 403,
-    suspended: 403,
-    not_allowed: 403,
-    profile_required: 403,
-    account_deleting: 403,
-    not_found: 404,
-    wrong_state: 409,
-    confirmation_required: 409,
-    too_large: 413,
-    unsupported_image: 415,
-    rate_limited: 429,
-    server_error: 500,
-    unavailable: 503,
-};
 
 const TOO_LARGE = refusal("too_large", "That is too much to send at once.");
 const UNAVAILABLE = refusal("unavailable", "Goodturn is unavailable just now. Please try again in a moment.");

@@ -1,8 +1,9 @@
 import { STATUS_CODES } from "node:http";
+import { STATUS_BY_CODE } from "@goodturn/rules/refusals";
 import { authenticate } from "../actions/accounts/sessions.js";
 import { notFound, refuseIf } from "../errors.js";
 import { bearerTokenOf, whyNoProfile } from "../http/access.js";
-import { explainFailure, STATUS_BY_CODE } from "../http/failures.js";
+import { explainFailure } from "../http/failures.js";
 import { whyNotAdmit } from "../http/transport.js";
 
 // A browser cannot set a header on the handshake, so it offers the subprotocols "bearer, TOKEN".

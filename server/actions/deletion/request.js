@@ -5,6 +5,7 @@ import { redeemCode } from "../accounts/codes.js";
 import { lockAccount } from "../accounts/lockAccount.js";
 import { signOutEverywhere } from "../accounts/sessions.js";
 import { changeStatus } from "../members/changeStatus.js";
+import { lockMembers } from "../members/lockMember.js";
 import { endLiveResponses } from "../responses/endLiveResponses.js";
 import { lapseRingsOfMember } from "../rings/follow.js";
 
@@ -37,10 +38,7 @@ export const requestDeletion = (context, memberId) =>
             (await db.DeletionRequest.findOne({ where: { memberId }, transaction })) ??
             (await db.DeletionRequest.create({ memberId, requestedAt: clock.now() }, { transaction }));
 
-        const member = await db.Member.findByPk(memberId, {
-            lock: transaction.LOCK.NO_KEY_UPDATE,
-            transaction,
-        });
+        const [member] = await lockMembers(context, [memberId], transaction);
         if (member) await withdrawMember(context, member, transaction);
         await signOutEverywhere(context, memberId, transaction);
         return pick(request, ["id", "memberId", "requestedAt", "state"]);

@@ -7,15 +7,11 @@ import { spendAllowance } from "../allowances.js";
 import { createOnce } from "../createOnce.js";
 import { endLiveResponses } from "../responses/endLiveResponses.js";
 import { lapseRingsBetween } from "../rings/follow.js";
+import { lockMembers } from "./lockMember.js";
 
 /** Holds both rows, so that neither can respond to the other meanwhile. */
-async function lockPair({ db }, member, otherId, transaction) {
-    const pair = await db.Member.findAll({
-        where: { id: [member.id, otherId] },
-        order: ["id"],
-        lock: transaction.LOCK.NO_KEY_UPDATE,
-        transaction,
-    });
+async function lockPair(context, member, otherId, transaction) {
+    const pair = await lockMembers(context, [member.id, otherId], transaction);
     if (hasLeft(pair.find(({ id }) => id === otherId))) throw notFound("member");
 }
 

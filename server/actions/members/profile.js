@@ -8,6 +8,7 @@ import { MEMBER_READING, readingOf } from "../readings.js";
 import { claimPhotos } from "../photos/attach.js";
 import { withAreaLabel } from "../places/withAreaLabel.js";
 import { directoryChoiceAfter } from "../search/directory.js";
+import { lockMembers } from "./lockMember.js";
 
 export async function readProfile(context, member) {
     const { db, settings } = context;
@@ -40,11 +41,10 @@ async function blurEarlierPosts(context, authorId, transaction) {
 export async function saveProfile(context, { accountId: id }, changes) {
     const { db, clock, events } = context;
     const saved = await db.transaction(async (transaction) => {
-        const locked = { lock: transaction.LOCK.NO_KEY_UPDATE, transaction };
         // Two first saves have no member row to queue on, so they queue on the account's.
         await lockStayingAccount(context, id, transaction);
-        const member =
-            (await db.Member.findByPk(id, locked)) ?? db.Member.build({ id, createdAt: clock.now() });
+        const [known] = await lockMembers(context, [id], transaction);
+        const member = known ?? db.Member.build({ id, createdAt: clock.now() });
 
         const { lat, lng, atHome, notifyPrefs, acceptsRules, inDirectory, ...fields } = {
             ...truePlaceOf(member),

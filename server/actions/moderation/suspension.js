@@ -6,12 +6,13 @@ import { notFound, refuseIf } from "../../errors.js";
 import { hasLeft } from "../../presenters/members.js";
 import { presentSubject } from "../../presenters/reports.js";
 import { changeStatus } from "../members/changeStatus.js";
+import { lockMembers } from "../members/lockMember.js";
 import { recordDecision } from "./recordDecision.js";
 
 /** The member whom a decision is about, held so that two moderators take turns. They may be leaving. */
-export async function lockSubject({ db }, moderator, id, transaction) {
+export async function lockSubject(context, moderator, id, transaction) {
     refuseIf(whyNotJudge(moderator, id));
-    const subject = await db.Member.findByPk(id, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+    const [subject] = await lockMembers(context, [id], transaction);
     if (!subject) throw notFound("member");
     return subject;
 }

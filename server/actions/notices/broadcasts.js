@@ -5,8 +5,9 @@ import { DAY, earlier } from "@goodturn/rules/time";
 import { NEIGHBOURS_TO_TELL } from "../../db/queries/neighbourhood.js";
 import { tryToSpend } from "../allowances.js";
 import { isInFeeds } from "../posts/listed.js";
+import { hurryJob } from "./hurryJob.js";
 import { NOTICE_KINDS } from "./kinds/index.js";
-import { hurryJob, recordNotices } from "./record.js";
+import { recordNotices } from "./record.js";
 
 /** The kinds that are mailed, with what a post becomes once its author has reached the limit. */
 const RATIONED = {

@@ -1,19 +1,10 @@
 import { DAY, later } from "@goodturn/rules/time";
 import { RECORD_NOTICES } from "../../db/queries/notices.js";
+import { hurryJob } from "./hurryJob.js";
 import { NOTICE_KINDS } from "./kinds/index.js";
 
 // Longer than a post lives, so that a `onceKey` holds for as long as its subject does.
 const NOTICE_LIFETIME = 90 * DAY;
-
-/**
- * Starts a scheduled job early. It is queued after the commit so that requests never wait on one another
- * for the job's row. If that fails, the job's next tick finds the same work.
- */
-export function hurryJob({ jobs, log }, name, transaction) {
-    transaction.afterCommit(() =>
-        jobs.add({ name, key: name }).catch((err) => log.warn({ err }, "A job waits for its next tick")),
-    );
-}
 
 function rowOf(notice, now) {
     const { toggle, needsToggle, isMailOnly, mail } = NOTICE_KINDS[notice.kind];

@@ -1,7 +1,8 @@
 import { Op } from "sequelize";
 import { whereNotBlocked } from "../../db/conditions.js";
-import { updateTogether } from "../../db/updateTogether.js";
+import { updateRows } from "../../db/queries/updateRows.js";
 import { notFound } from "../../errors.js";
+import { pick } from "../../presenters/pick.js";
 import { keepEntries } from "../exchanges/entries.js";
 import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
@@ -66,28 +67,40 @@ function countsOf({ responses }) {
     return { acceptedCount: count("accepted"), pendingCount: count("pending") };
 }
 
+// All that the state table can change.
+const RESPONSE_PROGRESS = ["id", "state", "endReason", "authorConfirmed", "responderConfirmed"];
+const POST_PROGRESS = ["id", "stage", "acceptedCount", "pendingCount"];
+
+async function storeResponses(context, updates, transaction) {
+    const responses = updates.map(({ response, changes }) => response.set(changes));
+    const rows = responses.map((response) => pick(response, RESPONSE_PROGRESS));
+    await updateRows(context.db.Response, rows, transaction);
+    for (const response of responses) announceResponse(context, response, transaction);
+}
+
+/** Stores each deal's post at its `stage`, with its responses counted afresh. */
+async function storePosts(context, outcomes, transaction) {
+    for (const { deal, stage = deal.post.stage } of outcomes) {
+        if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);
+        deal.post.set({ stage, ...countsOf(deal) });
+    }
+    const rows = outcomes.map(({ deal }) => pick(deal.post, POST_PROGRESS));
+    await updateRows(context.db.Post, rows, transaction);
+}
+
 /** Stores outcomes of the state table, each `{deal, stage, updates}`, and tells those whom they concern. */
 export async function settleDeals(context, outcomes, transaction) {
-    const { Post, Response } = context.db;
     const updates = outcomes.flatMap(({ deal, updates }) => updates.map((update) => ({ ...update, deal })));
-    const moves = outcomes.filter(({ deal, stage }) => stage !== deal.post.stage);
-    const noLongerOpen = moves.map(({ deal }) => deal.post).filter(({ stage }) => stage === "open");
+    const noLongerOpen = outcomes
+        .filter(({ deal, stage }) => deal.post.stage === "open" && stage !== "open")
+        .map(({ deal }) => deal.post);
 
-    const responseRows = updates.map(({ response, changes }) => ({ row: response, changes }));
-    await updateTogether(Response, responseRows, transaction);
-    for (const { response } of updates) announceResponse(context, response, transaction);
-
+    await storeResponses(context, updates, transaction);
     await keepEntries(context, updates, transaction);
     await noticeResponseUpdates(context, updates, transaction);
     await lapseRingsOfPosts(context, noLongerOpen, transaction);
     await followLegs(context, updates, transaction);
-
-    const postRows = outcomes.map(({ deal, stage }) => ({
-        row: deal.post,
-        changes: { stage, ...countsOf(deal) },
-    }));
-    await updateTogether(Post, postRows, transaction);
-    for (const { deal, stage } of moves) announcePost(context, deal, stage, transaction);
+    await storePosts(context, outcomes, transaction);
 }
 
 export const settleDeal = (context, deal, outcome, transaction) =>
@@ -104,7 +117,7 @@ const conversationOf = ({ id, postId, postAuthorId, responderId, offerText, crea
 
 /** Adds a pending response, with its conversation, for each `{deal, ...fields}`, and returns them. */
 export async function addResponses(context, additions, transaction) {
-    const { Conversation, Post, Response } = context.db;
+    const { Conversation, Response } = context.db;
     const rows = additions.map(({ deal: { post, now }, ...fields }) => ({
         ...fields,
         postId: post.id,
@@ -115,8 +128,7 @@ export async function addResponses(context, additions, transaction) {
     await Conversation.bulkCreate(responses.map(conversationOf), { returning: false, transaction });
     additions.forEach(({ deal }, index) => deal.responses.push(responses[index]));
 
-    const postRows = additions.map(({ deal }) => ({ row: deal.post, changes: countsOf(deal) }));
-    await updateTogether(Post, postRows, transaction);
+    await storePosts(context, additions, transaction);
     for (const response of responses) announceResponse(context, response, transaction);
     return responses;
 }

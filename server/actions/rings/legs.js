@@ -3,24 +3,19 @@ import { whyNotAct, whyNotRespond } from "@goodturn/rules/responses";
 import { seatAfter } from "@goodturn/rules/rings";
 import { accepting } from "@goodturn/rules/transitions";
 import { refuseIf } from "../../errors.js";
+import { lockMembers } from "../members/lockMember.js";
 import { addResponses, lockDeals, settleDeals } from "../responses/deal.js";
 
 export const RING_IMPOSSIBLE = wrongState("This ring is no longer possible.");
 
-/** Holds the seats' members and then their posts, each in id order, and returns both by id. */
+const byId = (records, idOf) => new Map(records.map((record) => [idOf(record), record]));
+
+/** Holds the seats' members and then their posts, and returns both by id. */
 export async function lockSeats(context, seats, transaction) {
-    const members = await context.db.Member.findAll({
-        where: { id: seats.map(({ memberId }) => memberId) },
-        order: ["id"],
-        lock: transaction.LOCK.NO_KEY_UPDATE,
-        transaction,
-    });
-    const postIds = seats.map(({ postId }) => postId);
-    const deals = await lockDeals(context, postIds, transaction);
-    return {
-        deals: new Map(deals.map((deal) => [deal.post.id, deal])),
-        members: new Map(members.map((member) => [member.id, member])),
-    };
+    const idsOf = (field) => seats.map((seat) => seat[field]);
+    const members = await lockMembers(context, idsOf("memberId"), transaction);
+    const deals = await lockDeals(context, idsOf("postId"), transaction);
+    return { members: byId(members, ({ id }) => id), deals: byId(deals, ({ post }) => post.id) };
 }
 
 /** A leg is the giver's response to the receiver's post. One that is already pending there serves as it. */

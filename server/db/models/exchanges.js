@@ -25,16 +25,15 @@ export function defineExchanges(sequelize) {
     });
     Handover.belongsTo(Response, { as: "response", foreignKey: "responseId" });
 
-    const Valuation = sequelize.define("Valuation", {
+    sequelize.define("Valuation", {
         ...proposal(),
         currency: TEXT,
         // From the proposer's side.
         given: minorUnits(),
         received: minorUnits(),
     });
-    Valuation.belongsTo(Response, { as: "response", foreignKey: "responseId" });
 
-    const ExchangeEntry = sequelize.define("ExchangeEntry", {
+    sequelize.define("ExchangeEntry", {
         id: primaryId(),
         memberId: UUID,
         otherId: UUID,
@@ -48,7 +47,6 @@ export function defineExchanges(sequelize) {
         currency: TEXT,
         completedAt: DATE,
     });
-    ExchangeEntry.belongsTo(Member, { as: "other", foreignKey: "otherId" });
 
     const Reference = sequelize.define(
         "Reference",

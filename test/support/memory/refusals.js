@@ -1,23 +1,12 @@
 import { messagesByField } from "@goodturn/rules/fields";
+import { STATUS_BY_CODE } from "@goodturn/rules/refusals";
 import { ApiError } from "../../../utils/apiError";
 
-const STATUSES = {
-    invalid: 400,
-    wrong_code: 400,
-    signed_out: 401,
-    not_found: 404,
-    wrong_state: 409,
-    confirmation_required: 409,
-    too_large: 413,
-    unsupported_image: 415,
-    rate_limited: 429,
-    unavailable: 503,
-    unreachable: 0,
-};
+const STATUSES = { ...STATUS_BY_CODE, unreachable: 0 };
 
 /** The error that the real API gives for a code. Throw it from a route, or pass it to `server.reply`. */
 export const apiError = (code, message = `Refused: ${code}.`, details) =>
-    new ApiError(STATUSES[code] ?? 403, { code, message, ...details });
+    new ApiError(STATUSES[code], { code, message, ...details });
 
 export function refuseIf(refusal) {
     if (refusal) throw apiError(refusal.code, refusal.message);
