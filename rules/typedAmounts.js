@@ -1,4 +1,5 @@
 import { decimalsOf, toDecimal } from "./money.js";
+import { plainFigures } from "./plainFigures.js";
 
 // Amounts as people type them. With no `locale`, the phone's own applies. Its habits are read from formatted
 // samples, because Hermes has no `formatToParts` on iOS.
@@ -8,23 +9,13 @@ const OTHER_MARK = { ".": ",", ",": "." };
 // What stands before the figure, the figure, and what follows it. "12,-" is a round sum.
 const TYPED_AMOUNT = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(?:[.,][-–]*)?(\D*)$/;
 
-/** Puts a locale's own digits, marks and spaces into ASCII. */
-function plain(text, locale) {
-    const digits = [...(9876543210).toLocaleString(locale, { useGrouping: false })].reverse();
-    return [...text.normalize("NFKC")]
-        .map((character) => (digits.includes(character) ? digits.indexOf(character) : character))
-        .join("")
-        .replace(/[\u061c\u200e\u200f]/g, "")
-        .replace(/[٫٬’]/g, (mark) => ({ "٫": ".", "٬": ",", "’": "'" })[mark]);
-}
-
-const decimalMarkOf = (locale) => plain((1.5).toLocaleString(locale), locale)[1];
+const decimalMarkOf = (locale) => plainFigures((1.5).toLocaleString(locale), locale)[1];
 
 const signIn = (text) => text.replace(/[\d\s.,]/g, "").toUpperCase();
 
 function isSignOf(currency, text, locale) {
     const sample = (tag, currencyDisplay) =>
-        plain((1).toLocaleString(tag, { style: "currency", currency, currencyDisplay }), tag);
+        plainFigures((1).toLocaleString(tag, { style: "currency", currency, currencyDisplay }), tag);
     return [locale, "en"].some((tag) =>
         ["symbol", "narrowSymbol", "code"].some((display) => signIn(sample(tag, display)) === signIn(text)),
     );
@@ -45,7 +36,7 @@ export const writeAmount = (minorUnits, currency, locale) =>
 
 /** `{minorUnits}` or `{problem}`. The locale's way of writing comes first, and the other where only it makes sense. */
 export function readAmount(typed, currency, locale) {
-    const [, before, figure, after] = TYPED_AMOUNT.exec(plain(typed, locale)) ?? [];
+    const [, before, figure, after] = TYPED_AMOUNT.exec(plainFigures(typed, locale)) ?? [];
     const mark = decimalMarkOf(locale);
     const [local, foreign] = [mark, OTHER_MARK[mark]].map((each) => figure && splitAt(each, figure));
     const reading = local ?? foreign;

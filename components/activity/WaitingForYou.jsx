@@ -4,7 +4,9 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { usePagedList } from "../../hooks/usePagedList";
+import { formatNumber } from "../../utils/format";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
+import { keepLeftToRight } from "../../utils/textDirection";
 import { Button, Section, SettingsRow } from "../kit";
 
 // On a shorter screen, a second task would push the member's posts out of sight.
@@ -36,7 +38,7 @@ export function WaitingForYou() {
                     <Button
                         variant="quiet"
                         isCompact
-                        label={isWhole ? "Fewer" : `${tasks.length - shownAtFirst} more`}
+                        label={isWhole ? "Fewer" : `${formatNumber(tasks.length - shownAtFirst)} more`}
                         aria-expanded={isWhole}
                         onPress={() => setIsWhole(!isWhole)}
                     />
@@ -46,7 +48,7 @@ export function WaitingForYou() {
                 <SettingsRow
                     key={id}
                     {...TASKS[kind]}
-                    detail={`${businessName} · ${title}`}
+                    detail={`${keepLeftToRight(businessName)} · ${title}`}
                     onPress={() => router.push(`/chat/${responseId}`)}
                 />
             ))}

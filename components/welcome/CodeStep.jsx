@@ -1,3 +1,4 @@
+import { plainFigures } from "@goodturn/rules/plainFigures";
 import { CODE_DIGITS, CODE_LIFETIME, codeCheckSchema } from "@goodturn/rules/signIn";
 import { MINUTE } from "@goodturn/rules/time";
 import { zodResolver } from "@hookform/resolvers/zod";
@@ -26,7 +27,7 @@ export function CodeStep({ email, onChangeAddress }) {
 
     // A pasted code may come with spaces or words around it.
     function handleChange(text) {
-        const code = text.replace(/\D/g, "").slice(0, CODE_DIGITS);
+        const code = plainFigures(text).replace(/\D/g, "").slice(0, CODE_DIGITS);
         const isNew = code !== getValues("code");
         setValue("code", code);
         // Only a changed code is sent unasked, since each wrong try brings its end nearer.

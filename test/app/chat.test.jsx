@@ -86,6 +86,9 @@ test("text stays in the box when it is too long, or the phone cannot store it", 
     const app = await openChat();
     type("x".repeat(2002));
     expect(screen.getByText("Too long by 2 characters.")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "This message is too long to send.",
+    );
     expect(button("Send")).toBeDisabled();
 
     jest.spyOn(app.services.storage, "setItem").mockRejectedValue(new Error("disk full"));

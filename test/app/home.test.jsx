@@ -1,7 +1,7 @@
 import { later, MINUTE } from "@goodturn/rules/time";
 import { LegendList } from "@legendapp/list";
-import { fireEvent, screen } from "@testing-library/react-native";
-import { RefreshControl } from "react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Dimensions, RefreshControl } from "react-native";
 import { button, choose, press } from "../support/app/gestures";
 import { apiError, createMemoryServer, openApp, passTime } from "../support/app/openApp";
 import { PROFILE } from "../support/memory/neighbours";
@@ -87,6 +87,30 @@ test("food leaves the feed at its best-before time, even offline", async () => {
     expect(await screen.findByText(EMPTY)).toBeOnTheScreen();
 });
 
+test("a refresh that fails is announced, and leaves the posts in view", async () => {
+    const { title } = ben.post();
+    await openApp(server, { as: ada });
+    server.reply("GET /posts", apiError("unavailable", "Try again shortly."));
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), "refresh");
+    await passTime();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Try again shortly.");
+    expect(screen.getByText(title)).toBeOnTheScreen();
+});
+
+test("a swap's sides take the card's whole width once the text is doubled", async () => {
+    const { offerText } = ben.post();
+    await openApp(server, { as: ada });
+    const usual = Dimensions.get("window");
+    const resize = (changes) => act(() => Dimensions.set({ window: { ...usual, ...changes } }));
+    const isFullWidth = () => screen.getByText(offerText).props.className.includes("w-full");
+
+    resize({ width: 320, fontScale: 1 });
+    expect(isFullWidth()).toBe(false);
+    resize({ width: 390, fontScale: 2 });
+    expect(isFullWidth()).toBe(true);
+    resize({});
+});
+
 test("shows outlines until the first page comes", async () => {
     server.reply("GET /posts", () => new Promise(() => {}));
     await openApp(server, { as: ada });
@@ -99,6 +123,7 @@ test("a failure is not taken for an empty street, and Retry mends it", async () 
     const mend = server.reply("GET /posts", apiError("unavailable", "Goodturn is busy."));
     await openApp(server, { as: ada });
     expect(screen.getByText("Goodturn is busy.")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("Goodturn is busy.");
     expect(screen.queryByText(EMPTY)).toBeNull();
 
     mend();

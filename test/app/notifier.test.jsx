@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { createLocalNotifier } from "../../dev/app/localNotifier";
 import { createMemoryServer, openApp, passTime } from "../support/app/openApp";
 
@@ -24,6 +25,22 @@ test("a response, an acceptance and a message each raise a notice, which opens t
     fireEvent.press(screen.getByText("Tuesday?"));
     await passTime();
     expect(app.pathname()).toBe(`/chat/${chat.id}`);
+});
+
+test.each([
+    ["with", services],
+    ["without", undefined],
+])("%s a Notifier, a message for another chat is announced once", async (_, handedIn) => {
+    const ada = server.addMember();
+    const chat = ben.respond(ada.post());
+    const app = await openApp(server, { as: ada, url: "/profile", services: handedIn });
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await app.meanwhile(() => ben.say(chat, "Tuesday?"));
+    await app.meanwhile(() => ada.say(chat, "From my other phone"));
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+        [expect.stringContaining("Tuesday?")],
+    ]);
 });
 
 test("no notice tells of the open chat, of the member's own words, or of a topic that is switched off", async () => {
