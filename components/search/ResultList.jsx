@@ -14,7 +14,9 @@ const WHILE_OFFLINE = {
     ),
 };
 
-export const NearSpellings = ({ q }) => <Notice tone="grey" message={`Showing spellings close to “${q}”.`} />;
+export const NearResults = ({ q }) => (
+    <Notice tone="grey" message={`Showing what comes closest to “${q}”.`} />
+);
 
 /** A List of results, which returns to its top whenever `asked` changes. */
 export function ResultList({ asked, ...list }) {

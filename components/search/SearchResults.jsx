@@ -7,7 +7,7 @@ import { BusinessRow } from "../directory/BusinessRow";
 import { Button, EmptyState, Section } from "../kit";
 import { FeedCard } from "../posts/FeedCard";
 import { FeedFilter } from "../posts/FeedFilter";
-import { NearSpellings, ResultList } from "./ResultList";
+import { NearResults, ResultList } from "./ResultList";
 import { SaveSearchButton } from "./SaveSearchButton";
 
 const BUSINESSES_SHOWN = 2;
@@ -36,7 +36,7 @@ export function SearchResults({ q, filter, onFilter }) {
     const { radiusKm } = useMember();
     const { isApproximate, ...posts } = usePostSearch(q, filter);
     const businesses = useBusinesses({ q });
-    // A business with a near spelling must not stand above posts that fit exactly.
+    // A business that only comes close must not stand above posts that fit exactly.
     const isOutranked = businesses.isApproximate && posts.items.length > 0 && !isApproximate;
     const hasBusinesses = businesses.items.length > 0 && !isOutranked;
     const isAllApproximate = hasBusinesses && businesses.isApproximate;
@@ -48,12 +48,12 @@ export function SearchResults({ q, filter, onFilter }) {
             renderItem={({ item }) => <FeedCard post={item} />}
             header={
                 <>
-                    {isAllApproximate && <NearSpellings q={q} />}
+                    {isAllApproximate && <NearResults q={q} />}
                     {hasBusinesses && <NearestBusinesses q={q} businesses={businesses.items} />}
                     <Section title="Posts">
                         <FeedFilter value={filter} onChange={onFilter} />
                         <SaveSearchButton search={{ q, type: filter === "all" ? null : filter }} />
-                        {isApproximate && !isAllApproximate && <NearSpellings q={q} />}
+                        {isApproximate && !isAllApproximate && <NearResults q={q} />}
                     </Section>
                 </>
             }

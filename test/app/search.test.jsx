@@ -55,7 +55,7 @@ test("offline it says so, and searches once the phone is back", async () => {
 
     await app.setOnline(true);
     await screen.findByRole("button", { name: /Café chairs/ });
-    expect(screen.getByText("Showing spellings close to “chiars”.")).toBeOnTheScreen();
+    expect(screen.getByText("Showing what comes closest to “chiars”.")).toBeOnTheScreen();
 });
 
 test("a search is saved with its type, opened again and removed", async () => {

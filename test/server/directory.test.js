@@ -34,6 +34,7 @@ test("businesses are found by category, name, service and trade", async () => {
     const ledgers = await business("Nair & Co", "professional", "Bookkeeping and payroll");
     const pipes = await business("Hartnell Plumbing", "trades", "");
     const cafe = await business("Zoë's Café", "food", "Breakfasts");
+    const birds = await business("Talon", "other", "Falconry displays");
 
     for (const [query, ...expected] of [
         ["category=trades", pipes],
@@ -42,6 +43,9 @@ test("businesses are found by category, name, service and trade", async () => {
         ["q=hartnell bookkeeper"],
         ["q=books&category=food"],
         ["q=fix a leaking tap", pipes],
+        ["q=Someone to mend the dripping tap in my bookkeeping office", pipes],
+        ["q=Falconry at our open day", birds],
+        ["q=A simple website for my café"],
         ["q=hartnel", pipes],
         ["q=hratnell", pipes],
         ["q=zoe cafe", cafe],

@@ -4,7 +4,7 @@ import { BusinessRow } from "../../../components/directory/BusinessRow";
 import { CategoryFilter } from "../../../components/directory/CategoryFilter";
 import { DirectorySwitch } from "../../../components/directory/DirectorySwitch";
 import { EmptyState, InnerHeader, LoadingState, Screen } from "../../../components/kit";
-import { NearSpellings, ResultList } from "../../../components/search/ResultList";
+import { NearResults, ResultList } from "../../../components/search/ResultList";
 import { SearchBox } from "../../../components/search/SearchBox";
 import { InviteNeighbourRow } from "../../../components/sharing/InviteNeighbour";
 import { useMember } from "../../../hooks/useMember";
@@ -35,7 +35,7 @@ export default function BusinessesNearby() {
                 asked={`${category} ${q}`}
                 estimatedItemSize={120}
                 renderItem={({ item }) => <BusinessRow business={item} />}
-                header={q ? isApproximate && <NearSpellings q={q} /> : !wasListed && <DirectorySwitch />}
+                header={q ? isApproximate && <NearResults q={q} /> : !wasListed && <DirectorySwitch />}
                 skeleton={<LoadingState isCompact />}
                 empty={
                     <>

@@ -4,6 +4,7 @@ import * as z from "zod";
 import { badCursor, pageOf } from "../../db/paging.js";
 import { DIRECTORY_PAGE, DIRECTORY_SEARCH } from "../../db/queries/directory.js";
 import { isInDirectory, presentCard, truePlaceOf } from "../../presenters/members.js";
+import { forgivingQueryOf, gistQueryOf } from "../../trades/search/query.js";
 import { lookUp } from "./lookUp.js";
 
 const FIRST_PAGE = "-1_00000000-0000-0000-0000-000000000000";
@@ -28,7 +29,7 @@ export function listBusinesses({ db }, member, { q, category, cursor = FIRST_PAG
         const { items, nextCursor } = pageOf(rows, limit, (last) => `${last.km}_${last.id}`);
         return { items: items.map(presentCard), nextCursor };
     }
-    return q ? lookUp(q, cells, find) : find();
+    return q ? lookUp(q, cells, find, [forgivingQueryOf, gistQueryOf]) : find();
 }
 
 /**

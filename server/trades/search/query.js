@@ -9,6 +9,9 @@ import { correctionsOf, openingsNear } from "./typos.js";
 // Each correction costs a look in the index, and a long search could have hundreds.
 const MAX_WORDS_CORRECTED = 5;
 
+// Two words are more often a name and a trade, where the name is the point.
+const MIN_SENTENCE_WORDS = 3;
+
 const joined = (operator) => (operands) => `(${[...new Set(operands)].join(operator)})`;
 const allOf = joined(" & ");
 const anyOf = joined(" | ");
@@ -55,6 +58,19 @@ export function queryOf(text, { isTyping = true, forgives = () => false } = {}) 
         tokensOf(text, (word) => (forgives(word) ? respell(word) : word)),
     );
     return anyOf([byWords, allOf([...tradeTermsOf(wanted, "want").map(quoted), ...beyond.map(formsOf)])]);
+}
+
+export const forgivingQueryOf = (text) => queryOf(text, { forgives: () => true });
+
+/** What a sentence asks for, without its detail: the website in "a simple website for my café". */
+export function gistQueryOf(text) {
+    if (wordsOf(text).length < MIN_SENTENCE_WORDS) return null;
+    const wanted = classify(text, "want");
+    const subjects = [
+        ...tradeTermsOf(wanted, "want").map((term) => [term]),
+        ...wanted.words.map((stems) => stems.split(" ")),
+    ];
+    return subjects.length > 0 ? anyOf(subjects.map((terms) => allOf(terms.map(quoted)))) : null;
 }
 
 /** A saved search raises notices, so it is stricter: "car" is a whole word, and does not stand for "carpet". */
