@@ -92,7 +92,8 @@ export function useDraftForm({
 
     return {
         control: form.control,
-        submit: (onInvalid) => form.handleSubmit(handleValid, onInvalid)(),
+        setValue: form.setValue,
+        submit: () => form.handleSubmit(handleValid)(),
         discard,
         hasDraft: Boolean(draft),
         isRestored,

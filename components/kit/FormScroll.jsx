@@ -1,15 +1,15 @@
-import { useImperativeHandle, useRef } from "react";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
+import { RevealContext } from "../../context/RevealContext";
 
 // Room for the line of hint or error beneath a field.
 const MARGIN = 40;
 
 /** A ScrollView that keeps the field being typed in on the screen when the keyboard shortens it. */
-export function FormScroll({ ref, className, children, ...props }) {
+export function FormScroll({ className, children, ...props }) {
     const scroller = useRef(null);
     const content = useRef(null);
     const view = useRef({ top: 0, field: null });
-    useImperativeHandle(ref, () => scroller.current);
 
     function handleFocus(event) {
         // A field in a sheet is no business of the page behind it.
@@ -22,6 +22,12 @@ export function FormScroll({ ref, className, children, ...props }) {
             const y = Math.min(top, top + height + MARGIN - layout.height);
             if (y > view.current.top) scroller.current?.scrollTo({ y, animated: false });
         });
+    }
+
+    function reveal(field) {
+        field.measureLayout(content.current, (_left, top) =>
+            scroller.current?.scrollTo({ y: Math.max(0, top - MARGIN) }),
+        );
     }
 
     return (
@@ -40,7 +46,7 @@ export function FormScroll({ ref, className, children, ...props }) {
                 onBlur={({ target }) => target === view.current.field && (view.current.field = null)}
                 className={className}
             >
-                {children}
+                <RevealContext value={reveal}>{children}</RevealContext>
             </View>
         </ScrollView>
     );

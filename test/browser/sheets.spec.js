@@ -29,3 +29,13 @@ test("a sheet keeps its field in view as room shrinks, and drags shut with its t
     await button(page, "Report post").click();
     await expect(note).toHaveValue("Half a thought");
 });
+
+test("a refused Publish scrolls to a missing date, though it takes no focus", async ({ server, openApp }) => {
+    const [cafe] = await joinStreet(server, 1);
+    const page = await openApp(cafe, { path: "/post/new?type=share", viewport: { width: 320, height: 640 } });
+    await page.getByRole("radio", { name: "Food" }).click();
+    for (const label of ["Title", "Quantity", "Description"])
+        await page.getByLabel(label).fill("Four pots of soup");
+    await button(page, "Publish").click();
+    await expect(page.getByRole("alert").filter({ hasText: /^Choose a best-before time/ })).toBeInViewport();
+});

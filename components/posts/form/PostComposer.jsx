@@ -1,5 +1,3 @@
-import { POST_LENGTHS } from "@goodturn/rules/postFields";
-import { useRef } from "react";
 import { useDialog } from "../../../context/DialogContext";
 import { useAccount } from "../../../context/StoresContext";
 import { useDraftForm } from "../../../hooks/useDraftForm";
@@ -42,12 +40,6 @@ export function PostComposer({
         restore: original && withoutDatesOf(original),
         resolver: resolvePost,
     });
-    const body = useRef(null);
-
-    // A text field in error takes the focus. The other inputs that can be wrong end the page.
-    function handleInvalid(errors) {
-        if (!Object.keys(errors).some((name) => name in POST_LENGTHS)) body.current?.scrollToEnd();
-    }
 
     async function handleDiscard() {
         if (await confirm(DISCARD_QUESTION)) form.discard();
@@ -55,7 +47,6 @@ export function PostComposer({
 
     return (
         <InnerScreen
-            ref={body}
             label={form.hasDraft ? "Draft saved" : "For your neighbours"}
             title={title}
             footer={
@@ -65,7 +56,7 @@ export function PostComposer({
                         action={form}
                         label={submitLabel}
                         disabledReason={disabledReason}
-                        onPress={() => form.submit(handleInvalid)}
+                        onPress={form.submit}
                     />
                 </>
             }
@@ -78,7 +69,7 @@ export function PostComposer({
                     actionLabel="Discard draft"
                     onAction={handleDiscard}
                 />
-                <PostFields control={form.control} isTypeFixed={isTypeFixed} />
+                <PostFields form={form} isTypeFixed={isTypeFixed} />
                 {form.hasDraft && !form.isRestored && (
                     <Button
                         variant="quiet"

@@ -1,5 +1,5 @@
 import { POST_LENGTHS } from "@goodturn/rules/postFields";
-import { useController, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { urgentNeededBy } from "../../../utils/deadlines";
 import { ITEM_KIND_LOOKS, optionsOf, POST_KINDS, URGENCY_LOOKS } from "../../../utils/postKinds";
 import { FormField, FormTextField, SegmentedControl } from "../../kit";
@@ -33,70 +33,33 @@ function SwapFields({ control }) {
     );
 }
 
-function ItemKindField({ control }) {
-    return (
-        <FormField
-            as={SegmentedControl}
-            control={control}
-            name="itemKind"
-            label="Item category"
-            options={optionsOf(ITEM_KIND_LOOKS)}
-        />
-    );
-}
+// With icons, the three would not fit a small phone.
+const URGENCIES = optionsOf(URGENCY_LOOKS).map(({ icon, ...option }) => option);
 
-function ShareFields({ control }) {
-    const isFood = useWatch({ control, name: "itemKind" }) === "food";
-    return (
-        <>
-            <PostText
-                control={control}
-                name="quantity"
-                label="Quantity"
-                placeholder="How many, or how much"
-            />
-            {isFood && <FoodFields control={control} />}
-        </>
-    );
-}
+function UrgencyField({ form: { control, setValue }, value, onChange }) {
+    const neededBy = useWatch({ control, name: "neededBy" });
 
-function UrgencyField({ control }) {
-    const urgency = useController({ control, name: "urgency" }).field;
-    const neededBy = useController({ control, name: "neededBy" }).field;
-
-    function handleChange(choice) {
-        urgency.onChange(choice);
-        if (choice === "urgent" && !neededBy.value) neededBy.onChange(urgentNeededBy(new Date()));
+    function handleChange(urgency) {
+        onChange(urgency);
+        if (urgency === "urgent" && !neededBy)
+            setValue("neededBy", urgentNeededBy(new Date()), { shouldValidate: true });
     }
 
     return (
         <SegmentedControl
             label="Urgency"
-            options={optionsOf(URGENCY_LOOKS)}
-            hint={urgency.value === "urgent" && "For what can't wait. Neighbours can get it by e-mail."}
-            value={urgency.value}
+            options={URGENCIES}
+            hint={value === "urgent" && "This alerts your neighbours, so keep it for what can't wait."}
+            value={value}
             onChange={handleChange}
         />
     );
 }
 
-function HelpFields({ control }) {
-    return <FormField as={DeadlineField} control={control} name="neededBy" deadline="neededBy" />;
-}
-
-/** A type's `FirstChoice` shapes the rest of the form, so it is made before anything is typed. */
-const TYPES = {
-    swap: { purpose: "Trade your service for a neighbour's, one to one.", OwnFields: SwapFields },
-    share: {
-        purpose: "Give away items or food that you no longer need.",
-        FirstChoice: ItemKindField,
-        OwnFields: ShareFields,
-    },
-    help: {
-        purpose: "Ask the businesses around you for a hand.",
-        FirstChoice: UrgencyField,
-        OwnFields: HelpFields,
-    },
+const PURPOSES = {
+    swap: "Trade your service for a neighbour's, one to one.",
+    share: "Give away items or food that you no longer need.",
+    help: "Ask the businesses around you for a hand.",
 };
 
 const PROMPTS = {
@@ -109,10 +72,12 @@ const PROMPTS = {
     help: { title: "e.g. Help moving a fridge", description: "What needs doing, and how long will it take?" },
 };
 
-export function PostFields({ control, isTypeFixed }) {
+/** The choices that shape the rest of the form come before anything is typed. */
+export function PostFields({ form, isTypeFixed }) {
+    const { control } = form;
     const [type, itemKind] = useWatch({ control, name: ["type", "itemKind"] });
-    const { purpose, FirstChoice, OwnFields } = TYPES[type];
-    const prompts = PROMPTS[type === "share" ? itemKind : type];
+    const isShare = type === "share";
+    const kind = isShare ? itemKind : type;
     return (
         <>
             {!isTypeFixed && (
@@ -122,20 +87,41 @@ export function PostFields({ control, isTypeFixed }) {
                     name="type"
                     label="Type"
                     options={optionsOf(POST_KINDS)}
-                    hint={purpose}
+                    hint={PURPOSES[type]}
                 />
             )}
-            {FirstChoice && <FirstChoice control={control} />}
-            <PostText control={control} name="title" label="Title" placeholder={prompts.title} />
+            {isShare && (
+                <FormField
+                    as={SegmentedControl}
+                    control={control}
+                    name="itemKind"
+                    label="Item category"
+                    options={optionsOf(ITEM_KIND_LOOKS)}
+                />
+            )}
+            {kind === "help" && <FormField as={UrgencyField} control={control} name="urgency" form={form} />}
+            <PostText control={control} name="title" label="Title" placeholder={PROMPTS[kind].title} />
+            {isShare && (
+                <PostText
+                    control={control}
+                    name="quantity"
+                    label="Quantity"
+                    placeholder="How many, or how much"
+                />
+            )}
             <PostText
                 control={control}
                 name="description"
                 label="Description"
-                placeholder={prompts.description}
+                placeholder={PROMPTS[kind].description}
                 multiline
             />
             <FormField as={PostPhotosField} control={control} name="photoUrls" />
-            <OwnFields control={control} />
+            {kind === "swap" && <SwapFields control={control} />}
+            {kind === "food" && <FoodFields control={control} />}
+            {kind === "help" && (
+                <FormField as={DeadlineField} control={control} name="neededBy" deadline="neededBy" />
+            )}
             <FormField as={PostPlaceField} control={control} name="place" />
         </>
     );
