@@ -1,3 +1,4 @@
+import { whyNoPlace } from "@goodturn/rules/postLife";
 import { confirmationFlagOf, standingAt } from "@goodturn/rules/responses";
 
 export const otherPartyOf = ({ member, post, response }) =>
@@ -22,11 +23,13 @@ function describeEnding(endReason, scene) {
     });
 }
 
-/** What a response's state does not say: why it ended, or whose confirmation is missing. */
+/** What a response's state does not say: why it ended or waits, or whose confirmation is missing. */
 export function describeProgress(scene) {
     const { member, post, response, now } = scene;
     const { state, endReason } = standingAt(response, post, now);
     if (endReason) return describeEnding(endReason, scene);
+    if (state === "pending" && member.id === response.responderId && whyNoPlace(post))
+        return `${otherPartyOf(scene)} has accepted someone else, but can still choose you if that falls through.`;
     if (state !== "accepted" || !(response.authorConfirmed || response.responderConfirmed)) return null;
     return response[confirmationFlagOf(member, response)]
         ? `You marked this completed. Waiting for ${otherPartyOf(scene)} to confirm.`

@@ -82,6 +82,13 @@ test("responding is disabled offline and on a matched post, saying why", async (
     expect(screen.getByText("This post has been matched.")).toBeOnTheScreen();
 });
 
+test("a neighbour who is still waiting learns that another was accepted", async () => {
+    const { post } = ben.respond(ada.post());
+    ada.act("accept", server.addMember().respond(post));
+    await openPost(post);
+    expect(screen.getByText(/has accepted someone else/)).toBeOnTheScreen();
+});
+
 test("a post deleted while it is open gives way to an explanation", async () => {
     const { post } = ben.respond(ada.post());
     const app = await openPost(post);

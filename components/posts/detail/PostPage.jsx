@@ -26,6 +26,8 @@ export function PostPage({ post, suggestedOffer }) {
     const responses = usePagedList(`/posts/${post.id}/responses`);
     const scene = { member, post, now };
     const isAuthor = member.id === post.authorId;
+    // The author knows the terms, and has come for the answers.
+    const isAnswered = isAuthor && (post.pendingCount > 0 || responses.items.length > 0);
 
     return (
         <InnerScreen
@@ -47,9 +49,10 @@ export function PostPage({ post, suggestedOffer }) {
             <Gallery photos={post.photoUrls} />
             <PostStory {...scene} />
             {post.remainderId && <RemainderLink remainderId={post.remainderId} />}
+            {isAnswered && <PostResponses {...scene} responses={responses} />}
             <PostTerms {...scene} />
             <PostNotices post={post} isAuthor={isAuthor} />
-            <PostResponses {...scene} responses={responses} />
+            {!isAnswered && <PostResponses {...scene} responses={responses} />}
             {canHaveMatches(member, post, now) && <PostMatches post={post} />}
             <Section title="Posted by">
                 <BusinessCard
