@@ -1,4 +1,4 @@
-import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
+import { act, renderHook } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { ServicesProvider } from "../../../context/ServicesContext";
 import { useSession } from "../../../hooks/useSession";
@@ -10,24 +10,10 @@ import { createScreenServices } from "./screenServices";
 export { apiError } from "../memory/refusals";
 export { createMemoryServer } from "../memory/server";
 
-const PHONE_SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 const FRAME = 50;
 
 /** Lets this much fake time go by, and all that it sets off. */
 export const passTime = (milliseconds = FRAME) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-/** Jest lays nothing out, and a list draws no rows until it knows its size. */
-function keepLayingOutLists(rendered) {
-    const laidOut = new WeakSet();
-    const timer = setInterval(() => {
-        if (screen !== rendered || !rendered.isMounted) return clearInterval(timer);
-        const scrollViews = rendered.UNSAFE_root.findAll((node) => node.type === "RCTScrollView");
-        for (const scrollView of scrollViews.filter((node) => node.props.onLayout && !laidOut.has(node))) {
-            laidOut.add(scrollView);
-            fireEvent(scrollView, "layout", { nativeEvent: { layout: PHONE_SCREEN }, persist: () => {} });
-        }
-    }, FRAME);
-}
 
 async function signInBeforehand(server, phone, member) {
     const clients = createMemoryClients(server);
@@ -72,8 +58,6 @@ export async function openHook(server, useSubject, options) {
 export async function openApp(server, options = {}) {
     const { phone, services, wrapper } = await preparePhone(server, options);
     const rendered = renderRouter("./app", { initialUrl: options.url, wrapper });
-    rendered.isMounted = true;
-    keepLayingOutLists(rendered);
     // Once for the session to be restored, and once for the first screen's lists.
     await passTime();
     await passTime();
@@ -93,7 +77,6 @@ export async function openApp(server, options = {}) {
         meanwhile: change,
         /** Kills the app and starts it again on the same phone. */
         restart({ url: nextUrl } = {}) {
-            rendered.isMounted = false;
             rendered.unmount();
             return openApp(server, { url: nextUrl, phone, services: options.services });
         },

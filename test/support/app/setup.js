@@ -5,6 +5,7 @@ import "react-native-gesture-handler/jestSetup";
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./Modal"));
+jest.mock("react-native/Libraries/Components/ScrollView/ScrollView", () => require("./ScrollView"));
 jest.mock("react-native-maps/src/specs/NativeAirMapsModule", () => ({}));
 
 // The date picker's library itself runs; only Android's dialogs beneath it are stood in for.
