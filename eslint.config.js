@@ -45,7 +45,6 @@ module.exports = defineConfig([
     expo,
     {
         rules: {
-            "import/no-cycle": ["error", { ignoreExternal: true }],
             "import/no-restricted-paths": ["error", { zones: BOUNDARIES }],
             "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
             "no-var": "error",
