@@ -18,6 +18,12 @@ export const PRECISION_LOOKS = {
     },
 };
 
+/** A chosen place in words. Only a saved one that is far from any town has no name. */
+export const describePlace = ({ label, precision }) => ({
+    label: label || "The spot that you saved",
+    detail: PRECISION_LOOKS[precision]?.label,
+});
+
 /** What to tell a member about a rough place, and how to better it. Null for an exact one. */
 export function describeRoughness({ precision, isApproximate }, { hasMap }) {
     const caveat = isApproximate

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useServices } from "../../context/ServicesContext";
-import { describeRoughness } from "../../utils/placeWording";
+import { describePlace, describeRoughness } from "../../utils/placeWording";
 import { Field, Notice, SettingsRow } from "../kit";
 import { AddressSearch } from "./AddressSearch";
 import { DeviceLocationButton } from "./DeviceLocationButton";
@@ -25,14 +25,7 @@ export function LocationField({ label = "Location", hint, value, onChange, error
     return (
         <View className="gap-5">
             <Field label={label} hint={hasPoint ? undefined : hint} error={hasPoint ? undefined : error}>
-                {hasPoint && (
-                    <SettingsRow
-                        icon="location"
-                        tone="green"
-                        label={value.label || "Chosen spot"}
-                        detail={`${value.lat.toFixed(4)}, ${value.lng.toFixed(4)}`}
-                    />
-                )}
+                {hasPoint && <SettingsRow icon="location" tone="green" {...describePlace(value)} />}
                 <Notice tone="amber" message={hasPoint && describeRoughness(value, { hasMap })} />
                 {hasPoint && hasMap && <PinMover place={value} onMoved={handlePlace} />}
                 <DeviceLocationButton failure={failure} onFailure={setFailure} onFound={handlePlace} />

@@ -92,6 +92,9 @@ test("with a map, the pin can be moved to the right spot", async () => {
     await restMapAt({ lat: 51.47, lng: -2.59, zoom: 17 });
     await press("Use this spot");
 
-    expect(screen.getByText("51.4700, -2.5900")).toBeOnTheScreen();
+    expect(screen.getByText("Where you put the pin")).toBeOnTheScreen();
     expect(screen.queryByText(/only the town's centre/)).toBeNull();
+    await press("No", "radio");
+    await press("Save");
+    expect(ada.request("GET", "/members/me")).toMatchObject({ lat: 51.47, lng: -2.59 });
 });

@@ -44,6 +44,7 @@ describe("Profile setup", () => {
         expect(saved()).toBeUndefined();
 
         await choose("Yes, it's my home");
+        expect(screen.getByText(/left out of Businesses nearby.*List my business/)).toBeOnTheScreen();
         await press("Save");
         const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
         expect(saved()).toMatchObject({
@@ -95,7 +96,7 @@ describe("Settings", () => {
         expect(screen.getByRole("radio", { name: "No" })).not.toBeChecked();
     });
 
-    test("an edit survives Back and a failed save", async () => {
+    test("an edit survives Back and a failed save, and the card opens the public page", async () => {
         const app = await openAsMember("/profile");
         await press("Edit profile");
         await fill("Business name", "The Corner");
@@ -107,6 +108,9 @@ describe("Settings", () => {
         await press("Retry");
         expect(saved().businessName).toBe("The Corner");
         expect(app.pathname()).toBe("/profile");
+
+        await press(/See it as neighbours do/);
+        expect(app.pathname()).toBe(`/business/${saved().id}`);
     });
 
     test("a toggle that could not be saved moves back, and Retry changes it alone", async () => {
