@@ -19,9 +19,10 @@ export const explainSuspension = (contactEmail) => [
     `If this is a mistake, write to ${contactEmail}.`,
 ];
 
-export const decisionSchema = z.object({
+export const sanctionSchema = z.object({ reason: text(DECISION_REASON_LENGTH).nullish() });
+
+export const decisionSchema = sanctionSchema.extend({
     action: choice(["hide", "dismiss", "suspend"], "Choose hide, dismiss or suspend."),
-    reason: text(DECISION_REASON_LENGTH).nullish(),
 });
 
 export const whyNotModerate = (member) =>
@@ -33,6 +34,9 @@ export const whyNotJudge = (moderator, subjectId) =>
     moderator.id === subjectId
         ? notAllowed("Another moderator has to decide this, as it is about you.")
         : null;
+
+export const whyNotJudgeReference = (moderator, { authorId, subjectId }) =>
+    whyNotJudge(moderator, authorId) ?? whyNotJudge(moderator, subjectId);
 
 /** A report that was acted on can still lead to the other sanction, but a dismissal is final. */
 export function whyNotDecide(action, { state, targetType }) {

@@ -1,10 +1,12 @@
+import { isModerating } from "@goodturn/rules/moderation";
 import { useBlock } from "../../hooks/useBlocking";
 import { useMember } from "../../hooks/useMember";
 import { describeDistance } from "../../utils/postWording";
 import { BusinessPosts } from "../directory/BusinessPosts";
 import { InviteToPost } from "../directory/InviteToPost";
 import { References } from "../exchanges/References";
-import { InnerScreen, Section, SettingsRow } from "../kit";
+import { InnerScreen, Notice, Section, SettingsRow } from "../kit";
+import { SuspensionButton } from "../moderation/SuspensionButton";
 import { ReportButton } from "../safety/ReportButton";
 import { BusinessCard } from "./BusinessCard";
 
@@ -44,6 +46,17 @@ export function BusinessPage({ business }) {
             <BusinessPosts business={business} />
             <References business={business} />
             {!isOwn && <SafetyRows business={business} />}
+            {!isOwn && isModerating(member) && (
+                <Section title="As a moderator">
+                    <Notice
+                        tone="amber"
+                        icon="pause-circle"
+                        title="Suspended"
+                        message={business.suspensionReason}
+                    />
+                    <SuspensionButton member={business} />
+                </Section>
+            )}
         </InnerScreen>
     );
 }

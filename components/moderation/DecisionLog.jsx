@@ -9,6 +9,7 @@ const ACTIONS = {
     hide: { words: "hid a post by", icon: "eye-off", tone: "red" },
     hide_reference: { words: "hid a reference by", icon: "eye-off", tone: "red" },
     unhide: { words: "restored a post by", icon: "eye", tone: "green" },
+    unhide_reference: { words: "restored a reference by", icon: "eye", tone: "green" },
     dismiss: { words: "dismissed reports about", icon: "checkmark-done", tone: "grey" },
     suspend: { words: "suspended", icon: "pause-circle", tone: "red" },
     reinstate: { words: "lifted the suspension of", icon: "play-circle", tone: "green" },

@@ -6,6 +6,7 @@ import { useMember } from "../../hooks/useMember";
 import { formatDay } from "../../utils/format";
 import { Button, Card, EmptyState, PagedList, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
+import { SuspensionButton } from "./SuspensionButton";
 
 const CAUSES = { reports: "Hidden by reports", moderator: "Hidden by a moderator" };
 
@@ -51,6 +52,7 @@ export function HiddenPosts() {
                     onPress={() => unhide.run(post)}
                 />
             </View>
+            <SuspensionButton member={post.author} />
         </Card>
     );
 

@@ -5,6 +5,9 @@ import { EmptyState, PagedList } from "../kit";
 import { CaseCard } from "./CaseCard";
 import { SanctionSheet } from "./SanctionSheet";
 
+const deciding = (id, action) => (send, words) =>
+    send("PATCH", `/moderation/reports/${id}`, { action, ...words });
+
 const dismissal = ({ id, reports }) => ({
     question: {
         title: `Dismiss ${formatCount(reports.length, "report")}?`,
@@ -12,7 +15,7 @@ const dismissal = ({ id, reports }) => ({
         confirmLabel: "Dismiss",
         icon: "checkmark-done",
     },
-    write: (send) => send("PATCH", `/moderation/reports/${id}`, { action: "dismiss" }),
+    write: deciding(id, "dismiss"),
     done: "Dismissed",
 });
 
@@ -45,6 +48,7 @@ export function ReportQueue() {
                 <SanctionSheet
                     key={`${sanction.action} ${sanction.item.id}`}
                     {...sanction}
+                    write={deciding(sanction.item.id, sanction.action)}
                     onClose={() => setSanction({ ...sanction, isOpen: false })}
                 />
             )}

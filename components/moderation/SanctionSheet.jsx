@@ -1,4 +1,4 @@
-import { DECISION_REASON_LENGTH, decisionSchema, STANDARD_REASONS } from "@goodturn/rules/moderation";
+import { DECISION_REASON_LENGTH, sanctionSchema, STANDARD_REASONS } from "@goodturn/rules/moderation";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { showToast } from "../../utils/toast";
@@ -9,7 +9,7 @@ const WORDING = {
         title: `Hide this ${targetType}?`,
         effect:
             targetType === "reference"
-                ? "It leaves the business page and its score. This can't be undone."
+                ? "It leaves the business page and its score until a moderator unhides it."
                 : "It stays hidden until a moderator unhides it.",
         submitLabel: "Hide",
         done: "Hidden",
@@ -22,14 +22,17 @@ const WORDING = {
     }),
 };
 
-/** Asks for the reason that the member will be given, then hides the queue item's target or suspends its member. */
-export function SanctionSheet({ action, item, isOpen, onClose }) {
+/**
+ * Asks for the reason that the member will be given, which `write(send, {reason})` then sends.
+ * `item` is `{id, subject, targetType?, reason?}`, as in the queue.
+ */
+export function SanctionSheet({ action, item, write, isOpen, onClose }) {
     const { title, effect, submitLabel, done } = WORDING[action](item);
     const form = useDraftForm({
         name: `${action}/${item.id}`,
-        startValues: { action, reason: STANDARD_REASONS[item.reason] },
-        resolver: zodResolver(decisionSchema),
-        write: (send, decision) => send("PATCH", `/moderation/reports/${item.id}`, decision),
+        startValues: { reason: STANDARD_REASONS[item.reason ?? "other"] },
+        resolver: zodResolver(sanctionSchema),
+        write,
         onDone() {
             onClose();
             showToast({ title: done });

@@ -1,3 +1,4 @@
+import { presentPublicReference } from "./exchanges.js";
 import { presentCard } from "./members.js";
 import { pick } from "./pick.js";
 import { presentPost } from "./posts.js";
@@ -31,6 +32,14 @@ export const presentCase = (first, reports, now) => ({
 export const presentHiddenPost = (post, now) => ({
     ...presentPost(post, post.author, now),
     ...pick(post, ["hiddenAt", "hiddenBy"]),
+    author: presentSubject(post.author),
+});
+
+export const presentHiddenReference = (reference) => ({
+    ...presentPublicReference(reference),
+    subjectId: reference.subjectId,
+    subject: presentName(reference.subject),
+    author: presentSubject(reference.author),
 });
 
 export const presentLogEntry = (entry) => ({

@@ -1,9 +1,10 @@
 import { pageQuerySchema } from "@goodturn/rules/fields";
-import { decisionSchema } from "@goodturn/rules/moderation";
+import { decisionSchema, sanctionSchema } from "@goodturn/rules/moderation";
 import { decideReport } from "../actions/moderation/decide.js";
 import { listHiddenPosts, unhidePost } from "../actions/moderation/hiding.js";
 import { listLog, listQueue } from "../actions/moderation/queue.js";
-import { liftSuspension, listSuspendedMembers } from "../actions/moderation/suspension.js";
+import { listHiddenReferences, unhideReference } from "../actions/moderation/references.js";
+import { imposeSuspension, liftSuspension, listSuspendedMembers } from "../actions/moderation/suspension.js";
 
 export const moderationRoutes = [
     {
@@ -35,10 +36,31 @@ export const moderationRoutes = [
     },
     {
         method: "GET",
+        path: "/moderation/hidden-references",
+        access: "moderator",
+        query: pageQuerySchema,
+        handle: (context, { query }) => listHiddenReferences(context, query),
+    },
+    {
+        method: "DELETE",
+        path: "/moderation/hidden-references/:referenceId",
+        access: "moderator",
+        handle: (context, { member, params }) => unhideReference(context, member, params.referenceId),
+    },
+    {
+        method: "GET",
         path: "/moderation/suspensions",
         access: "moderator",
         query: pageQuerySchema,
         handle: (context, { query }) => listSuspendedMembers(context, query),
+    },
+    {
+        method: "PUT",
+        path: "/moderation/suspensions/:memberId",
+        access: "moderator",
+        body: sanctionSchema,
+        handle: (context, { member, params, body }) =>
+            imposeSuspension(context, member, params.memberId, body),
     },
     {
         method: "DELETE",

@@ -55,35 +55,56 @@ test("a moderator hears when a colleague has decided first", async () => {
     expect(screen.getByText("Already decided.")).toBeOnTheScreen();
 });
 
-test("a hiding and a suspension can each be undone", async () => {
+test("the Hidden list can suspend an author, and each hiding and suspension can be undone", async () => {
     const suspended = { ...post.author, suspendedAt: createdAt, suspensionReason: "Deposits." };
     server.reply(
         "GET /moderation/hidden-posts",
         listOf({ ...post, hiddenAt: createdAt, hiddenBy: "moderator" }),
     );
     server.reply("GET /moderation/suspensions", listOf(suspended));
+    const reference = {
+        id: "words",
+        author: post.author,
+        subject: post.author,
+        sentence: "A crook.",
+        createdAt,
+    };
+    server.reply("GET /moderation/hidden-references", listOf(reference));
+    server.reply("PUT /moderation/suspensions/:id", null);
     server.reply("DELETE /moderation/:list/:id", null);
     await openAs("moderator");
 
     await openList("Hidden");
-    await press("Unhide");
-    await pressLast("Unhide");
+    await press("Suspend member");
+    await fill("Reason", "Deposits.");
+    await press("Suspend");
+    expect(writes()).toMatchObject([{ method: "PUT", body: { reason: "Deposits." } }]);
+    for (const kind of ["Posts", "References"]) {
+        await openList(kind);
+        await press("Unhide");
+        await pressLast("Unhide");
+    }
     await openList("Suspended");
     await press("Lift suspension");
     await press("Lift");
     expect(writes().map(({ path }) => path)).toEqual([
+        `/moderation/suspensions/${post.authorId}`,
         `/moderation/hidden-posts/${post.id}`,
+        "/moderation/hidden-references/words",
         `/moderation/suspensions/${post.authorId}`,
     ]);
 });
 
-test("a moderator cannot unhide their own post", async () => {
+test("a moderator cannot unhide their own post, and reads on it why it is hidden", async () => {
     const moderator = server.addMember({ role: "moderator" });
-    const hidden = { ...moderator.post(), hiddenAt: createdAt, hiddenBy: "reports" };
+    const hidden = { ...moderator.post(), isHidden: true, hiddenAt: createdAt, hiddenBy: "moderator" };
+    server.reply("GET /posts/:id", { ...hidden, hiddenReason: "No selling." });
     server.reply("GET /moderation/hidden-posts", listOf(hidden));
     await openApp(server, { as: moderator, url: "/screens/moderation" });
     await openList("Hidden");
     expect(button("Unhide")).toBeDisabled();
+    await press("Open post");
+    expect(await screen.findByText("No selling.")).toBeOnTheScreen();
 });
 
 test("the log still reads once its members have left", async () => {

@@ -21,6 +21,8 @@ const logAbout = async ({ id }) =>
 test("a moderator's Hide outlasts a dismissal, until Unhide, and each step is logged", async () => {
     const { author, responder, post } = await startChat(server);
     await moderator.hide(post, "No alcohol, please.");
+    const reasonFor = async (reader) => (await reader.get(`/posts/${post.id}`)).hiddenReason;
+    assert.deepEqual([await reasonFor(author), await reasonFor(responder)], ["No alcohol, please.", null]);
     server.clock.advance(MINUTE);
     await moderator.decide(await reportPost(responder, post), "dismiss");
     assert.deepEqual([await responder.feed(), await isOnList("hidden-posts", post)], [[], true]);
@@ -92,6 +94,18 @@ test("whoever waits on a suspended member learns at once that no reply can come"
     await socket.next("member");
     assert.deepEqual((await author.get(`/conversations/${response.id}`)).response.silentIds, [responder.id]);
     assert.deepEqual((await author.act(response, "decline")).silentIds, []);
+});
+
+test("a moderator can suspend with no report, once, and only moderators see it on the card", async () => {
+    const [member, neighbour] = await joinStreet(server, 2);
+    const suspend = ({ id }, reason) => moderator.request("PUT", `/moderation/suspensions/${id}`, { reason });
+    assert.equal((await suspend(member, "Deposits.")).body.status, "suspended");
+    await suspend(member, "A repeat.");
+
+    const reasonFor = async (reader) => (await reader.get(`/members/${member.id}`)).suspensionReason;
+    assert.deepEqual([await reasonFor(moderator), await reasonFor(neighbour)], ["Deposits.", undefined]);
+    assert.equal((await logAbout(member)).length, 1);
+    await assertRefused(suspend(moderator), 403, "not_allowed");
 });
 
 test("a post whose reports led to a suspension stays hidden after it", async () => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "@goodturn/rules/time";
 import { assertRefused } from "../support/caller.js";
-import { acceptedChat, complete, dealBetween, partOf, refer } from "../support/exchanges.js";
+import { acceptedChat, complete, dealAndRefer, partOf, refer } from "../support/exchanges.js";
 import { joinStreet } from "../support/members.js";
 import { block, joinAsModerator, reportOn } from "../support/moderation.js";
 import { kindsOf } from "../support/notices.js";
@@ -15,12 +15,6 @@ const sentencesOn = async (subject, viewer = subject) =>
 const recordOf = (member) => member.get(`/members/${member.id}/track-record`);
 const tryReference = (member, chat) =>
     member.request("PUT", partOf(chat, "reference"), { wouldDealAgain: false, sentence: "Second thoughts." });
-
-async function dealAndRefer(author, responder, wouldDealAgain, sentence) {
-    const chat = await complete(await dealBetween(author, responder));
-    await refer(author, chat, true);
-    return (await refer(responder, chat, wouldDealAgain, sentence)).ownReference;
-}
 
 test("neither reference can be read, by any route, until both are in", async () => {
     const chat = await acceptedChat(server);
@@ -72,7 +66,7 @@ test("repeat deals count once, and blocking a critic leaves the score alone", as
     assert.deepEqual(await sentencesOn(ada, friend), ["Never again.", "Best."]);
 });
 
-test("a reported reference is hidden only by a moderator whom it is not about", async () => {
+test("a reported reference is hidden, and unhidden, only by a moderator whom it is not about", async () => {
     const [subject, moderator] = [await joinAsModerator(server), await joinAsModerator(server)];
     const [critic, ...friends] = await joinStreet(server, 3);
     const reference = await dealAndRefer(subject, critic, false, "A crook.");
@@ -90,4 +84,15 @@ test("a reported reference is hidden only by a moderator whom it is not about", 
     await moderator.decide(report, "hide");
     assert.deepEqual([await sentencesOn(subject), (await recordOf(subject)).referenceCount], [[], 0]);
     assert.equal((await kindsOf(critic))[0], "reference_hidden");
+
+    const list = "/moderation/hidden-references";
+    const [hidden] = await moderator.getAll(list);
+    assert.deepEqual(
+        [hidden.sentence, hidden.author.id, hidden.subject.id],
+        ["A crook.", critic.id, subject.id],
+    );
+    await assertRefused(subject.request("DELETE", `${list}/${hidden.id}`), 403, "not_allowed");
+    await moderator.delete(`${list}/${hidden.id}`);
+    assert.deepEqual([await sentencesOn(subject), await moderator.getAll(list)], [["A crook."], []]);
+    assert.ok((await kindsOf(critic)).includes("reference_restored"));
 });

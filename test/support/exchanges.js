@@ -40,3 +40,10 @@ export async function agree(chat, part, terms) {
 
 export const refer = (member, chat, wouldDealAgain, sentence = "On time and friendly.") =>
     member.put(partOf(chat, "reference"), { wouldDealAgain, sentence });
+
+/** A completed deal with both references in. Returns the responder's. */
+export async function dealAndRefer(author, responder, wouldDealAgain, sentence) {
+    const chat = await complete(await dealBetween(author, responder));
+    await refer(author, chat, true);
+    return (await refer(responder, chat, wouldDealAgain, sentence)).ownReference;
+}

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { ChoicePills, EmptyState, InnerHeader, Screen } from "../../../components/kit";
 import { DecisionLog } from "../../../components/moderation/DecisionLog";
-import { HiddenPosts } from "../../../components/moderation/HiddenPosts";
+import { HiddenContent } from "../../../components/moderation/HiddenContent";
 import { ReportQueue } from "../../../components/moderation/ReportQueue";
 import { SuspendedMembers } from "../../../components/moderation/SuspendedMembers";
 import { useMember } from "../../../hooks/useMember";
@@ -11,7 +11,7 @@ import { optionsOf } from "../../../utils/postKinds";
 
 const VIEWS = {
     queue: { label: "Queue", Content: ReportQueue },
-    hidden: { label: "Hidden", Content: HiddenPosts },
+    hidden: { label: "Hidden", Content: HiddenContent },
     suspended: { label: "Suspended", Content: SuspendedMembers },
     log: { label: "Log", Content: DecisionLog },
 };

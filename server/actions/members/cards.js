@@ -1,6 +1,8 @@
+import { isModerating } from "@goodturn/rules/moderation";
 import { whereNotBlocked } from "../../db/conditions.js";
 import { notFound } from "../../errors.js";
 import { hasLeft, presentCard } from "../../presenters/members.js";
+import { presentSubject } from "../../presenters/reports.js";
 
 export async function findVisibleMember({ db }, viewer, id) {
     const member = await db.Member.findOne({ where: { id, ...whereNotBlocked(db, viewer, '"Member".id') } });
@@ -8,5 +10,7 @@ export async function findVisibleMember({ db }, viewer, id) {
     return member;
 }
 
-export const readCard = async (context, viewer, id) =>
-    presentCard(await findVisibleMember(context, viewer, id));
+export async function readCard(context, viewer, id) {
+    const member = await findVisibleMember(context, viewer, id);
+    return isModerating(viewer) ? presentSubject(member) : presentCard(member);
+}

@@ -6,6 +6,7 @@ const NOTICE_BY_ACTION = {
     hide: "post_hidden",
     unhide: "post_restored",
     hide_reference: "reference_hidden",
+    unhide_reference: "reference_restored",
     suspend: "account_suspended",
     reinstate: "account_reinstated",
 };

@@ -1,4 +1,4 @@
-import { whyNotJudge } from "@goodturn/rules/moderation";
+import { STANDARD_REASONS, whyNotJudge } from "@goodturn/rules/moderation";
 import { LIVE_STATES } from "@goodturn/rules/responses";
 import { Op } from "sequelize";
 import { findPage } from "../../db/paging.js";
@@ -43,6 +43,19 @@ export async function suspendMember(context, subject, { moderator, reason }, tra
         transaction,
     );
 }
+
+/** For what a moderator has seen for themselves. Any open reports stay in the queue. */
+export const imposeSuspension = (context, moderator, id, { reason }) =>
+    context.db.transaction(async (transaction) => {
+        const subject = await lockSubject(context, moderator, id, transaction);
+        await suspendMember(
+            context,
+            subject,
+            { moderator, reason: reason || STANDARD_REASONS.other },
+            transaction,
+        );
+        return presentSubject(subject);
+    });
 
 export const liftSuspension = (context, moderator, id) =>
     context.db.transaction(async (transaction) => {

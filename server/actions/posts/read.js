@@ -24,9 +24,20 @@ export async function findVisiblePost(context, member, id, { lock, transaction }
     return post;
 }
 
+/** Responders see that a post is hidden, but not what its author was told. */
+async function hiddenReasonFor({ db }, member, post) {
+    if (post.hiddenBy !== "moderator" || (member.id !== post.authorId && !isModerating(member))) return null;
+    const decision = await db.ModerationEntry.findOne({
+        where: { postId: post.id, action: "hide" },
+        order: [["createdAt", "DESC"]],
+    });
+    return decision?.reason ?? null;
+}
+
 export async function readPost(context, member, id) {
     const post = await findVisiblePost(context, member, id);
-    return presentPost(post, post.author, context.clock.now());
+    const hiddenReason = await hiddenReasonFor(context, member, post);
+    return { ...presentPost(post, post.author, context.clock.now()), hiddenReason };
 }
 
 export const listOwnPosts = ({ db, clock }, member, page) =>

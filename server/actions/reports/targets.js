@@ -2,8 +2,8 @@ import { KIND_SPECIFIC_FIELDS } from "@goodturn/rules/postFields";
 import { hasPassed } from "@goodturn/rules/time";
 import { notFound } from "../../errors.js";
 import { hasLeft } from "../../presenters/members.js";
-import { hideReference } from "../moderation/hideReference.js";
 import { hidePost, liftAutoHide } from "../moderation/hiding.js";
+import { hideReference } from "../moderation/references.js";
 import { findVisiblePost } from "../posts/read.js";
 
 /** How each of the rules' `REPORT_TARGETS` is found, copied and hidden. */

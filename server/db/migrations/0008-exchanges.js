@@ -62,4 +62,5 @@ export const up = ({ sql }) =>
     );
     CREATE INDEX member_references_by_subject ON member_references (subject_id, author_id, created_at, id);
     CREATE INDEX member_references_by_author ON member_references (author_id);
+    CREATE INDEX member_references_hidden ON member_references (created_at DESC, id DESC) WHERE is_hidden;
 `);

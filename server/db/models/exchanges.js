@@ -65,4 +65,5 @@ export function defineExchanges(sequelize) {
         { tableName: "member_references" },
     );
     Reference.belongsTo(Member, { as: "author", foreignKey: "authorId" });
+    Reference.belongsTo(Member, { as: "subject", foreignKey: "subjectId" });
 }

@@ -43,14 +43,6 @@ export const exchangeKinds = {
         symbol: "reference",
         describe: inChat((name) => `${name} left a reference too, so both are showing`),
     },
-    reference_hidden: {
-        symbol: "moderation",
-        describe: ({ details }) => ({
-            title: "A moderator hid a reference that you wrote",
-            body: details.reason,
-            href: "/screens/exchanges",
-        }),
-    },
     remainder_posted: {
         symbol: "response",
         toggle: "responses",

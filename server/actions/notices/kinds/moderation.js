@@ -16,11 +16,21 @@ const aboutAccount = (title, bodyOf, mail) => ({
     mail: { action: "Open Goodturn", ...mail },
 });
 
+const aboutReference = (title, bodyOf) => ({
+    symbol: "moderation",
+    describe: ({ details }) => ({ title, body: bodyOf(details), href: "/screens/exchanges" }),
+});
+
 // None of these has an actor, so none names a moderator or a reporter, and no block can hold one back.
 export const moderationKinds = {
     post_held: aboutPost("Your post is hidden for now", () => "was reported. A moderator will look at it."),
     post_hidden: aboutPost("A moderator hid your post", ({ reason }) => `is no longer shown. ${reason}`),
     post_restored: aboutPost("Your post is back", () => "has been checked and is no longer hidden."),
+    reference_hidden: aboutReference("A moderator hid a reference that you wrote", ({ reason }) => reason),
+    reference_restored: aboutReference(
+        "Your reference is back",
+        () => "It has been checked and is no longer hidden.",
+    ),
     account_suspended: aboutAccount("Your account is suspended", ({ reason }) => reason, {
         stillMatters: ({ member }) => member.status === "suspended",
         content: (_scene, { settings }) => ({ paragraphs: explainSuspension(settings.CONTACT_EMAIL) }),

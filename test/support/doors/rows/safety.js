@@ -1,3 +1,4 @@
+import { dealAndRefer } from "../../exchanges.js";
 import { reportOn, reportPost } from "../../moderation.js";
 import { firstPage } from "../examples.js";
 import { ANY_MEMBER, MODERATORS_ONLY, UNLESS_BLOCKED } from "../outcomes.js";
@@ -9,6 +10,11 @@ const listedAfter = (step) => (scene) => step(scene).then(firstPage);
 const report = ({ responder, post }) => reportPost(responder, post);
 const hide = ({ moderator, post }) => moderator.hide(post);
 const suspend = ({ moderator, author }) => moderator.suspend(author);
+
+async function hideReference({ moderator, author, stranger }) {
+    const reference = await dealAndRefer(stranger, author, false, "A crook.");
+    return moderator.decide(await moderator.post("/reports", reportOn("reference", reference)), "hide");
+}
 
 export default [
     { route: "GET /blocks", example: firstPage, outcomes: ANY_MEMBER },
@@ -43,7 +49,15 @@ export default [
     moderating("DELETE /moderation/hidden-posts/:postId", async (scene) => ({
         params: { postId: (await hide(scene)).targetId },
     })),
+    moderating("GET /moderation/hidden-references", listedAfter(hideReference)),
+    moderating("DELETE /moderation/hidden-references/:referenceId", async (scene) => ({
+        params: { referenceId: (await hideReference(scene)).targetId },
+    })),
     moderating("GET /moderation/suspensions", listedAfter(suspend)),
+    moderating("PUT /moderation/suspensions/:memberId", ({ stranger }) => ({
+        params: { memberId: stranger.id },
+        body: { reason: "Repeated spam" },
+    })),
     moderating("DELETE /moderation/suspensions/:memberId", async (scene) => ({
         params: { memberId: (await suspend(scene)).targetId },
     })),
