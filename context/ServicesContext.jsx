@@ -1,4 +1,4 @@
-import { createContext, useContext } from "react";
+import { createContext, use } from "react";
 import { StoresProvider } from "./StoresContext";
 
 const ServicesContext = createContext(null);
@@ -12,4 +12,4 @@ export function ServicesProvider({ services, children }) {
     );
 }
 
-export const useServices = () => useContext(ServicesContext);
+export const useServices = () => use(ServicesContext);

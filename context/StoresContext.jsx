@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { unstable_serialize as serialize, SWRConfig, useSWRConfig } from "swr";
 import { useStore } from "zustand";
 import { createAppStores } from "../stores/appStores";
@@ -15,7 +15,7 @@ const SWR_OPTIONS = {
     revalidateOnReconnect: false,
 };
 
-export const useStores = () => useContext(StoresContext);
+export const useStores = () => use(StoresContext);
 
 /** The signed-in member's stores: `reads`, `drafts`, `feed`, `outbox` and `threads`. */
 export const useAccount = () => useStore(useStores().session, ({ account }) => account);

@@ -1,4 +1,4 @@
-import { profileSchema } from "@goodturn/rules/members";
+import { placeSchema, profileSchema } from "@goodturn/rules/members";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useAccount } from "../context/StoresContext";
 import { pick } from "../utils/pick";
@@ -6,8 +6,7 @@ import { useDraftForm } from "./useDraftForm";
 import { useSession } from "./useSession";
 
 // The form holds the point and the home answer as one value, since a new point clears the answer.
-const PLACE = { lat: true, lng: true, atHome: true };
-const formSchema = profileSchema.omit(PLACE).extend({ location: profileSchema.pick(PLACE) });
+const formSchema = profileSchema.extend({ location: placeSchema });
 
 const toChanges = ({ location, ...details }) => ({
     ...details,

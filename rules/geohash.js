@@ -1,5 +1,5 @@
 import ngeohash from "ngeohash";
-import { EARTH_RADIUS_KM, toDegrees, toRadians } from "./distance.js";
+import { EARTH_RADIUS_KM, toDegrees, toRadians, wrapLongitude } from "./distance.js";
 
 export const GEOHASH_LENGTH = { coarsest: 4, indexed: 5, home: 6, stored: 9 };
 export const MAX_PREFIXES = 32;
@@ -38,7 +38,7 @@ export function cellsAround(centre, radiusKm, length = GEOHASH_LENGTH.indexed) {
     const rows = cellCentres(centre.lat - latReach, centre.lat + latReach, north - south);
     const columns = cellCentres(centre.lng - lngReach, centre.lng + lngReach, east - west);
     const cells = rows.flatMap((lat) =>
-        columns.map((lng) => geohashOf({ lat, lng: ((lng + 540) % 360) - 180 }, length)),
+        columns.map((lng) => geohashOf({ lat, lng: wrapLongitude(lng) }, length)),
     );
     return [...new Set(cells)];
 }

@@ -41,14 +41,18 @@ function isTimeZone(timeZone) {
     }
 }
 
+export const placeSchema = z.object({
+    lat: latitude,
+    lng: longitude,
+    atHome: z.boolean("Say whether this is your home."),
+});
+
 export const profileSchema = z.object({
     displayName: text(PROFILE_LENGTHS.displayName),
     businessName: text(PROFILE_LENGTHS.businessName),
     category: choice(Object.keys(CATEGORY_LABELS), "Choose a category."),
     servicesOffered: text(PROFILE_LENGTHS.servicesOffered).optional(),
-    lat: latitude,
-    lng: longitude,
-    atHome: z.boolean("Say whether this is your home."),
+    ...placeSchema.shape,
     radiusKm: z.literal(RADIUS_CHOICES_KM, "Choose 1, 3, 5 or 10 km.").optional(),
     photoUrl: photoUrl.nullish(),
     timeZone: text({ max: 64 }).refine(isTimeZone, "Use a time zone such as Europe/London.").optional(),
@@ -57,7 +61,7 @@ export const profileSchema = z.object({
     notifyPrefs: z.partialRecord(choice(Object.keys(DEFAULT_NOTIFY_PREFS)), flag).optional(),
 });
 
-const PLACE_FIELDS = ["lat", "lng", "atHome"];
+const PLACE_FIELDS = Object.keys(placeSchema.shape);
 
 /** Any part of a profile. The place comes whole, since the answer about a home is about that very point. */
 export const profileChangeSchema = profileSchema.partial().superRefine((changes, parse) => {

@@ -4,6 +4,9 @@ import { id, pageQuerySchema, photoUrl, text } from "./fields.js";
 export const MESSAGE_LENGTH = { min: 1, max: 2000 };
 export const DELETED_MEMBER = "Deleted member";
 
+/** What is left of a message once its sender has left. */
+export const LEAVER_MESSAGE = { senderId: null, kind: "text", body: DELETED_MEMBER };
+
 const SEQ_MESSAGE = "Use a message's sequence number.";
 const sequenceNumber = z.int32(SEQ_MESSAGE).min(0);
 

@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { nullIfAbsent } from "../utils/apiError";
 import { unsubscribeAll } from "../utils/emitter";
 import { isUnder } from "../utils/paths";
 import { createAccount } from "./account";
@@ -104,10 +105,7 @@ export function createSessionStore(services) {
         await leave(exit);
     }
 
-    const readMember = () =>
-        api
-            .request("GET", OWN_RECORD)
-            .catch((error) => (error.status === 404 ? null : Promise.reject(error)));
+    const readMember = () => api.request("GET", OWN_RECORD).catch(nullIfAbsent);
 
     const rememberMember = (member) => storage.setItem(SAVED_MEMBER, JSON.stringify(member));
 

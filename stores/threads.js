@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from "@goodturn/rules/fields";
-import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { LEAVER_MESSAGE } from "@goodturn/rules/messages";
 import { createStore } from "zustand";
 import { asApiError } from "../utils/apiError";
 import { isUnder, withQuery } from "../utils/paths";
@@ -10,7 +10,7 @@ const UNKNOWN_THREAD = { messages: [], syncedSeq: null, hasOlder: false };
 
 const pathOf = (conversationId) => `/conversations/${conversationId}/messages`;
 
-const erased = (message) => ({ ...message, senderId: null, kind: "text", body: DELETED_MEMBER });
+const erased = (message) => ({ ...message, ...LEAVER_MESSAGE });
 
 /** Both sets in the server's order, once each. A message that has not changed keeps its identity. */
 function merge(known, arrived) {

@@ -34,3 +34,9 @@ export const asApiError = (cause) =>
     cause instanceof ApiError
         ? cause
         : new ApiError(0, { code: "unexpected", message: "Something went wrong. Try again.", cause });
+
+/** For a `catch`, where it is no failure that the record is absent. */
+export function nullIfAbsent(error) {
+    if (error.status === 404) return null;
+    throw error;
+}

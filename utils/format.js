@@ -1,3 +1,4 @@
+import { decimalsOf, toDecimal } from "@goodturn/rules/money";
 import { DAY, HOUR, MINUTE } from "@goodturn/rules/time";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { isSameYear } from "date-fns/isSameYear";
@@ -51,3 +52,15 @@ export function formatAge(instant, now = new Date()) {
 /** "1 draft", "2 drafts". */
 export const formatCount = (count, one, many = `${one}s`) =>
     `${count.toLocaleString()} ${count === 1 ? one : many}`;
+
+/** "£120.50", to the last minor unit, though the phone's locale may be used to fewer. */
+export function formatMoney(minorUnits, currency) {
+    const digits = decimalsOf(currency);
+    const style = {
+        style: "currency",
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+    };
+    return Number(toDecimal(minorUnits, currency)).toLocaleString(undefined, style);
+}

@@ -1,11 +1,10 @@
-import { EARTH_RADIUS_KM, toDegrees, toRadians } from "@goodturn/rules/distance";
+import { EARTH_RADIUS_KM, toDegrees, toRadians, wrapLongitude } from "@goodturn/rules/distance";
 
 // A view is `{lat, lng, zoom}` in Web Mercator, where the world is 256 points wide at zoom 0.
 
 export const ZOOM = { min: 8, max: 19 };
 
 const worldSize = (zoom) => 256 * 2 ** zoom;
-const wrapped = (lng) => (((lng % 360) + 540) % 360) - 180;
 const northing = (lat) => Math.asinh(Math.tan(toRadians(lat))) / (2 * Math.PI);
 
 export const withinZoomRange = (zoom) => Math.min(ZOOM.max, Math.max(ZOOM.min, zoom));
@@ -15,14 +14,14 @@ export const pointsPerKm = ({ lat, zoom }) =>
 
 /** How far right of and below the view's centre a place is drawn. */
 export const offsetOf = (view, { lat, lng }) => ({
-    x: (wrapped(lng - view.lng) / 360) * worldSize(view.zoom),
+    x: (wrapLongitude(lng - view.lng) / 360) * worldSize(view.zoom),
     y: (northing(view.lat) - northing(lat)) * worldSize(view.zoom),
 });
 
 /** The place that is drawn at an offset from the view's centre. */
 export const placeAt = (view, { x, y }) => ({
     lat: toDegrees(Math.atan(Math.sinh((northing(view.lat) - y / worldSize(view.zoom)) * 2 * Math.PI))),
-    lng: wrapped(view.lng + (x / worldSize(view.zoom)) * 360),
+    lng: wrapLongitude(view.lng + (x / worldSize(view.zoom)) * 360),
 });
 
 /** The view in which a member's circle just fits a map of this size. */

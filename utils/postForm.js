@@ -1,5 +1,5 @@
 import { messagesByField } from "@goodturn/rules/fields";
-import { profileSchema } from "@goodturn/rules/members";
+import { placeSchema } from "@goodturn/rules/members";
 import { MAX_DAYS_AHEAD, POST_TYPES, postSchemaAt } from "@goodturn/rules/postFields";
 import { isAtBusinessOf } from "@goodturn/rules/postPlace";
 import { sameTimeToday } from "./deadlines";
@@ -23,8 +23,6 @@ const BLANK_VALUES = {
     neededBy: null,
     place: null,
 };
-
-const placeSchema = profileSchema.pick({ lat: true, lng: true, atHome: true });
 
 export const placeOf = ({ lat, lng, atHome }) => ({ lat, lng, atHome });
 

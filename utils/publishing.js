@@ -1,5 +1,6 @@
 import { isListed } from "@goodturn/rules/postLife";
 import { hasPassed, HOUR, later } from "@goodturn/rules/time";
+import { nullIfAbsent } from "./apiError";
 import { pick } from "./pick";
 import { placeOf } from "./postForm";
 
@@ -18,11 +19,6 @@ function isCorrectionOf(post, fields, now) {
     return post.type === fields.type && isListed(post, now) && (isRecent || post.title === fields.title);
 }
 
-function nullIfDeleted(error) {
-    if (error.status === 404) return null;
-    throw error;
-}
-
 /**
  * Publishes a draft once, however many replies are lost. If an earlier try went through, changes made
  * since are applied to that post. If they make it another post, the first is returned as `earlierPost`.
@@ -33,8 +29,8 @@ export async function publishOnce(send, member, fields, { key, renewKey }) {
         return { post: await create(key) };
     } catch (error) {
         const earlierPost = error.recordId
-            ? await send("GET", `/posts/${error.recordId}`).catch(nullIfDeleted)
-            : nullIfDeleted(error);
+            ? await send("GET", `/posts/${error.recordId}`).catch(nullIfAbsent)
+            : nullIfAbsent(error);
         return earlierPost && isCorrectionOf(earlierPost, fields, new Date())
             ? { post: await send("PATCH", `/posts/${earlierPost.id}`, withPlace(member, fields)) }
             : { post: await create(renewKey()), earlierPost };

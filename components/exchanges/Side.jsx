@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { SIDES } from "../../utils/exchangeWording";
-import { formatMoney } from "../../utils/money";
+import { formatMoney } from "../../utils/format";
 import { IconTile, Text } from "../kit";
 
 /** One thing given or received, with its value if it has one. */

@@ -6,9 +6,9 @@ import { useAction } from "../../hooks/useAction";
 import { useDraftForm } from "../../hooks/useDraftForm";
 import { useWhyNotWrite } from "../../hooks/useWhyNotWrite";
 import { sidesOf } from "../../utils/exchangeWording";
-import { resolveValuation } from "../../utils/money";
 import { otherPartyOf } from "../../utils/responseWording";
 import { showToast } from "../../utils/toast";
+import { resolveValuation } from "../../utils/valuationForm";
 import { Button, FormTextField, Notice, Sheet, SubmitButton, Text } from "../kit";
 import { Side } from "./Side";
 

@@ -1,7 +1,6 @@
 import { View } from "react-native";
 import { SIDES } from "../../utils/exchangeWording";
-import { formatNumber } from "../../utils/format";
-import { formatMoney } from "../../utils/money";
+import { formatMoney, formatNumber } from "../../utils/format";
 import { Card, Text } from "../kit";
 
 function BarPair({ title, figures, format }) {

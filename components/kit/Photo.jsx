@@ -1,8 +1,12 @@
 import { parsePhotoUrl } from "@goodturn/rules/photos";
+import { Image } from "expo-image";
+import { cssInterop } from "nativewind";
 import { View } from "react-native";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { Icon } from "./Icon";
-import { Image } from "./Image";
+
+// Without this, phones drop the image's class names.
+cssInterop(Image, { className: "style" });
 
 const UNAVAILABLE = (
     <View className="absolute inset-0 items-center justify-center">
@@ -27,6 +31,7 @@ export function Photo({ photo, size = "small", alt = "", contentFit = "cover", w
                 placeholder={thumbhash && { thumbhash }}
                 contentFit={contentFit}
                 placeholderContentFit={contentFit}
+                transition={200}
                 cachePolicy={thumbhash ? "memory-disk" : "memory"}
                 recyclingKey={photo}
                 accessibilityLabel={alt}

@@ -55,7 +55,7 @@ export function SettingsRow({ onPress, isBusy = false, children, ...words }) {
 }
 
 /** The whole row is the switch. The system's own, at its end, only shows the state. */
-export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
+export function SwitchRow({ value, onChange, ...words }) {
     const palette = usePalette();
     return (
         <Panel
@@ -63,7 +63,6 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
             aria-label={words.label}
             aria-checked={Boolean(value)}
             accessibilityHint={words.detail}
-            disabled={isDisabled}
             onPress={() => onChange(!value)}
             className={ROW}
         >
@@ -71,7 +70,6 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...words }) {
             <View aria-hidden inert className="pointer-events-none">
                 <Switch
                     value={value}
-                    disabled={isDisabled}
                     trackColor={{ false: palette["grey-edge"], true: palette["accent-fill"] }}
                     thumbColor={palette.white}
                     activeThumbColor={palette.white}

@@ -1,9 +1,8 @@
 import { countCharacters } from "@goodturn/rules/fields";
 import { useState } from "react";
-import { TextInput } from "react-native";
-import { usePalette } from "../../context/PaletteContext";
 import { useIsCramped } from "../../hooks/useIsCramped";
 import { formatNumber } from "../../utils/format";
+import { BareInput } from "./BareInput";
 import { Field } from "./Field";
 import { Text } from "./Text";
 
@@ -18,33 +17,11 @@ function CharacterCount({ count, max }) {
 }
 
 /** `max` shows a count and cuts nothing off, so pasted text is never lost. Other props go to TextInput. */
-export function TextField({
-    label,
-    hint,
-    error,
-    max,
-    value,
-    multiline,
-    onFocus,
-    onBlur,
-    className,
-    ...props
-}) {
-    const palette = usePalette();
+export function TextField({ label, hint, error, max, value, multiline, className, ...props }) {
     const [isFocused, setIsFocused] = useState(false);
     const restingBorder = isFocused ? "border-accent" : "border-line";
     const severalLines = useIsCramped() ? "min-h-52" : "min-h-28";
     const text = value ?? "";
-
-    function handleFocus(event) {
-        setIsFocused(true);
-        onFocus?.(event);
-    }
-
-    function handleBlur(event) {
-        setIsFocused(false);
-        onBlur?.(event);
-    }
 
     return (
         <Field
@@ -54,19 +31,15 @@ export function TextField({
             aside={max && <CharacterCount count={countCharacters(text)} max={max} />}
             className={className}
         >
-            <TextInput
+            <BareInput
                 aria-label={label}
                 aria-invalid={Boolean(error)}
                 accessibilityHint={error ?? hint}
                 value={text}
                 multiline={multiline}
                 textAlignVertical={multiline ? "top" : "center"}
-                placeholderTextColor={palette.muted}
-                cursorColor={palette.accent}
-                maxFontSizeMultiplier={2}
-                onFocus={handleFocus}
-                onBlur={handleBlur}
-                className={`rounded-2xl border-2 bg-panel px-4 py-3 font-plain text-[16px] text-ink outline-none ${multiline ? severalLines : "min-h-14"} ${error ? "border-red" : restingBorder}`}
+                onFocusChange={setIsFocused}
+                className={`rounded-2xl border-2 bg-panel px-4 py-3 ${multiline ? severalLines : "min-h-14"} ${error ? "border-red" : restingBorder}`}
                 {...props}
             />
         </Field>

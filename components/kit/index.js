@@ -1,5 +1,6 @@
 export { AbsentRecord } from "./AbsentRecord";
 export { Avatar } from "./Avatar";
+export { BareInput } from "./BareInput";
 export { Button } from "./Button";
 export { Byline } from "./Byline";
 export { Card } from "./Card";
@@ -14,7 +15,6 @@ export { Heading } from "./Heading";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
-export { Image } from "./Image";
 export { BackButton, InnerHeader } from "./InnerHeader";
 export { InnerScreen } from "./InnerScreen";
 export { List } from "./List";

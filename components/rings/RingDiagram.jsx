@@ -1,3 +1,4 @@
+import { toRadians } from "@goodturn/rules/distance";
 import { hasFallenThrough, RING_SIZE } from "@goodturn/rules/rings";
 import { View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
@@ -17,8 +18,8 @@ const DEGREES_CLEAR_OF_AVATAR = 26;
 
 /** The point on the circle so many degrees clockwise from its top. */
 const pointAt = (degrees) => ({
-    x: CENTRE.x + RADIUS * Math.sin((degrees * Math.PI) / 180),
-    y: CENTRE.y - RADIUS * Math.cos((degrees * Math.PI) / 180),
+    x: CENTRE.x + RADIUS * Math.sin(toRadians(degrees)),
+    y: CENTRE.y - RADIUS * Math.cos(toRadians(degrees)),
 });
 
 const toneOf = (leg) =>

@@ -1,4 +1,4 @@
-import { whyNotModerate } from "@goodturn/rules/moderation";
+import { isModerating } from "@goodturn/rules/moderation";
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { formatCount } from "../../utils/format";
@@ -17,7 +17,7 @@ export function SafetySettings() {
                 detail={blockedIds.length > 0 ? formatCount(blockedIds.length, "member") : "No one"}
                 onPress={() => router.push("/screens/blocked")}
             />
-            {!whyNotModerate(member) && (
+            {isModerating(member) && (
                 <SettingsRow
                     icon="shield-checkmark"
                     tone="amber"

@@ -1,12 +1,10 @@
 import { MAX_SEARCH_LENGTH } from "@goodturn/rules/fields";
 import { useRef, useState } from "react";
-import { TextInput, View } from "react-native";
-import { usePalette } from "../../context/PaletteContext";
-import { Icon, IconButton } from "../kit";
+import { View } from "react-native";
+import { BareInput, Icon, IconButton } from "../kit";
 
 /** Other props go to TextInput. */
 export function SearchBox({ label, value, onChange, className = "", ...props }) {
-    const palette = usePalette();
     const input = useRef(null);
     const [isFocused, setIsFocused] = useState(false);
 
@@ -20,23 +18,19 @@ export function SearchBox({ label, value, onChange, className = "", ...props }) 
             className={`flex-row items-center rounded-2xl border-2 bg-panel pl-3 ${isFocused ? "border-accent" : "border-line"} ${className}`}
         >
             <Icon name="search" tone={isFocused ? "accent" : "muted"} />
-            <TextInput
+            <BareInput
                 ref={input}
                 role="searchbox"
                 aria-label={label}
                 placeholder={label}
                 value={value}
                 onChangeText={onChange}
-                onFocus={() => setIsFocused(true)}
-                onBlur={() => setIsFocused(false)}
+                onFocusChange={setIsFocused}
                 maxLength={MAX_SEARCH_LENGTH}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                placeholderTextColor={palette.muted}
-                cursorColor={palette.accent}
-                maxFontSizeMultiplier={2}
-                className="min-h-11 min-w-0 flex-1 px-2 py-2 font-plain text-[16px] text-ink outline-none"
+                className="min-h-11 min-w-0 flex-1 px-2 py-2"
                 {...props}
             />
             {value ? (

@@ -1,10 +1,9 @@
-import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { DELETED_MEMBER, LEAVER_MESSAGE } from "@goodturn/rules/messages";
 import { hasLeft, presentCard } from "./members.js";
 import { pick } from "./pick.js";
 import { presentResponse } from "./responses.js";
 
 const MESSAGE_FIELDS = ["id", "conversationId", "senderId", "kind", "body", "sentAt", "seq"];
-const LEAVER_MESSAGE = { senderId: null, kind: "text", body: DELETED_MEMBER };
 
 export const otherMemberOf = (conversation, viewer) =>
     conversation.authorId === viewer.id ? conversation.responder : conversation.author;

@@ -1,17 +1,5 @@
-import { amount, currencyCode, decimalsOf, toDecimal } from "@goodturn/rules/money";
+import { amount, currencyCode } from "@goodturn/rules/money";
 import { readAmount } from "@goodturn/rules/typedAmounts";
-
-/** "£120.50", to the last minor unit, though the phone's locale may be used to fewer. */
-export function formatMoney(minorUnits, currency) {
-    const digits = decimalsOf(currency);
-    const style = {
-        style: "currency",
-        currency,
-        minimumFractionDigits: digits,
-        maximumFractionDigits: digits,
-    };
-    return Number(toDecimal(minorUnits, currency)).toLocaleString(undefined, style);
-}
 
 const invalid = (message) => ({ type: "invalid", message });
 
