@@ -1,9 +1,9 @@
+import { pick } from "@goodturn/rules/pick";
 import { useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useServices } from "../context/ServicesContext";
 import { useAccount } from "../context/StoresContext";
-import { pick } from "../utils/pick";
 import { useAction } from "./useAction";
 import { useDraft } from "./useDraft";
 

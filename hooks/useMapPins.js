@@ -2,6 +2,7 @@ import { isWithinRadius } from "@goodturn/rules/distance";
 import { hasPassed } from "@goodturn/rules/time";
 import { useMemo } from "react";
 import { withQuery } from "../utils/paths";
+import { typeOfFilter } from "../utils/postKinds";
 import { useFeed } from "./useFeed";
 import { useMember } from "./useMember";
 import { useNow } from "./useNow";
@@ -12,7 +13,7 @@ export function useMapPins(type) {
     const { lat, lng, radiusKm } = useMember();
     const feed = useFeed(type);
     const { data, error, isLoading, refresh } = useServerData(
-        withQuery("/map/pins", { type: type === "all" ? null : type }),
+        withQuery("/map/pins", { type: typeOfFilter(type) }),
     );
 
     // Until the pins have been read, the posts that the list holds stand in.

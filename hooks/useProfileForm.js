@@ -1,7 +1,7 @@
 import { placeSchema, profileSchema } from "@goodturn/rules/members";
+import { pick } from "@goodturn/rules/pick";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useAccount } from "../context/StoresContext";
-import { pick } from "../utils/pick";
 import { useDraftForm } from "./useDraftForm";
 import { useSession } from "./useSession";
 

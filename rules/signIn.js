@@ -5,6 +5,9 @@ export const CODE_DIGITS = 6;
 export const CODE_LIFETIME = 10 * MINUTE;
 export const MAX_WRONG_TRIES = 5;
 
+/** The code with which the server closes the sockets of a session that has ended. */
+export const SESSION_ENDED = 4401;
+
 const EMAIL_MESSAGE = "Enter an e-mail address, like name@example.com.";
 const CODE_MESSAGE = `Enter the ${CODE_DIGITS}-digit code from the e-mail.`;
 

@@ -1,7 +1,6 @@
+import { SESSION_ENDED } from "@goodturn/rules/signIn";
 import { SECOND } from "@goodturn/rules/time";
 import { createEmitter } from "../utils/emitter";
-
-const SESSION_ENDED = 4401;
 
 const WAITS = {
     firstBackoff: SECOND,

@@ -4,6 +4,7 @@ import { createStore } from "zustand";
 import { asApiError } from "../utils/apiError";
 import { readList, readNextPage } from "../utils/pages";
 import { withQuery } from "../utils/paths";
+import { typeOfFilter } from "../utils/postKinds";
 
 /** Names the feed among stale paths, where "/posts" would mean every post as well. */
 export const FEED = "feed";
@@ -13,7 +14,7 @@ const FILTERS = ["all", ...POST_TYPES];
 export const feedPath = (filter, area) =>
     withQuery("/posts", {
         geohash: coverCircle(area, area.radiusKm).join(","),
-        type: filter === "all" ? null : filter,
+        type: typeOfFilter(filter),
         withinRadius: true,
     });
 

@@ -5,6 +5,9 @@ export const POST_KINDS = {
     help: { label: "Help", icon: "hand-left", tone: "amber", respondLabel: "Offer help" },
 };
 
+/** The type of post that a filter asks for, or null for "all". */
+export const typeOfFilter = (filter) => (filter === "all" ? null : filter);
+
 export const ITEM_KIND_LOOKS = {
     item: { label: "Item", icon: "cube-outline" },
     food: { label: "Food", icon: "restaurant-outline" },

@@ -1,7 +1,7 @@
+import { pick } from "@goodturn/rules/pick";
 import { isListed } from "@goodturn/rules/postLife";
 import { hasPassed, HOUR, later } from "@goodturn/rules/time";
 import { nullIfAbsent } from "./apiError";
-import { pick } from "./pick";
 import { placeOf } from "./postForm";
 
 /** An edit that names no place would leave the post where it is, so the business is named outright. */

@@ -3,6 +3,7 @@ import { useMember } from "../../hooks/useMember";
 import { useBusinesses, usePostSearch } from "../../hooks/useSearch";
 import { formatRadius } from "../../utils/format";
 import { withQuery } from "../../utils/paths";
+import { typeOfFilter } from "../../utils/postKinds";
 import { BusinessRow } from "../directory/BusinessRow";
 import { Button, EmptyState, Section } from "../kit";
 import { FeedCard } from "../posts/FeedCard";
@@ -52,7 +53,7 @@ export function SearchResults({ q, filter, onFilter }) {
                     {hasBusinesses && <NearestBusinesses q={q} businesses={businesses.items} />}
                     <Section title="Posts">
                         <FeedFilter value={filter} onChange={onFilter} />
-                        <SaveSearchButton search={{ q, type: filter === "all" ? null : filter }} />
+                        <SaveSearchButton search={{ q, type: typeOfFilter(filter) }} />
                         {isApproximate && !isAllApproximate && <NearResults q={q} />}
                     </Section>
                 </>

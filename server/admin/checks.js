@@ -7,6 +7,7 @@ import { Op } from "sequelize";
 import { WORKER_NAME } from "../adapters/jobWorker.js";
 import { COUNTRIES_WITHOUT_POSTCODES, DATABASE_STATE, JOB_STATE } from "../db/queries/checkup.js";
 import { readDistrictPostcodes } from "../places/bundled/towns.js";
+import { countryName } from "../places/countries.js";
 import { postcodeKey } from "../places/words.js";
 
 // A check returns `fine(…)` or `advice(…)`, or throws what is broken.
@@ -14,7 +15,6 @@ const fine = (text) => ({ verdict: "ok", text });
 const advice = (text) => ({ verdict: "note", text });
 
 const RENEWAL_WARNING = 14 * DAY;
-const countryNames = new Intl.DisplayNames("en", { type: "region" });
 
 export async function checkSettings({ settings: { TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY } }) {
     if (TRUST_PROXY === true) return advice("TRUST_PROXY believes every caller. Name your proxy's address.");
@@ -81,6 +81,6 @@ export async function checkPostcodes({ db }) {
     }
     const lacking = await db.run(COUNTRIES_WITHOUT_POSTCODES, { districts });
     if (lacking.length === 0) return fine("Loaded for every country that has members.");
-    const names = lacking.map(({ country }) => `${countryNames.of(country)} (${country})`);
+    const names = lacking.map(({ country }) => `${countryName(country)} (${country})`);
     return advice(`No postcodes are loaded for members in: ${names.join(", ")}. Use import-places.`);
 }

@@ -1,6 +1,6 @@
 import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { pick } from "@goodturn/rules/pick";
 import { hasLeft } from "./members.js";
-import { pick } from "./pick.js";
 
 const LEAVER_NAMES = { businessName: DELETED_MEMBER, displayName: "" };
 

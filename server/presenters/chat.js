@@ -1,6 +1,6 @@
 import { DELETED_MEMBER, LEAVER_MESSAGE } from "@goodturn/rules/messages";
+import { pick } from "@goodturn/rules/pick";
 import { hasLeft, presentCard } from "./members.js";
-import { pick } from "./pick.js";
 import { presentResponse } from "./responses.js";
 
 const MESSAGE_FIELDS = ["id", "conversationId", "senderId", "kind", "body", "sentAt", "seq"];

@@ -1,6 +1,6 @@
 import { DELETED_MEMBER } from "@goodturn/rules/messages";
+import { pick } from "@goodturn/rules/pick";
 import { hasPassed } from "@goodturn/rules/time";
-import { pick } from "./pick.js";
 
 const PROPOSAL_FIELDS = ["id", "responseId", "proposerId", "confirmedAt"];
 const SIDE_FIELDS = ["what", "amount", "currency"];

@@ -1,6 +1,6 @@
 import { geohashOf } from "@goodturn/rules/geohash";
 import { DEFAULT_NOTIFY_PREFS } from "@goodturn/rules/members";
-import { pick } from "./pick.js";
+import { pick } from "@goodturn/rules/pick";
 
 export const CARD_FIELDS = [
     "id",

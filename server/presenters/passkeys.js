@@ -1,4 +1,4 @@
-import { pick } from "./pick.js";
+import { pick } from "@goodturn/rules/pick";
 
 export const PASSKEY_FIELDS = ["createdAt", "id", "name", "lastUsedAt"];
 

@@ -1,7 +1,7 @@
+import { pick } from "@goodturn/rules/pick";
 import { KIND_SPECIFIC_FIELDS } from "@goodturn/rules/postFields";
 import { isLive, stageAt, stateAt } from "@goodturn/rules/postLife";
 import { presentCard } from "./members.js";
-import { pick } from "./pick.js";
 
 export const LISTED_POST_FIELDS = [
     "id",

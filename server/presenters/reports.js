@@ -1,6 +1,6 @@
+import { pick } from "@goodturn/rules/pick";
 import { presentPublicReference } from "./exchanges.js";
 import { presentCard } from "./members.js";
-import { pick } from "./pick.js";
 import { presentPost } from "./posts.js";
 
 const REPORT_FIELDS = ["id", "reporterId", "targetType", "targetId", "reason", "note", "state", "createdAt"];

@@ -1,7 +1,7 @@
+import { pick } from "@goodturn/rules/pick";
 import { LIVE_STATES, standingAt } from "@goodturn/rules/responses";
 import { ringLegOf } from "@goodturn/rules/rings";
 import { presentCard } from "./members.js";
-import { pick } from "./pick.js";
 import { presentPost } from "./posts.js";
 
 const RESPONSE_FIELDS = [

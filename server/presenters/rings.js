@@ -1,6 +1,6 @@
+import { pick } from "@goodturn/rules/pick";
 import { RING_SIZE } from "@goodturn/rules/rings";
 import { hasLeft, presentCard } from "./members.js";
-import { pick } from "./pick.js";
 
 // The same for a member who is blocked, hidden or gone, so that none can be told from another.
 const EMPTY_SEAT = { member: null, postId: null, gives: null, answer: null };

@@ -1,4 +1,4 @@
-import { pick } from "./pick.js";
+import { pick } from "@goodturn/rules/pick";
 
 export const presentSavedSearch = (search) => pick(search, ["id", "q", "type", "createdAt"]);
 

@@ -22,8 +22,7 @@ import { listReferences, readTrackRecord, writeReference } from "../actions/exch
 import { confirmValuation, proposeValuation } from "../actions/exchanges/valuations.js";
 import { listWaiting } from "../actions/exchanges/waiting.js";
 import { publishRemainder } from "../actions/posts/remainder.js";
-
-const replyWithFile = (response, { name, content }) => response.attachment(name).send(content);
+import { replyWithFile } from "../http/replyWithFile.js";
 
 const onResponse = (method, part, action, row) => ({
     method,

@@ -1,4 +1,4 @@
-const SIGNED_OUT = 4401;
+import { SESSION_ENDED } from "@goodturn/rules/signIn";
 
 // A reader this far behind is cut off, and catches up by sequence number when it reconnects.
 const MAX_UNREAD_BYTES = 512 * 1024;
@@ -12,7 +12,7 @@ export function sendText(socket, text) {
     cutOffIfBehind(socket);
 }
 
-export const closeAsSignedOut = (socket) => socket.close(SIGNED_OUT, "signed_out");
+export const closeAsSignedOut = (socket) => socket.close(SESSION_ENDED, "signed_out");
 
 /** This process's open sockets, by member. */
 export function createHub() {

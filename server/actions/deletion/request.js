@@ -1,6 +1,6 @@
+import { pick } from "@goodturn/rules/pick";
 import { Op } from "sequelize";
 import { signedOut } from "../../errors.js";
-import { pick } from "../../presenters/pick.js";
 import { redeemCode } from "../accounts/codes.js";
 import { lockAccount } from "../accounts/lockAccount.js";
 import { signOutEverywhere } from "../accounts/sessions.js";

@@ -1,6 +1,6 @@
 import { cellsAround } from "@goodturn/rules/geohash";
+import { pick } from "@goodturn/rules/pick";
 import { MATCH_MAKINGS } from "../../db/queries/matches.js";
-import { pick } from "../../presenters/pick.js";
 import { arrangeMatches } from "../../trades/arrange.js";
 import { readSwap } from "../../trades/fit.js";
 

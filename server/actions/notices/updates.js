@@ -1,9 +1,9 @@
 import { isModerating } from "@goodturn/rules/moderation";
+import { pick } from "@goodturn/rules/pick";
 import { literal, Op } from "sequelize";
 import { findPage } from "../../db/paging.js";
 import { COUNT_UNREAD_NOTICES, isShown } from "../../db/queries/notices.js";
 import { notFound } from "../../errors.js";
-import { pick } from "../../presenters/pick.js";
 import { NOTICE_KINDS } from "./kinds/index.js";
 
 const viewOf = ({ clock }, member) => ({

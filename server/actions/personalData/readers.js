@@ -1,9 +1,9 @@
+import { pick } from "@goodturn/rules/pick";
 import { stageAt } from "@goodturn/rules/postLife";
 import { standingAt } from "@goodturn/rules/responses";
 import { Op } from "sequelize";
 import { SENT_MESSAGES } from "../../db/queries/sentMessages.js";
 import { PASSKEY_FIELDS } from "../../presenters/passkeys.js";
-import { pick } from "../../presenters/pick.js";
 import { LISTED_POST_FIELDS } from "../../presenters/posts.js";
 import { readProfile } from "../members/profile.js";
 

@@ -1,5 +1,5 @@
+import { pick } from "@goodturn/rules/pick";
 import { Op } from "sequelize";
-import { pick } from "../../presenters/pick.js";
 import { recordNotices } from "../notices/record.js";
 import { TARGETS } from "./targets.js";
 

@@ -1,8 +1,8 @@
+import { pick } from "@goodturn/rules/pick";
 import { Op } from "sequelize";
 import { whereNotBlocked } from "../../db/conditions.js";
 import { updateRows } from "../../db/queries/updateRows.js";
 import { notFound } from "../../errors.js";
-import { pick } from "../../presenters/pick.js";
 import { keepEntries } from "../exchanges/entries.js";
 import { noticeResponseUpdates } from "../notices/responseNotices.js";
 import { findVisiblePost } from "../posts/read.js";
