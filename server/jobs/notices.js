@@ -4,6 +4,7 @@ import { noticeDigests } from "../actions/notices/digests.js";
 import {
     noticeExpiringPosts,
     noticeLapsedResponses,
+    noticeLapsedRings,
     noticeUnreadChats,
 } from "../actions/notices/reminders.js";
 import { sendDueMail } from "../actions/notices/sendMail.js";
@@ -17,6 +18,7 @@ export const noticeJobs = [
     { name: "notice-unread-chats", schedule: EVERY_MINUTE, run: noticeUnreadChats },
     { name: "notice-expiring-posts", schedule: EVERY_MINUTE, run: noticeExpiringPosts },
     { name: "notice-lapsed-responses", schedule: EVERY_MINUTE, run: noticeLapsedResponses },
+    { name: "notice-lapsed-rings", schedule: EVERY_MINUTE, run: noticeLapsedRings },
     { name: "remind-of-handovers", schedule: EVERY_MINUTE, run: remindOfHandovers },
     { name: "notice-digests", schedule: "1 * * * *", run: noticeDigests },
 ];

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PROPOSAL_LIFETIME, RINGS_A_DAY } from "@goodturn/rules/rings";
+import { MINUTE } from "@goodturn/rules/time";
 import { spendAllowance } from "../../server/actions/allowances.js";
 import { assertRefused } from "../support/caller.js";
 import {
@@ -218,6 +219,21 @@ for (const [cause, happen] of Object.entries(LAPSES)) {
         assert.equal(await stateFor(scene.cy, scene.ring), "lapsed");
         await assertRefused(tryAnswer(scene.cy, scene.ring, "agree"), 409, "wrong_state");
         assert.deepEqual(await scene.cy.getAll("/conversations"), []);
+    });
+}
+
+for (const cause of ["a post is closed", "a week has passed"]) {
+    test(`only those who had agreed are told, once, of a lapse because ${cause}`, async () => {
+        const scene = await proposedRing(server);
+        await LAPSES[cause](scene);
+        for (const wait of [MINUTE, PROPOSAL_LIFETIME]) {
+            server.clock.advance(wait);
+            await server.runJob("notice-lapsed-rings");
+            assert.deepEqual(
+                [await countOf(scene.ada, "ring_lapsed"), await countOf(scene.cy, "ring_lapsed")],
+                [1, 0],
+            );
+        }
     });
 }
 

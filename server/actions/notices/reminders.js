@@ -1,6 +1,7 @@
 import { EXPIRY_WARNING, UNREAD_CHAT_WAIT } from "@goodturn/rules/notices";
-import { earlier, later } from "@goodturn/rules/time";
+import { earlier, later, MINUTE } from "@goodturn/rules/time";
 import { Op } from "sequelize";
+import { AGREED_SEATS_LAPSING } from "../../db/queries/rings.js";
 import { CHATS_LEFT_UNREAD } from "../../db/queries/unreadChats.js";
 import { endedNotice } from "./responseNotices.js";
 import { sweepForNotices } from "./sweep.js";
@@ -53,5 +54,14 @@ export function noticeLapsedResponses(context) {
             transaction,
         });
         return responses.map((response) => endedNotice(response, "post_expired"));
+    });
+}
+
+/** Tells those who had agreed. It stays a minute behind, since an early lapse is dated before it commits. */
+export function noticeLapsedRings(context) {
+    const sweep = { name: "lapsed-rings", until: earlier(context.clock.now(), MINUTE) };
+    return sweepForNotices(context, sweep, async (span, transaction) => {
+        const seats = await context.db.run(AGREED_SEATS_LAPSING, span, transaction);
+        return seats.map(({ memberId, ringId }) => ({ kind: "ring_lapsed", memberId, details: { ringId } }));
     });
 }

@@ -24,8 +24,9 @@ export function tellOthers(context, { id, seats }, { kind, actorId, causerId = a
 // A lapse is stored so that reopening the post, or lifting the block, does not bring the proposal back.
 async function lapse(context, rings, transaction) {
     for (const ring of rings) {
+        const expiresAt = new Date(Math.min(ring.expiresAt, context.clock.now()));
         await context.db.Ring.update(
-            { state: "lapsed" },
+            { state: "lapsed", expiresAt },
             { where: { id: ring.id, state: "proposed" }, transaction },
         );
         announceRing(context, ring, transaction);

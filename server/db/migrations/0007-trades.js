@@ -32,6 +32,7 @@ export const up = ({ sql }) =>
         created_at timestamptz(3) NOT NULL,
         expires_at timestamptz NOT NULL
     );
+    CREATE INDEX rings_by_expiry ON rings (expires_at);
 
     CREATE TABLE ring_seats (
         ring_id uuid NOT NULL REFERENCES rings ON DELETE CASCADE,

@@ -45,3 +45,11 @@ export const PROPOSALS_OF_MEMBER = statement(
     "proposals-of-member",
     proposalsWithSeat("member_id = $memberId"),
 );
+
+export const AGREED_SEATS_LAPSING = statement(
+    "agreed-seats-lapsing",
+    `SELECT ${columnsOf("seat", ["memberId", "ringId"])}
+    FROM rings ring JOIN ring_seats seat ON seat.ring_id = ring.id
+    WHERE ring.expires_at > $from AND ring.expires_at <= $until
+        AND ring.state IN ('proposed', 'lapsed') AND seat.answer = 'agreed'`,
+);

@@ -108,6 +108,13 @@ export const matchKinds = {
             "It won't go ahead, and nothing changes on your post.",
         ),
     },
+    ring_lapsed: {
+        symbol: "ended",
+        describe: onRing(
+            () => "A ring that you agreed to has lapsed",
+            "It won't go ahead, so there is no need to wait for it.",
+        ),
+    },
     ring_broken: {
         symbol: "ended",
         toggle: "responses",
