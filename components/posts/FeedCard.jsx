@@ -4,7 +4,7 @@ import { useIsCramped } from "../../hooks/useIsCramped";
 import { useMember } from "../../hooks/useMember";
 import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../utils/format";
-import { POST_KINDS } from "../../utils/postKinds";
+import { POST_KINDS, URGENCY_LOOKS } from "../../utils/postKinds";
 import { describeDistance } from "../../utils/postWording";
 import { Card, Photo, Tag, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
@@ -31,6 +31,7 @@ export function FeedCard({ post, isBrief = false }) {
             >
                 <View className="max-w-full flex-row flex-wrap gap-2">
                     <PostTypeTag type={post.type} />
+                    {isBrief && post.urgency === "urgent" && <Tag {...URGENCY_LOOKS.urgent} />}
                     {post.authorId === member.id && <Tag label="Yours" tone="purple" />}
                 </View>
             </MemberLine>

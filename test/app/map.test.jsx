@@ -77,6 +77,14 @@ test("a group zooms in, and every post at one spot can be opened", async () => {
     expect(app.pathname()).toBe(`/post/${posts[1].id}`);
 });
 
+test("a pin's card says that help is urgent", async () => {
+    const neededBy = later(new Date(), DAY).toISOString();
+    posts = [server.addMember().post({ type: "help", urgency: "urgent", neededBy })];
+    await openMap();
+    await press(/^Help post/);
+    expect(screen.getByText("Urgent")).toBeOnTheScreen();
+});
+
 test("a pin leaves when its post expires, and a full map says that it shows only the newest", async () => {
     const lasting = (post, span) => ({ ...post, expiresAt: later(new Date(), span).toISOString() });
     server.reply("GET /map/pins", {
