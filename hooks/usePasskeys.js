@@ -65,3 +65,9 @@ export const useRemovePasskey = () =>
         write: (send) => send("DELETE", `/passkeys/${id}`),
         done: "Passkey removed",
     }));
+
+export function useIsPasskeyOffered() {
+    const { passkeys } = useServices();
+    const { offersPasskey } = useSession();
+    return Boolean(passkeys) && offersPasskey;
+}

@@ -1,15 +1,14 @@
 import { View } from "react-native";
-import { useServices } from "../../context/ServicesContext";
-import { useAddPasskey } from "../../hooks/usePasskeys";
+import { useAddPasskey, useIsPasskeyOffered } from "../../hooks/usePasskeys";
 import { useSession } from "../../hooks/useSession";
 import { Button, Card, IconTile, Notice, Text } from "../kit";
 
 /** Sits above the feed after a sign-in by code, until it is answered or the app is closed. */
 export function PasskeyOffer() {
-    const { passkeys } = useServices();
-    const { offersPasskey, closePasskeyOffer } = useSession();
+    const isOffered = useIsPasskeyOffered();
+    const { closePasskeyOffer } = useSession();
     const add = useAddPasskey();
-    if (!passkeys || !offersPasskey) return null;
+    if (!isOffered) return null;
 
     return (
         <Card className="gap-3">

@@ -9,11 +9,13 @@ import { Text } from "./Text";
 export function EmptyState({ icon, tone = "accent", message, detail, children }) {
     return (
         <View className="items-center gap-2 px-4 py-4 roomy:py-10">
-            <View
-                className={`mb-3 hidden h-28 w-28 items-center justify-center rounded-full roomy:flex bg-${tone}-tint`}
-            >
-                <Icon name={icon} size={60} tone={tone} />
-            </View>
+            {icon ? (
+                <View
+                    className={`mb-3 hidden h-28 w-28 items-center justify-center rounded-full roomy:flex bg-${tone}-tint`}
+                >
+                    <Icon name={icon} size={60} tone={tone} />
+                </View>
+            ) : null}
             <Text variant="strong" className="text-center">
                 {message}
             </Text>

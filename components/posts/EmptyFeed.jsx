@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { useMember } from "../../hooks/useMember";
 import { formatRadius } from "../../utils/format";
+import { useIsPasskeyOffered } from "../../hooks/usePasskeys";
 import { POST_KINDS } from "../../utils/postKinds";
 import { NO_POSTS_YET } from "../../utils/postWording";
 import { Button, EmptyState } from "../kit";
@@ -21,9 +22,11 @@ export function EmptyFeed({ type }) {
     const { radiusKm } = useMember();
     const kind = POST_KINDS[type];
     const { idea, action } = INVITATIONS[type];
+    // Under that offer, the picture would push the buttons out of sight.
+    const hasRoomForPicture = !useIsPasskeyOffered();
     return (
         <EmptyState
-            icon={`${kind?.icon ?? "storefront"}-outline`}
+            icon={hasRoomForPicture && `${kind?.icon ?? "storefront"}-outline`}
             tone={kind?.tone}
             message={NO_POSTS_YET}
             detail={`${idea} Posts within ${formatRadius(radiusKm)} of you will show here.`}

@@ -21,6 +21,10 @@ test("a newcomer signs in by e-mail, sets up a profile where they stand, and rea
     await button(page, "Save").click();
 
     await expect(shown(page, EMPTY_FEED)).toBeVisible();
+    await expect(button(page, "Add a passkey")).toBeVisible();
+    const invitation = await button(page, "Invite a neighbour").boundingBox();
+    expect(invitation.y + invitation.height).toBeLessThan((await page.getByRole("tablist").boundingBox()).y);
+
     const record = await (await signIn(server, email)).get("/members/me");
     expect(record).toMatchObject({ ...location, radiusKm: 3, businessName: "Ada's Framing", atHome: false });
 
