@@ -8,18 +8,24 @@ import { useAction } from "./useAction";
 import { useDraft } from "./useDraft";
 import { useGoBack } from "./useGoBack";
 
+const ENDS_RING_PART = "This calls off a part of your ring, and both other members will be told.";
+
+const describeDeletion = (post) => whyConfirmDeletion(post)?.message ?? "It will be gone for everyone.";
+
 const QUESTIONS = {
     close: () => CLOSING_QUESTION,
-    reopen: (post) =>
+    reopen: (post, isInRing) =>
         !keepsAcceptedOnReopen(post) && {
             title: "Reopen this post?",
-            message: "It goes back in the feed, and the response you accepted ends.",
+            message: isInRing
+                ? ENDS_RING_PART
+                : "It goes back in the feed, and the response you accepted ends.",
             confirmLabel: "Reopen post",
             icon: "refresh",
         },
-    delete: (post) => ({
+    delete: (post, isInRing) => ({
         title: "Delete this post?",
-        message: `${whyConfirmDeletion(post)?.message ?? "It will be gone for everyone."} This can't be undone.`,
+        message: `${isInRing ? ENDS_RING_PART : describeDeletion(post)} This can't be undone.`,
         confirmLabel: "Delete post",
         icon: "trash",
         isDanger: true,
@@ -27,7 +33,7 @@ const QUESTIONS = {
 };
 
 /** Closes, reopens or deletes the member's own post, after saying what that will do. */
-export function usePostChange(post) {
+export function usePostChange(post, responses) {
     const { confirm } = useDialog();
     const { clearDraft } = useDraft(postDraftName(post));
     const navigation = useNavigation();
@@ -43,7 +49,8 @@ export function usePostChange(post) {
     });
 
     async function change(action) {
-        const question = QUESTIONS[action](post);
+        const isInRing = responses.some(({ ringLeg, state }) => ringLeg && state === "accepted");
+        const question = QUESTIONS[action](post, isInRing);
         if (question && !(await confirm(question))) return;
         await write.run(action);
     }

@@ -15,6 +15,8 @@ export const RING_LOOKS = {
 
 export const businessOf = ({ member }) => keepLeftToRight(member?.businessName ?? "Unavailable member");
 
+export const nameOthers = ({ seats }) => seats.slice(1).map(businessOf).join(" and ");
+
 export const awaitsOwnAnswer = (ring, now) => ringStateAt(ring, now) === "proposed" && !ring.seats[0].answer;
 
 export const isUnderWay = (ring, now) =>
@@ -33,7 +35,8 @@ const STANDINGS = {
     completed: () => "All three parts are done. One good turn deserved another, and another.",
     broken: () => "Part of this ring fell through. Check with the others whether the rest goes ahead.",
     declined: () => "This ring was declined, so it won't go ahead. Your post is not affected.",
-    lapsed: () => "This ring was not agreed while all three posts were open, or within its week.",
+    lapsed: () =>
+        "This ring won't go ahead. Its week ran out, or one of the three swaps is no longer on offer.",
 };
 
 export const describeRing = (ring, now) => STANDINGS[ringStateAt(ring, now)](ring, now);

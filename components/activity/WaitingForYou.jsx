@@ -1,12 +1,9 @@
-import { hasPassed } from "@goodturn/rules/time";
 import { useRouter } from "expo-router";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useNow } from "../../hooks/useNow";
-import { usePagedList } from "../../hooks/usePagedList";
+import { useWaitingTasks } from "../../hooks/useWaitingTasks";
 import { formatNumber } from "../../utils/format";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
-import { keepLeftToRight } from "../../utils/textDirection";
 import { Button, Section, SettingsRow } from "../kit";
 
 // On a shorter screen, a second task would push the member's posts out of sight.
@@ -14,6 +11,7 @@ const TALL_SCREEN = 760;
 
 const TASKS = {
     response: { label: "Answer a response", ...lookOfSymbol("response") },
+    ring: { label: "Answer a ring", icon: "sync", tone: "purple" },
     handover: { label: "Confirm a handover", ...lookOfSymbol("handover") },
     valuation: { label: "Check a value", icon: "pricetag", tone: "amber" },
     completion: { label: "Confirm it's completed", ...lookOfSymbol("completed") },
@@ -21,12 +19,10 @@ const TASKS = {
 
 export function WaitingForYou() {
     const router = useRouter();
-    const { items } = usePagedList("/members/me/waiting");
-    const now = useNow(items.flatMap(({ endsAt }) => endsAt ?? []));
+    const tasks = useWaitingTasks();
     const [isWhole, setIsWhole] = useState(false);
     const shownAtFirst = useWindowDimensions().height < TALL_SCREEN ? 1 : 2;
 
-    const tasks = items.filter(({ endsAt }) => !endsAt || !hasPassed(endsAt, now));
     if (tasks.length === 0) return null;
     const shown = isWhole ? tasks : tasks.slice(0, shownAtFirst);
 
@@ -44,13 +40,8 @@ export function WaitingForYou() {
                     />
                 )}
             </View>
-            {shown.map(({ id, kind, businessName, title, responseId }) => (
-                <SettingsRow
-                    key={id}
-                    {...TASKS[kind]}
-                    detail={`${keepLeftToRight(businessName)} · ${title}`}
-                    onPress={() => router.push(`/chat/${responseId}`)}
-                />
+            {shown.map(({ id, kind, detail, href }) => (
+                <SettingsRow key={id} {...TASKS[kind]} detail={detail} onPress={() => router.push(href)} />
             ))}
         </View>
     );

@@ -5,6 +5,7 @@ import { describeDistance } from "../../utils/postWording";
 import { MetSwaps } from "../exchanges/MetSwaps";
 import { Card, IconButton, Text } from "../kit";
 import { MemberLine } from "../members/MemberLine";
+import { RingLink } from "../rings/RingLink";
 import { ResponseActions } from "./ResponseActions";
 import { ResponseStateTag } from "./ResponseStateTag";
 
@@ -36,6 +37,7 @@ export function ResponseCard({ member, response, now }) {
                 </Text>
             </View>
             <ResponseActions response={response} />
+            <RingLink response={response} />
             <MetSwaps response={response} />
         </Card>
     );

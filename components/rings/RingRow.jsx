@@ -1,6 +1,6 @@
 import { ringStateAt } from "@goodturn/rules/rings";
 import { useRouter } from "expo-router";
-import { awaitsOwnAnswer, businessOf, RING_LOOKS } from "../../utils/ringWording";
+import { awaitsOwnAnswer, nameOthers, RING_LOOKS } from "../../utils/ringWording";
 import { SettingsRow } from "../kit";
 
 export function RingRow({ ring, now }) {
@@ -11,7 +11,7 @@ export function RingRow({ ring, now }) {
         <SettingsRow
             icon="sync"
             tone={tone}
-            label={ring.seats.slice(1).map(businessOf).join(" and ")}
+            label={nameOthers(ring)}
             detail={awaitsOwnAnswer(ring, now) ? "Waiting for your answer" : label}
             onPress={() => router.push(`/ring/${ring.id}`)}
         />

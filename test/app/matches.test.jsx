@@ -97,11 +97,13 @@ test("a ring starts with what the reader gets, and cannot be dismissed once othe
     expect(screen.queryByRole("button", { name: /^Dismiss/ })).toBeNull();
 });
 
-test("a member agrees to a ring, and can still back out of it", async () => {
+test("a member finds a ring waiting in Activity, agrees, and can still back out of it", async () => {
     let ring = proposalWith(null, "agreed", null);
     server.reply("GET /rings/:id", () => ring);
     server.reply("PATCH /rings/:id", () => ring);
-    await openApp(server, { as: ada, url: `/ring/${ring.id}` });
+    server.reply("GET /rings", () => pageOf(ring));
+    await openApp(server, { as: ada, url: "/activity" });
+    await press("Answer a ring");
 
     ring = proposalWith("agreed", "agreed", null);
     await press("Agree");
@@ -113,6 +115,21 @@ test("a member agrees to a ring, and can still back out of it", async () => {
     expect(lastWrite().body).toEqual({ action: "decline" });
     expect(screen.getByText(/^This ring was declined/)).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Back out" })).toBeNull();
+});
+
+test("a post in an agreed ring leads to it, and warns before breaking it", async () => {
+    const leg = server.addMember().respond(own);
+    ada.request("PATCH", `/responses/${leg.id}`, { action: "accept" });
+    server.db.responses[0].ringLeg = { ringId: "ring-1" };
+    const app = await openApp(server, { as: ada, url: `/post/${own.id}` });
+
+    for (const action of ["Reopen", "Delete"]) {
+        await press(action);
+        expect(await screen.findByText(/^This calls off a part of your ring/)).toBeOnTheScreen();
+        await press("Cancel");
+    }
+    await press("See the whole ring");
+    expect(app.pathname()).toBe("/ring/ring-1");
 });
 
 test("a saved proposal reads as lapsed once its week is over", async () => {

@@ -13,10 +13,10 @@ function Action(props) {
     return <Button isCompact className="grow" {...props} />;
 }
 
-export function AuthorActions({ member, post, now }) {
+export function AuthorActions({ member, post, now, responses }) {
     const router = useRouter();
     const isOffline = useIsOffline();
-    const { change, busyAction, error } = usePostChange(post);
+    const { change, busyAction, error } = usePostChange(post, responses);
     const [isPostingRest, setIsPostingRest] = useState(false);
 
     const allows = (whyNot) => !whyNot(member, post, now);

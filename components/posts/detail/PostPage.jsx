@@ -36,7 +36,7 @@ export function PostPage({ post, suggestedOffer }) {
             actions={isListed(post, now) && <SharePostButton post={post} />}
             footer={
                 isAuthor ? (
-                    <AuthorActions {...scene} />
+                    <AuthorActions {...scene} responses={responses.items} />
                 ) : (
                     <RespondButton
                         {...scene}
