@@ -14,6 +14,8 @@ function ending({ post, responses, now }, fromStates, state, endReason) {
         });
 }
 
+export const unchanged = (deal) => ({ stage: deal.post.stage, updates: [] });
+
 export const closing = (deal) => ({
     stage: "closed",
     updates: ending(deal, ["pending"], "declined", "post_closed"),
@@ -49,7 +51,7 @@ export const accepting = (deal, response) => ({
 
 function completing(deal, response, member) {
     const flag = confirmationFlagOf(member, response);
-    if (response[flag]) return { stage: deal.post.stage, updates: [] };
+    if (response[flag]) return unchanged(deal);
 
     const isFirstToConfirm = !response.authorConfirmed && !response.responderConfirmed;
     if (isFirstToConfirm)

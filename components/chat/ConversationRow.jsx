@@ -1,7 +1,7 @@
 import { DELETED_MEMBER } from "@goodturn/rules/messages";
 import { useRouter } from "expo-router";
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { useAccount } from "../../context/StoresContext";
 import { useDraft } from "../../hooks/useDraft";
@@ -10,7 +10,7 @@ import { useNow } from "../../hooks/useNow";
 import { chatDraftName, latestLineOf } from "../../utils/chatWording";
 import { formatAge } from "../../utils/format";
 import { POST_KINDS } from "../../utils/postKinds";
-import { Avatar, CountBadge, Icon, Text } from "../kit";
+import { Avatar, CountBadge, Icon, InboxRow, Text } from "../kit";
 
 export const ConversationRow = memo(function ConversationRow({ conversation }) {
     const { id, otherMember, response, unread, lastAt } = conversation;
@@ -31,11 +31,12 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
         .join(", ");
 
     return (
-        <Pressable
-            role="button"
+        <InboxRow
             aria-label={label}
             onPress={() => router.push(`/chat/${id}`)}
-            className={`flex-row items-center gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${unread ? "border-purple-edge bg-card" : "border-line bg-panel"}`}
+            tone="purple"
+            isUnread={unread > 0}
+            className="items-center"
         >
             {!isCramped && (
                 <Avatar name={otherMember?.businessName} photoUrl={otherMember?.photoUrl} size={52} />
@@ -79,6 +80,6 @@ export const ConversationRow = memo(function ConversationRow({ conversation }) {
                     <CountBadge count={unread} tone="purple" />
                 </View>
             </View>
-        </Pressable>
+        </InboxRow>
     );
 });

@@ -15,6 +15,7 @@ export { Heading } from "./Heading";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";
 export { IconTile } from "./IconTile";
+export { InboxRow } from "./InboxRow";
 export { BackButton, InnerHeader } from "./InnerHeader";
 export { InnerScreen } from "./InnerScreen";
 export { List } from "./List";

@@ -1,11 +1,11 @@
 import { useRouter } from "expo-router";
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { useNow } from "../../hooks/useNow";
 import { formatAge } from "../../utils/format";
 import { lookOfSymbol } from "../../utils/noticeSymbols";
 import { keepLeftToRight } from "../../utils/textDirection";
-import { IconTile, Text } from "../kit";
+import { IconTile, InboxRow, Text } from "../kit";
 
 // The tabs already lie beneath this screen, so it goes back to them and opens no second set.
 const TAB_PATH = /^\/\w*(\?|$)/;
@@ -14,11 +14,11 @@ export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, cr
     const router = useRouter();
     const age = formatAge(createdAt, useNow());
     return (
-        <Pressable
-            role="button"
+        <InboxRow
             aria-label={[isNew && "New", title, body, age].filter(Boolean).join(", ")}
             onPress={() => (TAB_PATH.test(href) ? router.dismissTo(href) : router.navigate(href))}
-            className={`flex-row gap-3 rounded-3xl border-2 p-4 active:opacity-70 ${isNew ? "border-accent-edge bg-card" : "border-line bg-panel"}`}
+            tone="accent"
+            isUnread={isNew}
         >
             <IconTile {...lookOfSymbol(symbol)} size={44} />
             <View className="flex-1 gap-0.5">
@@ -33,6 +33,6 @@ export const UpdateRow = memo(function UpdateRow({ title, body, href, symbol, cr
                     </Text>
                 </View>
             </View>
-        </Pressable>
+        </InboxRow>
     );
 });

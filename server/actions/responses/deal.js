@@ -80,7 +80,7 @@ async function storeResponses(context, updates, transaction) {
 
 /** Stores each deal's post at its `stage`, with its responses counted afresh. */
 async function storePosts(context, outcomes, transaction) {
-    for (const { deal, stage = deal.post.stage } of outcomes) {
+    for (const { deal, stage } of outcomes) {
         if (stage !== deal.post.stage) announcePost(context, deal, stage, transaction);
         deal.post.set({ stage, ...countsOf(deal) });
     }
@@ -115,7 +115,7 @@ const conversationOf = ({ id, postId, postAuthorId, responderId, offerText, crea
     lastAt: createdAt,
 });
 
-/** Adds a pending response, with its conversation, for each `{deal, ...fields}`, and returns them. */
+/** Adds a pending response, with its conversation, for each `{deal, ...fields}`. The deals must then be settled. */
 export async function addResponses(context, additions, transaction) {
     const { Conversation, Response } = context.db;
     const rows = additions.map(({ deal: { post, now }, ...fields }) => ({
@@ -127,8 +127,6 @@ export async function addResponses(context, additions, transaction) {
     const responses = await Response.bulkCreate(rows, { transaction });
     await Conversation.bulkCreate(responses.map(conversationOf), { returning: false, transaction });
     additions.forEach(({ deal }, index) => deal.responses.push(responses[index]));
-
-    await storePosts(context, additions, transaction);
     for (const response of responses) announceResponse(context, response, transaction);
     return responses;
 }

@@ -1,10 +1,11 @@
 import { notAllowed } from "@goodturn/rules/refusals";
 import { responseSchemaFor, whyNotRespond } from "@goodturn/rules/responses";
+import { unchanged } from "@goodturn/rules/transitions";
 import { parseInput, Refusal, refuseIf } from "../../errors.js";
 import { createOnce } from "../createOnce.js";
 import { lockMember } from "../members/lockMember.js";
 import { noticeNewResponse } from "../notices/responseNotices.js";
-import { addResponses, lockVisibleDeal } from "./deal.js";
+import { addResponses, lockVisibleDeal, settleDeal } from "./deal.js";
 import { readResponse } from "./read.js";
 
 export async function respondToPost(context, member, postId, input, attempt) {
@@ -19,6 +20,7 @@ export async function respondToPost(context, member, postId, input, attempt) {
         const offerText = parseInput(responseSchemaFor(deal.post), input).offerText || null;
         const addition = { deal, id, responderId: responder.id, offerText };
         const [response] = await addResponses(context, [addition], transaction);
+        await settleDeal(context, deal, unchanged(deal), transaction);
         await noticeNewResponse(context, response, transaction);
     });
     return readResponse(context, member, responseId);
