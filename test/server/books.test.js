@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR } from "@goodturn/rules/time";
+import { DAY, HOUR } from "@goodturn/rules/time";
 import { parse } from "csv-parse/sync";
 import { purgeAccounts } from "../../server/actions/deletion/purge.js";
 import { assertRefused } from "../support/caller.js";
@@ -172,8 +172,11 @@ test("dates and years are those of the member's own zone", async () => {
     assert.equal((await csvOf(chat.author))[0][0], "2030-12-31");
     assert.deepEqual(await csvOf(chat.responder), []);
     assert.equal((await csvOf(chat.responder, 2031))[0][0], "2031-01-01");
-    assert.deepEqual(
-        (await yearsOf(chat.author)).map(({ year }) => year),
-        [2030],
-    );
+
+    server.clock.advance(30 * DAY);
+    await complete(await dealBetween(chat.author, chat.responder));
+    const givenByYear = async (member) =>
+        Object.fromEntries((await yearsOf(member)).map(({ year, counts }) => [year, counts.given]));
+    assert.deepEqual(await givenByYear(chat.author), { 2030: 1, 2031: 1 });
+    assert.deepEqual(await givenByYear(chat.responder), { 2031: 2 });
 });
