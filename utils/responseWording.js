@@ -1,8 +1,9 @@
 import { whyNoPlace } from "@goodturn/rules/postLife";
 import { confirmationFlagOf, standingAt } from "@goodturn/rules/responses";
+import { keepLeftToRight } from "./textDirection";
 
 export const otherPartyOf = ({ member, post, response }) =>
-    (member.id === response.responderId ? post.author : response.responder).displayName;
+    keepLeftToRight((member.id === response.responderId ? post.author : response.responder).displayName);
 
 const ENDINGS = {
     declined: ({ author }) => `${author} declined this response.`,

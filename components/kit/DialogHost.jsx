@@ -15,7 +15,11 @@ export function DialogHost() {
     return (
         <Overlay label={title} isOpen={isOpen} onClose={() => answer(false)}>
             <View className="my-10 w-[88%] max-w-sm shrink overflow-hidden rounded-[30px] border border-line bg-card">
-                <ScrollView bounces={false} contentContainerClassName="items-center gap-2 p-6">
+                <ScrollView
+                    bounces={false}
+                    tabIndex={0}
+                    contentContainerClassName="items-center gap-2 px-6 pb-3 pt-6"
+                >
                     <IconTile
                         icon={icon ?? (isDanger ? "warning" : "help")}
                         tone={isDanger ? "red" : "accent"}
@@ -28,15 +32,15 @@ export function DialogHost() {
                     <Text tone="muted" className="text-center">
                         {keepLeftToRight(message)}
                     </Text>
-                    <View className="mt-4 gap-2 self-stretch">
-                        <Button
-                            variant={isDanger ? "danger" : "main"}
-                            label={confirmLabel}
-                            onPress={() => answer(true)}
-                        />
-                        <Button variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
-                    </View>
                 </ScrollView>
+                <View className="gap-2 px-6 pb-6 pt-3">
+                    <Button
+                        variant={isDanger ? "danger" : "main"}
+                        label={confirmLabel}
+                        onPress={() => answer(true)}
+                    />
+                    <Button variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
+                </View>
             </View>
         </Overlay>
     );

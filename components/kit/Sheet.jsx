@@ -39,7 +39,7 @@ function SheetPanel({ title, onClose, children }) {
                     <View collapsable={false}>
                         <View className="mt-3 h-1.5 w-12 self-center rounded-full bg-line" />
                         <View className="flex-row items-center gap-3 py-1 pl-5 pr-3">
-                            <Text variant="title" role="heading" className="flex-1">
+                            <Text variant="title" role="heading" numberOfLines={3} className="flex-1">
                                 {title}
                             </Text>
                             <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />

@@ -18,6 +18,7 @@ export function PhotoPager({ ref, photos, index, onIndexChange, renderPhoto }) {
             ref={scroller}
             horizontal
             pagingEnabled
+            tabIndex={0}
             showsHorizontalScrollIndicator={false}
             scrollEventThrottle={32}
             onScroll={handleScroll}

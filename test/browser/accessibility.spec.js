@@ -2,6 +2,7 @@ import { readdirSync } from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "../support/browser/fixtures.js";
 import { findOverflow } from "../support/browser/overflow.js";
+import { button, row } from "../support/browser/steps.js";
 import { startTour, TOURS, travellerOf } from "../support/browser/tour.js";
 
 const SMALL_PHONE = { width: 320, height: 640 };
@@ -24,6 +25,18 @@ test("the tours stop at every route", () => {
     const toured = Object.values(TOURS).flatMap((stops) => stops.map(([route]) => route));
 
     expect(new Set(toured)).toEqual(new Set(routes));
+});
+
+test("a whole card fits above the tab bar of a small phone", async ({ server, openApp }) => {
+    const page = await openApp(await travellerOf(server, "maya"), { viewport: SMALL_PHONE });
+    await expect(button(page, "Your matches")).toBeVisible();
+    const tabBar = await page.getByRole("tablist").boundingBox();
+
+    await expect(async () => {
+        const { y, height } = await row(page, "Sourdough and rye").boundingBox();
+        expect(y).toBeGreaterThan(0);
+        expect(y + height).toBeLessThanOrEqual(tabBar.y);
+    }).toPass();
 });
 
 for (const [name, stops] of Object.entries(TOURS)) {

@@ -42,6 +42,12 @@ test("the app has its own name, identifier and server", () => {
     assert.equal(extra.serverUrl, SERVER_URL);
 });
 
+test("its English pages are not mirrored on a right-to-left phone", () => {
+    const strings = usual._internal.modResults.android.strings.resources.string;
+    assert.equal(strings.find(({ $ }) => $.name === "ExpoLocalization_supportsRTL")._, "false");
+    assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
+});
+
 test("the icons are 1024 px square: opaque for Apple, and a cut-out for Android to tint", async () => {
     const { foregroundImage, monochromeImage } = android.adaptiveIcon;
     for (const file of [usual.icon, foregroundImage, monochromeImage]) {

@@ -13,14 +13,14 @@ export const row = (page, text) => page.getByRole("button", { name: text });
 /** Opens a tab, or refreshes it if it is open already. */
 export const pressTab = (page, name) => page.getByRole("tab", { name }).click();
 
-export async function signInByEmail(page, server, email) {
+export async function signInByEmail(page, server, email, asTyped = (code) => code) {
     await button(page, "Continue with e-mail").click();
     await page.getByLabel("E-mail address").fill(email);
     await button(page, "Send code").click();
 
     const field = page.getByRole("textbox", { name: "Code" });
     await expect(field).toBeVisible();
-    await field.fill(latestCode(server, email));
+    await field.fill(asTyped(latestCode(server, email)));
 }
 
 /** Fills in and publishes a post. `choices` are the pills to pick, and `fields` maps labels to text. */

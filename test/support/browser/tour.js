@@ -1,15 +1,21 @@
 import { expect } from "@playwright/test";
-import { signIn } from "../members.js";
+import { newAddress, signIn } from "../members.js";
 import { sampleMember } from "../sample.js";
 
 const MENU_SWAP = "Breakfasts for new menu photos";
+const CHAIRS = "Six beech café chairs";
 
 /**
- * Every screen and sheet, under the person who sees it. A stop is `[route, {of, press, type}]`: `of` is part of
- * the sample record that fills `[id]`, and `press` names the controls that lead on to a sheet or another view.
+ * Every screen and sheet, under the person who sees it. A stop is `[route, {of, fill, press, type}]`: `of` is part
+ * of the sample record that fills `[id]`, `fill` maps labels to text, and `press` names the controls that lead on
+ * to a sheet or another view.
  */
 export const TOURS = {
-    visitor: [["/welcome"], ["/screens/sign-in", { press: ["Send code"] }]],
+    visitor: [
+        ["/welcome"],
+        ["/screens/sign-in", { press: ["Send code"] }],
+        ["/screens/sign-in", { fill: { "E-mail address": newAddress() }, press: ["Send code", "Sign in"] }],
+    ],
     newcomer: [
         ["/setup", { press: ["Save"] }],
         ["/setup", { press: ["Type an address"] }],
@@ -26,10 +32,13 @@ export const TOURS = {
         ["/post/[id]/edit", { of: MENU_SWAP }],
         ["/post/[id]/edit", { of: MENU_SWAP, press: ["Add photos"] }],
         ["/post/[id]/matches", { of: MENU_SWAP }],
-        ["/post/[id]", { of: "Six beech café chairs" }],
+        ["/post/[id]", { of: CHAIRS }],
+        ["/post/[id]", { of: CHAIRS, press: ["Photo 1 of 2"] }],
+        ["/post/[id]", { of: CHAIRS, press: ["Some left?"] }],
         ["/post/[id]", { of: "A bike service for morning coffee", press: ["Propose swap"] }],
         ["/post/[id]", { of: "Two pavement chalkboards", press: ["Report post"] }],
         ["/chat/[id]", { of: "Northlight Photography" }],
+        ["/chat/[id]", { of: "Northlight Photography", press: ["Report member"] }],
         ["/chat/[id]", { of: "Oak offcuts" }],
         ["/chat/[id]", { of: "Oak offcuts", press: ["Change handover"] }],
         ["/chat/[id]", { of: "Your VAT return", press: ["Fair value"] }],
@@ -45,6 +54,7 @@ export const TOURS = {
         ["/screens/exchanges"],
         ["/screens/edit-profile"],
         ["/screens/location"],
+        ["/screens/location", { press: ["Move the pin"] }],
         ["/screens/notifications"],
         ["/screens/blocked"],
         ["/screens/passkeys"],
@@ -54,6 +64,7 @@ export const TOURS = {
     ruth: [
         ["/screens/moderation"],
         ["/screens/moderation", { press: ["Hidden"] }],
+        ["/screens/moderation", { press: ["Hidden", "References"] }],
         ["/screens/moderation", { press: ["Suspended"] }],
         ["/screens/moderation", { press: ["Log"] }],
         ["/screens/moderation", { press: ["Queue", "Suspend member"] }],
@@ -107,7 +118,7 @@ export async function startTour(page, server, member) {
     await expect(page.getByRole("heading").first()).toBeVisible();
 
     return async (stop) => {
-        const { press = [], type } = stop[1] ?? {};
+        const { fill = {}, press = [], type } = stop[1] ?? {};
         if (await page.getByRole("dialog").isVisible()) await page.keyboard.press("Escape");
         await expect(page.getByRole("dialog")).toBeHidden();
 
@@ -121,6 +132,7 @@ export async function startTour(page, server, member) {
         );
         await settle();
 
+        for (const [label, text] of Object.entries(fill)) await page.getByLabel(label).fill(text);
         for (const name of press) {
             const named = (role) => page.getByRole(role, { name, exact: true });
             await named("button").or(named("radio")).first().click();
