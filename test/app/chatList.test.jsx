@@ -51,6 +51,20 @@ test("an arriving message costs one request, and a sent one none", async () => {
     );
 });
 
+test("a message that overtakes a slow read of the list is not undone by it", async () => {
+    const chat = ben.respond(ada.post());
+    const app = await openChats();
+    const before = ada.request("GET", "/conversations");
+    let deliver;
+    const recover = server.reply("GET /conversations", new Promise((resolve) => (deliver = resolve)));
+    await app.meanwhile(app.phone.bringToFront);
+    recover();
+
+    await app.meanwhile(() => ben.say(chat, "Tuesday?"));
+    await app.meanwhile(() => deliver(before));
+    expect(row()).toHaveAccessibleName(/1 unread, Tuesday\?/);
+});
+
 test("a listed chat opens before any reply arrives", async () => {
     ben.respond(ada.post());
     await openChats();

@@ -6,7 +6,7 @@ import { useNow } from "../../../hooks/useNow";
 import { usePagedList } from "../../../hooks/usePagedList";
 import { POST_KINDS } from "../../../utils/postKinds";
 import { RemainderLink } from "../../exchanges/RemainderLink";
-import { InnerScreen, Section } from "../../kit";
+import { InnerScreen, Notice, Section } from "../../kit";
 import { PostMatches } from "../../matches/PostMatches";
 import { BusinessCard } from "../../members/BusinessCard";
 import { Gallery } from "../../photos/Gallery";
@@ -15,9 +15,11 @@ import { RespondButton } from "../../responses/RespondButton";
 import { ReportButton } from "../../safety/ReportButton";
 import { SharePostButton } from "../../sharing/SharePostButton";
 import { AuthorActions } from "./AuthorActions";
-import { PostNotices } from "./PostNotices";
+import { HiddenNotice } from "./HiddenNotice";
 import { PostStory } from "./PostStory";
 import { PostTerms } from "./PostTerms";
+
+const AT_HOME = "This is a home, so others see an approximate spot and never the address.";
 
 export function PostPage({ post, suggestedOffer }) {
     const router = useRouter();
@@ -46,12 +48,13 @@ export function PostPage({ post, suggestedOffer }) {
                 )
             }
         >
+            {post.isHidden && <HiddenNotice reason={post.hiddenReason} isAuthor={isAuthor} />}
             <Gallery photos={post.photoUrls} />
             <PostStory {...scene} />
             {post.remainderId && <RemainderLink remainderId={post.remainderId} />}
             {isAnswered && <PostResponses {...scene} responses={responses} />}
             <PostTerms {...scene} />
-            <PostNotices post={post} isAuthor={isAuthor} />
+            <Notice tone="grey" icon="shield-checkmark" message={isAuthor && post.atHome && AT_HOME} />
             {!isAnswered && <PostResponses {...scene} responses={responses} />}
             {canHaveMatches(member, post, now) && <PostMatches post={post} />}
             <Section title="Posted by">

@@ -3,9 +3,9 @@ import { usePublicPage } from "../../../hooks/usePublicPage";
 import { Notice } from "../../kit";
 
 const HIDDEN = "This post was reported, and is out of the feed unless a moderator restores it.";
-const AT_HOME = "This is a home, so others see an approximate spot and never the address.";
 
-function HiddenNotice({ reason, isAuthor }) {
+/** Why a post is hidden. Only its author and moderators are given a `reason`. */
+export function HiddenNotice({ reason, isAuthor }) {
     const openPage = usePublicPage();
     if (!reason) return <Notice tone="amber" icon="eye-off" message={HIDDEN} />;
     return (
@@ -17,14 +17,5 @@ function HiddenNotice({ reason, isAuthor }) {
             actionLabel="Ask us about this"
             onAction={isAuthor ? () => openPage(PUBLIC_PAGES.contact) : undefined}
         />
-    );
-}
-
-export function PostNotices({ post, isAuthor }) {
-    return (
-        <>
-            {post.isHidden && <HiddenNotice reason={post.hiddenReason} isAuthor={isAuthor} />}
-            <Notice tone="grey" icon="shield-checkmark" message={isAuthor && post.atHome && AT_HOME} />
-        </>
     );
 }
