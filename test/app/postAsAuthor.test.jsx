@@ -77,6 +77,13 @@ test.each([
     expect(screen.getByText("Open")).toBeOnTheScreen();
 });
 
+test("a share that opens again after its rest was posted asks for its quantity to be checked", async () => {
+    const post = ada.post({ type: "share" });
+    server.db.posts.find(({ id }) => id === post.id).remainderId = "the rest";
+    await openPost(post);
+    expect(screen.getByText(/Check that the quantity is still right/)).toBeOnTheScreen();
+});
+
 test("closing ends the responses that are waiting, and does not call them declined", async () => {
     const response = ben.respond(ada.post());
     await openPost(response.post);

@@ -19,6 +19,8 @@ import { HiddenNotice } from "./HiddenNotice";
 import { PostStory } from "./PostStory";
 import { PostTerms } from "./PostTerms";
 
+const CHECK_QUANTITY =
+    "This is open again, and part of it has its own post. Check that the quantity is still right.";
 const AT_HOME = "This is a home, so others see an approximate spot and never the address.";
 
 export function PostPage({ post, suggestedOffer }) {
@@ -28,6 +30,7 @@ export function PostPage({ post, suggestedOffer }) {
     const responses = usePagedList(`/posts/${post.id}/responses`);
     const scene = { member, post, now };
     const isAuthor = member.id === post.authorId;
+    const isOpen = isListed(post, now);
     // The author knows the terms, and has come for the answers.
     const isAnswered = isAuthor && (post.pendingCount > 0 || responses.items.length > 0);
 
@@ -35,7 +38,7 @@ export function PostPage({ post, suggestedOffer }) {
         <InnerScreen
             label={post.areaLabel || "Nearby"}
             title={isAuthor ? "Your post" : `To ${POST_KINDS[post.type].label}`}
-            actions={isListed(post, now) && <SharePostButton post={post} />}
+            actions={isOpen && <SharePostButton post={post} />}
             footer={
                 isAuthor ? (
                     <AuthorActions {...scene} responses={responses.items} />
@@ -51,7 +54,8 @@ export function PostPage({ post, suggestedOffer }) {
             {post.isHidden && <HiddenNotice reason={post.hiddenReason} isAuthor={isAuthor} />}
             <Gallery photos={post.photoUrls} />
             <PostStory {...scene} />
-            {post.remainderId && <RemainderLink remainderId={post.remainderId} />}
+            {post.remainderId && !isOpen && <RemainderLink remainderId={post.remainderId} />}
+            <Notice tone="amber" message={post.remainderId && isOpen && isAuthor && CHECK_QUANTITY} />
             {isAnswered && <PostResponses {...scene} responses={responses} />}
             <PostTerms {...scene} />
             <Notice tone="grey" icon="shield-checkmark" message={isAuthor && post.atHome && AT_HOME} />
