@@ -12,7 +12,11 @@ const NEIGHBOURS_POSTS = {
 export function SharePostButton({ post }) {
     const member = useMember();
     const shareLink = useShareLink();
-    const gist = post.authorId === member.id ? `I've posted “${post.title}”.` : NEIGHBOURS_POSTS[post.type];
+    const isOwn = post.authorId === member.id;
+    // No one could open the link.
+    if (isOwn && member.suspension) return null;
+
+    const gist = isOwn ? `I've posted “${post.title}”.` : NEIGHBOURS_POSTS[post.type];
     const link = {
         title: "A post on Goodturn",
         message: `${gist} See it on Goodturn:`,

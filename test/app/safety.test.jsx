@@ -119,11 +119,16 @@ test("a member who waits on a suspended one is told that no reply can come", asy
     expect(screen.queryByText(/can't reply at the moment/)).toBeNull();
 });
 
-test("a suspended member sees why, and can write to the contact address", async () => {
+test("a suspended member sees why, can write to the contact address, and has no link to share", async () => {
     const suspension = { reason: "Asking for deposits.", contactEmail: "help@example.org" };
-    const { services } = await openApp(server, { as: server.addMember({ status: "suspended", suspension }) });
+    Object.assign(server.db.members[1], { status: "suspended", suspension });
+    const { services, restart } = await openApp(server, { as: ben });
 
     expect(screen.getByText(/Asking for deposits\..*help@example\.org/s)).toBeOnTheScreen();
     await press("Write to us");
     expect(services.openUrl).toHaveBeenCalledWith("mailto:help@example.org");
+
+    await restart({ url: `/post/${bensPost.id}` });
+    expect(screen.getByText("Spare inner tubes")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Share this post" })).toBeNull();
 });
