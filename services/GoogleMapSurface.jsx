@@ -12,7 +12,7 @@ const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const cameraOf = (view) => ({ center: coordinateOf(view), zoom: view.zoom, heading: 0, pitch: 0 });
 
 /** Google Maps shows a picture of the mark. Retaking it every frame is slow, so that stops once it is drawn. */
-function StillMarker({ marker, onPress }) {
+function StillMarker({ marker }) {
     const [isDrawing, setIsDrawing] = useState(true);
     useEffect(() => {
         const timer = setTimeout(() => setIsDrawing(false), DRAWING_MILLISECONDS);
@@ -26,7 +26,7 @@ function StillMarker({ marker, onPress }) {
             zIndex={marker.label ? 1 : 0}
             accessibilityLabel={marker.label}
             tracksViewChanges={isDrawing}
-            onPress={() => marker.label && onPress(marker)}
+            onPress={marker.onPress}
         >
             <View collapsable={false}>{marker.mark}</View>
         </Marker>
@@ -34,20 +34,10 @@ function StillMarker({ marker, onPress }) {
 }
 
 /** The phone's MapSurface, whose props are in interfaces.js. */
-export function GoogleMapSurface({
-    ref,
-    initialView,
-    palette,
-    circle,
-    markers,
-    onViewChange,
-    onMarkerPress,
-    onPress,
-}) {
+export function GoogleMapSurface({ ref, view, palette, circle, markers, onViewChange, onPress }) {
     const map = useRef(null);
     const scheme = useColorScheme() === "dark" ? "dark" : "light";
     const isStill = useReducedMotion();
-    const [view, setView] = useState(initialView);
 
     useImperativeHandle(ref, () => ({
         moveTo: (target) =>
@@ -60,9 +50,7 @@ export function GoogleMapSurface({
         // The map may have left the screen before it answers.
         const camera = await map.current?.getCamera().catch(() => null);
         if (!camera) return;
-        const settled = { lat: camera.center.latitude, lng: camera.center.longitude, zoom: camera.zoom };
-        setView(settled);
-        onViewChange(settled);
+        onViewChange({ lat: camera.center.latitude, lng: camera.center.longitude, zoom: camera.zoom });
     }
 
     return (
@@ -93,7 +81,7 @@ export function GoogleMapSurface({
                 />
             )}
             {markers.map((marker) => (
-                <StillMarker key={marker.key} marker={marker} onPress={onMarkerPress} />
+                <StillMarker key={marker.key} marker={marker} />
             ))}
         </MapView>
     );

@@ -85,13 +85,12 @@
  *
  * @typedef {object} MapSurfaceProps The props of `MapSurface`, a map that fills its parent. A build may have none.
  * @property {{current: {moveTo: (view: MapViewpoint) => void}}} ref
- * @property {MapViewpoint} initialView
+ * @property {MapViewpoint} view Where the map last came to rest, and where a new one starts.
  * @property {object} palette
  * @property {{lat: number, lng: number, radiusKm: number}} [circle]
- * @property {{key: string, lat: number, lng: number, mark: object, label?: string}[]} markers
- *   Each `mark` is an element, drawn again when its `key` changes. Only one with a `label` can be pressed.
+ * @property {{key: string, lat: number, lng: number, mark: object, label?: string, onPress?: Function}[]} markers
+ *   Each `mark` is an element, drawn again when its `key` changes. One that can be pressed has a `label`.
  * @property {(view: MapViewpoint) => void} onViewChange Called when the map comes to rest.
- * @property {(marker: object) => void} [onMarkerPress]
  * @property {() => void} [onPress]
  *
  * @typedef {{lat: number, lng: number, zoom: number}} MapViewpoint

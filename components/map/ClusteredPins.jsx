@@ -44,6 +44,7 @@ export function ClusteredPins({ pins, area, size, children }) {
             ...group,
             key: [id, group.pins.length, isSelected].join(),
             label: describeGroup(area, group),
+            onPress: () => handlePress(group),
             mark:
                 group.pins.length > 1 ? (
                     <GroupMark pins={group.pins} isSelected={isSelected} />
@@ -62,7 +63,6 @@ export function ClusteredPins({ pins, area, size, children }) {
                 circle={area}
                 markers={[{ ...area, key: "own", mark: <SpotMark /> }, ...markers]}
                 onViewChange={setView}
-                onMarkerPress={handlePress}
                 onPress={handleClose}
             />
             {openIds.length > 0 ? <PinnedPosts ids={openIds} onClose={handleClose} /> : children}

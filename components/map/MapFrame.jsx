@@ -25,7 +25,7 @@ export function MapFrame({ ref, initialView, resetLabel, onViewChange, ...props 
         <View className="flex-1 overflow-hidden rounded-[32px] border border-line bg-panel">
             <MapSurface
                 ref={surface}
-                initialView={initialView}
+                view={view}
                 palette={palette}
                 onViewChange={handleViewChange}
                 {...props}

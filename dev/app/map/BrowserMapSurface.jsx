@@ -21,7 +21,7 @@ const SURFACE = {
 };
 const MARKER = { position: "absolute", left: "50%", top: "50%", padding: 0, border: 0, background: "none" };
 
-function PlacedMarker({ marker, view, onPress }) {
+function PlacedMarker({ marker, view }) {
     const { x, y } = offsetOf(view, marker);
     const style = { ...MARKER, transform: `translate(-50%, -50%) translate(${x}px, ${y}px)` };
     if (!marker.label) return <div style={style}>{marker.mark}</div>;
@@ -30,7 +30,7 @@ function PlacedMarker({ marker, view, onPress }) {
             aria-label={marker.label}
             style={{ ...style, cursor: "pointer" }}
             onPointerDown={(event) => event.stopPropagation()}
-            onClick={() => onPress(marker)}
+            onClick={marker.onPress}
         >
             {marker.mark}
         </button>
@@ -38,43 +38,32 @@ function PlacedMarker({ marker, view, onPress }) {
 }
 
 /** A MapSurface that needs no tiles. It pans by dragging or with the arrow keys, and zooms with the wheel. */
-export function BrowserMapSurface({
-    ref,
-    initialView,
-    palette,
-    circle,
-    markers,
-    onViewChange,
-    onMarkerPress,
-    onPress,
-}) {
-    const [view, setView] = useState(initialView);
+export function BrowserMapSurface({ ref, view, palette, circle, markers, onViewChange, onPress }) {
+    const [origin] = useState(view);
+    const [draggedTo, setDraggedTo] = useState(null);
     const drag = useRef(null);
-
-    function moveTo(target) {
-        setView(target);
-        onViewChange(target);
-    }
-    useImperativeHandle(ref, () => ({ moveTo }));
+    const shown = draggedTo ?? view;
+    useImperativeHandle(ref, () => ({ moveTo: onViewChange }));
 
     function handlePointerDown({ currentTarget, pointerId, clientX, clientY }) {
         currentTarget.setPointerCapture(pointerId);
-        drag.current = { clientX, clientY, from: view, to: null };
+        drag.current = { clientX, clientY, to: null };
     }
 
     function handlePointerMove(event) {
         if (!drag.current) return;
-        const { clientX, clientY, from, to } = drag.current;
+        const { clientX, clientY, to } = drag.current;
         const shift = { x: clientX - event.clientX, y: clientY - event.clientY };
         if (!to && Math.hypot(shift.x, shift.y) < TAP_SLACK) return;
-        drag.current.to = { ...from, ...placeAt(from, shift) };
-        setView(drag.current.to);
+        drag.current.to = { ...view, ...placeAt(view, shift) };
+        setDraggedTo(drag.current.to);
     }
 
     function handleRelease() {
-        if (drag.current?.to) moveTo(drag.current.to);
+        if (drag.current?.to) onViewChange(drag.current.to);
         else if (drag.current) onPress?.();
         drag.current = null;
+        setDraggedTo(null);
     }
 
     /** Zooms about the place under the pointer. */
@@ -82,7 +71,7 @@ export function BrowserMapSurface({
         const { left, top, width, height } = currentTarget.getBoundingClientRect();
         const [x, y] = [clientX - left - width / 2, clientY - top - height / 2];
         const zoom = withinZoomRange(view.zoom - deltaY / WHEEL_PER_ZOOM);
-        moveTo({ ...placeAt({ ...placeAt(view, { x, y }), zoom }, { x: -x, y: -y }), zoom });
+        onViewChange({ ...placeAt({ ...placeAt(view, { x, y }), zoom }, { x: -x, y: -y }), zoom });
     }
 
     return (
@@ -96,11 +85,13 @@ export function BrowserMapSurface({
             onPointerUp={handleRelease}
             onPointerCancel={handleRelease}
             onWheel={handleWheel}
-            onKeyDown={({ key }) => key in KEY_STEPS && moveTo({ ...view, ...placeAt(view, KEY_STEPS[key]) })}
+            onKeyDown={({ key }) =>
+                key in KEY_STEPS && onViewChange({ ...view, ...placeAt(view, KEY_STEPS[key]) })
+            }
         >
-            <GridBackdrop view={view} origin={initialView} circle={circle} palette={palette} />
+            <GridBackdrop view={shown} origin={origin} circle={circle} palette={palette} />
             {markers.map((marker) => (
-                <PlacedMarker key={marker.key} marker={marker} view={view} onPress={onMarkerPress} />
+                <PlacedMarker key={marker.key} marker={marker} view={shown} />
             ))}
         </div>
     );
