@@ -18,6 +18,13 @@ async function sendJson(url, { file, ...init }, restartClock) {
     return { status, isFile };
 }
 
+// On iOS, Expo's fetch never settles the reading of a body that was cut off or aborted.
+const untilAborted = (sending, signal) =>
+    new Promise((resolve, reject) => {
+        signal.addEventListener("abort", reject);
+        sending.then(resolve, reject);
+    });
+
 /** Runs `send(signal, restartClock)`, and gives up on it when the clock reaches `timeout`. */
 async function exchange(send, timeout) {
     const deadline = new AbortController();
@@ -29,7 +36,8 @@ async function exchange(send, timeout) {
 
     try {
         restartClock();
-        const { status, body, isFile } = await send(deadline.signal, restartClock);
+        const { signal } = deadline;
+        const { status, body, isFile } = await untilAborted(send(signal, restartClock), signal);
         return { ok: status < 300, status, content: status === 204 || isFile ? null : JSON.parse(body) };
     } catch {
         deadline.abort();

@@ -31,6 +31,12 @@ test("a server that never answers times out", async () => {
     await expect(api.request("GET", "/posts/1", { timeout: 20 })).rejects.toMatchObject(UNREACHABLE);
 });
 
+test("a body that never ends times out, even where aborting it has no effect", async () => {
+    const api = await apiAnswering(null);
+    jest.spyOn(globalThis, "fetch").mockResolvedValueOnce(new Response(new ReadableStream()));
+    await expect(api.request("GET", "/posts/1", { timeout: 20 })).rejects.toMatchObject(UNREACHABLE);
+});
+
 test("a file is handed over as it arrives, and one that is cut short fails", async () => {
     const type = "application/zip";
     const api = await apiServedBy((response) =>
