@@ -63,6 +63,8 @@ export function List({
             renderItem={(row) => <View className="px-5 pb-3">{renderItem(row)}</View>}
             recycleItems
             estimatedItemSize={180}
+            // With averages on, LegendList comes out too short for tall rows, and the last are out of reach.
+            enableAverages={false}
             // Enough spare rows for a run of short ones, or a phone turned upright.
             initialContainerPoolRatio={3}
             // New rows arrive at the top, where they should push into view.

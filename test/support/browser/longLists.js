@@ -14,11 +14,12 @@ export async function fillChat({ db, clock }, { id }, sender, length) {
 }
 
 /** Puts copies of a post after it in the feed, titled "Post #1" to "Post #length". */
-export async function fillFeed({ db }, { id }, length) {
+export async function fillFeed({ db }, { id }, length, changes) {
     const post = await db.Post.findByPk(id, { raw: true });
     await db.Post.bulkCreate(
         numbered(length, (number) => ({
             ...post,
+            ...changes,
             title: `Post #${number}`,
             createdAt: later(post.createdAt, -number * SECOND),
         })),
