@@ -1,5 +1,5 @@
 /** Raise this when a reply changes shape. Copies of other versions are dropped; unsent work is not. */
-export const COPY_VERSION = 1;
+export const COPY_VERSION = 2;
 
 // Android gives AsyncStorage 6 MB, and 2 MB an entry. At three bytes a character at worst,
 // these leave half of it to the outbox and drafts.
