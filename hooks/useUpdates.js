@@ -1,12 +1,14 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState } from "react";
+import { withQuery } from "../utils/paths";
 import { useAction } from "./useAction";
 import { useIsOffline } from "./useIsOffline";
 import { usePagedList } from "./usePagedList";
 
 /** The member's notices. Showing them marks them read, but they keep `isNew` until the screen is closed. */
 export function useUpdates() {
-    const list = usePagedList("/notices");
+    const { locale } = new Intl.DateTimeFormat().resolvedOptions();
+    const list = usePagedList(withQuery("/notices", { locale }));
     const isFocused = useIsFocused();
     const isOffline = useIsOffline();
     const [newIds, setNewIds] = useState([]);

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { id } from "./fields.js";
+import { id, pageQuerySchema, text } from "./fields.js";
 import { rateLimit } from "./rateLimits.js";
 import { DAY, MINUTE } from "./time.js";
 
@@ -38,5 +38,18 @@ export const FOOD_ALERTS_A_DAY = rateLimit("food-alerts", 3, DAY);
 
 // Of each kind, for each recipient. Urgent help and food together cannot use up MAILS_A_DAY.
 export const MAX_NEARBY_NOTICES_A_DAY = 10;
+
+// A phone with an odd setting should still get its updates, so what Intl cannot use is dropped.
+function knownLocale(tag) {
+    try {
+        return Intl.DateTimeFormat.supportedLocalesOf(tag)[0];
+    } catch {
+        return undefined;
+    }
+}
+
+export const noticesQuerySchema = pageQuerySchema.extend({
+    locale: text({ max: 200 }).transform(knownLocale).optional(),
+});
 
 export const noticesReadSchema = z.object({ newestId: id });

@@ -1,6 +1,5 @@
-import { pageQuerySchema } from "@goodturn/rules/fields";
 import { APP_LINK_PREFIX } from "@goodturn/rules/links";
-import { noticesReadSchema } from "@goodturn/rules/notices";
+import { noticesQuerySchema, noticesReadSchema } from "@goodturn/rules/notices";
 import { isGenuineLink, unsubscribe } from "../actions/notices/unsubscribe.js";
 import { countUnreadNotices, listNotices, markNoticesRead } from "../actions/notices/updates.js";
 import { replyWithPage } from "../http/replyWithPage.js";
@@ -18,7 +17,7 @@ export const noticeRoutes = [
         method: "GET",
         path: "/notices",
         access: "member",
-        query: pageQuerySchema,
+        query: noticesQuerySchema,
         handle: (context, { member, query }) => listNotices(context, member, query),
     },
     {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, HOUR, SECOND } from "@goodturn/rules/time";
 import { assertRefused } from "../support/caller.js";
+import { acceptedChat, meetingIn, partOf } from "../support/exchanges.js";
 import { join, joinStreet, newStreet, startChat } from "../support/members.js";
 import { block, joinAsModerator } from "../support/moderation.js";
 import { kindsOf, tick } from "../support/notices.js";
@@ -32,6 +33,21 @@ test("a response rings the author's bell, over the socket too, and leads to its 
 
     await responder.update({ businessName: "Ledger & Co" });
     assert.equal((await latestOf(author)).title, "Ledger & Co proposed a swap");
+});
+
+test("times and distances are worded in the phone's locale, or in British English for an unknown one", async () => {
+    const chat = await acceptedChat(server);
+    const latestIn = async (locale) => (await chat.author.get(`/notices?locale=${locale}`)).items[0];
+
+    server.clock.advance(SECOND);
+    await chat.responder.put(partOf(chat, "handover"), meetingIn(server));
+    assert.match((await latestIn("en-US")).title, /day, \w+ \d+, \d+:\d\d\s[AP]M$/);
+    assert.match((await latestIn("en_US@odd")).title, /day,? \d+ \w+, \d\d:\d\d$/);
+
+    server.clock.advance(SECOND);
+    await chat.responder.publish(helpPost(server.clock.now()));
+    await server.runQueuedJobs();
+    assert.match((await latestIn("de-DE")).body, /0,0 km away$/);
 });
 
 const STORIES = [

@@ -17,13 +17,13 @@ function presentNotice(scene) {
     return { ...pick(scene, ["id", "kind", "isRead", "createdAt"]), symbol, ...describe(scene) };
 }
 
-export function listNotices(context, member, page) {
+export function listNotices(context, member, { locale, ...page }) {
     const { Notice, sequelize } = context.db;
     const view = viewOf(context, member);
     const escaped = Object.entries(view).map(([name, value]) => [name, sequelize.escape(value)]);
     const where = literal(isShown('"Notice"', Object.fromEntries(escaped)));
     return findPage(Notice, { where, include: ["actor", "post", "response"] }, page, (notice) =>
-        presentNotice({ ...notice.get(), member, now: view.now }),
+        presentNotice({ ...notice.get(), member: { ...member, locale }, now: view.now }),
     );
 }
 

@@ -2,8 +2,14 @@ import { describeAllergens } from "@goodturn/rules/allergens";
 import { distanceKm } from "@goodturn/rules/distance";
 import { truePlaceOf } from "../members.js";
 
-const inZone = (instant, { timeZone }, parts) =>
-    new Date(instant).toLocaleString("en-GB", { ...parts, timeZone });
+// A member has a `locale` only while their phone is asking. Mail has no phone to follow.
+const MAIL_LOCALE = "en-GB";
+const TENTHS = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
+
+const inTenths = (number, { locale = MAIL_LOCALE }) => number.toLocaleString(locale, TENTHS);
+
+const inZone = (instant, { timeZone, locale = MAIL_LOCALE }, parts) =>
+    new Date(instant).toLocaleString(locale, { ...parts, timeZone });
 
 /** "Saturday 27 March", where the member is. */
 const dayFor = (member, instant) =>
@@ -15,7 +21,7 @@ export const timeFor = (member, instant) =>
 
 /** "2.0 km away", or "about 2.0 km away" for a home. */
 export const distanceFor = (member, place) =>
-    `${place.atHome ? "about " : ""}${distanceKm(truePlaceOf(member), place).toFixed(1)} km away`;
+    `${place.atHome ? "about " : ""}${inTenths(distanceKm(truePlaceOf(member), place), member)} km away`;
 
 export const foodFacts = ({ itemKind, useBy, allergens, pickupNote }, member) => ({
     "Use by": useBy && dayFor(member, useBy),
