@@ -17,11 +17,12 @@ export function NeighbourhoodFields({ control }) {
     const isListedHome = member?.atHome && member.inDirectory;
     return (
         <>
-            <LocationField
+            <FormField
+                as={LocationField}
+                control={control}
+                name="location"
                 label="Business location"
                 hint="It decides who counts as nearby."
-                value={field.value}
-                onChange={field.onChange}
                 error={(lat ?? lng ?? atHome)?.message}
             />
             <Notice tone="grey" icon="book" message={field.value.atHome && !isListedHome && UNLISTED} />

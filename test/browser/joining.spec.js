@@ -16,6 +16,8 @@ test("a newcomer signs in by e-mail, sets up a profile where they stand, and rea
     await page.getByLabel("Your name").fill("Ada");
     await page.getByLabel("Business name").fill("Ada's Framing");
     await page.getByRole("radio", { name: "Shop", exact: true }).click();
+    await button(page, "Save").click();
+    await expect(page.getByRole("alert").filter({ hasText: /^Choose a location/ })).toBeInViewport();
     await button(page, "Use my location").click();
     await page.getByRole("radio", { name: "No", exact: true }).click();
     await button(page, "Save").click();
