@@ -44,9 +44,9 @@ for (const [trouble, settings, advice] of FALSE_STARTS) {
 test("a seeding that was cut short starts again, and a finished one is left alone until a reset", async () => {
     const { context, db } = server;
     const loseConnection = () => Promise.reject(new Error("Connection lost"));
-    db.Response.addHook("beforeCreate", "cut", loseConnection);
+    db.Response.addHook("beforeBulkCreate", "cut", loseConnection);
     await assert.rejects(seedOnce(context), /Connection lost/);
-    db.Response.removeHook("beforeCreate", "cut");
+    db.Response.removeHook("beforeBulkCreate", "cut");
 
     await seedOnce(context);
     assert.ok((await db.Response.count()) > 0);

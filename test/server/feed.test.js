@@ -23,9 +23,8 @@ test("a post reads the same in the feed as on its own", async () => {
     const [author, neighbour] = await joinStreet(server, 2);
     for (const fields of [swapPost({ title: 'Quotes " and \\ and 🥐' }), foodPost(now()), helpPost(now())]) {
         const { id } = await author.publish(fields);
-        const { isDeleted, remainderId, acceptedCount, pendingCount, ...alone } = await neighbour.get(
-            `/posts/${id}`,
-        );
+        const { isDeleted, hiddenReason, remainderId, acceptedCount, pendingCount, ...alone } =
+            await neighbour.get(`/posts/${id}`);
         assert.deepEqual(await neighbour.feed(`&type=${fields.type}`), [alone]);
     }
 });
