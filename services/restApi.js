@@ -3,6 +3,18 @@ import { ApiError, unreachable } from "../utils/apiError";
 
 const USUAL_TIMEOUT = 15 * SECOND;
 
+function keepPiece(file, bytes) {
+    try {
+        file.append(bytes);
+    } catch (cause) {
+        throw new ApiError(0, {
+            code: "unsaved",
+            message: "That file couldn't be saved. Free some space on your phone and try again.",
+            cause,
+        });
+    }
+}
+
 async function sendJson(url, { file, ...init }, restartClock) {
     const reply = await fetch(url, init);
     const { status } = reply;
@@ -13,7 +25,7 @@ async function sendJson(url, { file, ...init }, restartClock) {
     const reader = reply.body.getReader();
     for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
         restartClock();
-        file.append(piece.value);
+        keepPiece(file, piece.value);
     }
     return { status, isFile };
 }
@@ -39,8 +51,9 @@ async function exchange(send, timeout) {
         const { signal } = deadline;
         const { status, body, isFile } = await untilAborted(send(signal, restartClock), signal);
         return { ok: status < 300, status, content: status === 204 || isFile ? null : JSON.parse(body) };
-    } catch {
+    } catch (error) {
         deadline.abort();
+        if (error instanceof ApiError) throw error;
         // A reply that is not JSON came from a proxy or a Wi-Fi login page, so it too counts as none.
         throw unreachable();
     } finally {

@@ -50,6 +50,18 @@ test("a file is handed over as it arrives, and one that is cut short fails", asy
     expect(Buffer.concat(append.mock.calls.flat()).toString()).toBe("PK");
 });
 
+test("a file that the phone cannot store is not blamed on the connection", async () => {
+    const type = "application/zip";
+    const api = await apiServedBy((response) => response.writeHead(200, { "Content-Type": type }).end("PK"));
+    function append() {
+        throw new Error("No space left on device");
+    }
+
+    await expect(api.request("GET", "/members/me/export.zip", { file: { type, append } })).rejects.toThrow(
+        /Free some space/,
+    );
+});
+
 test.each([
     [1, "1 second"],
     [61, "2 minutes"],
