@@ -2,13 +2,26 @@ import { previewOf } from "@goodturn/rules/messages";
 
 const CHATS = "/conversations";
 
+/** The last message that the chat's unread count takes in. */
+const countedSeqOf = (chat) => chat.countedSeq ?? chat.lastSeq;
+
 /** What each type of frame makes of its chat. Frames from two servers can arrive out of order. */
 const CHANGES = {
     message: (chat, frame) =>
         frame.seq > chat.lastSeq
-            ? { ...chat, lastMessage: previewOf(frame), lastAt: frame.sentAt, lastSeq: frame.seq }
+            ? {
+                  ...chat,
+                  lastMessage: previewOf(frame),
+                  lastAt: frame.sentAt,
+                  lastSeq: frame.seq,
+                  countedSeq: countedSeqOf(chat),
+              }
             : chat,
-    unread: (chat, { count }) => ({ ...chat, unread: count }),
+    unread(chat, { count, lastSeq }) {
+        // Between two messages, the count only falls.
+        const isLater = lastSeq === countedSeqOf(chat) ? count < chat.unread : lastSeq > countedSeqOf(chat);
+        return isLater ? { ...chat, unread: count, countedSeq: lastSeq } : chat;
+    },
 };
 
 const latestFirst = (a, b) => Date.parse(b.lastAt) - Date.parse(a.lastAt);

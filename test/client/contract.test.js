@@ -202,7 +202,7 @@ describe.each([
         }
         expect(await pushes).toMatchObject([
             { ...frames[0], senderId: ben.id, seq: 1 },
-            { conversationId, count: 1 },
+            { conversationId, count: 1, lastSeq: 1 },
         ]);
 
         const read = (query) => ada.call("GET", `${path}/messages?${query}`);

@@ -27,6 +27,7 @@ test("a message is acknowledged, reaches both members and counts as unread", asy
         type: "unread",
         conversationId: response.id,
         count: 1,
+        lastSeq: 1,
     });
 
     const [listed] = await author.getAll("/conversations");
@@ -50,7 +51,8 @@ test("reading on one phone clears the count on another, and an older mark cannot
     assert.deepEqual(await markRead(1), { unread: 1 });
     assert.deepEqual(await markRead(999), { unread: 0 });
     await secondPhone.settle();
-    assert.equal(secondPhone.frames.findLast(({ type }) => type === "unread").count, 0);
+    const { count, lastSeq } = secondPhone.frames.findLast(({ type }) => type === "unread");
+    assert.deepEqual({ count, lastSeq }, { count: 0, lastSeq: 3 });
 
     await sending.say(response.id, "Four");
     assert.deepEqual(await author.get("/conversations/unread"), { count: 1 });

@@ -45,7 +45,7 @@ export async function sendMessage(context, session, { id, conversationId, kind, 
 
     if (verdict === "send") {
         events.send([memberId, otherId], { type: "message", ...presentMessage({ ...message, seq }) });
-        events.send([otherId], { type: "unread", conversationId, count: otherUnread });
+        events.send([otherId], { type: "unread", conversationId, count: otherUnread, lastSeq: seq });
     }
     return seq;
 }

@@ -13,7 +13,7 @@ export const markRead = ({ db, events }, member, conversationId, { seq }) =>
         const [chat] = await db.run(LOCK_OWN_CHAT, values, transaction);
         if (!chat) throw notFound("conversation");
 
-        const [{ unread }] = await db.run(MARK_READ, values, transaction);
-        events.send([member.id], { type: "unread", conversationId, count: unread }, transaction);
+        const [{ unread, lastSeq }] = await db.run(MARK_READ, values, transaction);
+        events.send([member.id], { type: "unread", conversationId, count: unread, lastSeq }, transaction);
         return { unread };
     });

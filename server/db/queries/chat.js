@@ -72,7 +72,7 @@ export const MARK_READ = statement(
     `UPDATE conversations chat
     SET author_unread = ${unreadAfterMark("author")}, responder_unread = ${unreadAfterMark("responder")}
     WHERE id = $conversationId
-    RETURNING ${OWN_UNREAD} AS unread`,
+    RETURNING ${OWN_UNREAD} AS unread, last_seq AS "lastSeq"`,
 );
 
 export const TOTAL_UNREAD = statement(

@@ -12,7 +12,12 @@ const chatsOf = ({ db, member }) =>
 const findChat = (call, id = call.params.id) => found(byId(chatsOf(call), id));
 
 function announceUnread({ push }, chat, memberId) {
-    push([memberId], { type: "unread", conversationId: chat.id, count: unreadIn(chat, memberId) });
+    push([memberId], {
+        type: "unread",
+        conversationId: chat.id,
+        count: unreadIn(chat, memberId),
+        lastSeq: chat.messages.length,
+    });
 }
 
 export const chatRoutes = {
