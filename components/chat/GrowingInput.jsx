@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { BareInput, Text } from "../kit";
 
-const MOST_LINES = 5;
-
-/** A capsule that grows with its text, and scrolls beyond five lines. */
+/** A capsule that grows with its text, and scrolls beyond a few lines. */
 export function GrowingInput({ label, value, ...props }) {
+    const mostLines = useIsCramped() ? 2 : 5;
     const [isFocused, setIsFocused] = useState(false);
 
     return (
@@ -13,7 +13,7 @@ export function GrowingInput({ label, value, ...props }) {
             className={`flex-1 overflow-hidden rounded-3xl border-2 bg-panel ${isFocused ? "border-accent" : "border-line"}`}
         >
             {/* An unseen copy of the text sets the height, which not every platform's input does for itself. */}
-            <Text aria-hidden numberOfLines={MOST_LINES} tone="transparent" className="mx-4 my-2.5">
+            <Text aria-hidden numberOfLines={mostLines} tone="transparent" className="mx-4 my-2.5">
                 {`${value}\u200b`}
             </Text>
             <BareInput
