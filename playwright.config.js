@@ -1,5 +1,13 @@
 const { defineConfig } = require("@playwright/test");
 
+const UNWANTED_FEATURES = [
+    // Chromium would spend over a second on each new phone's address bar.
+    ...["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"],
+    // The flag replaces Playwright's own, whose list keeps Chromium off the network and pages ready for input.
+    ...["AimEnabled", "MediaRouter", "NetworkTimeServiceQuerying", "OptimizationHints", "PreconnectToSearch"],
+    ...["HttpsUpgrades", "PaintHolding"],
+];
+
 module.exports = defineConfig({
     testDir: "test/browser",
     outputDir: ".tmp/browser-results",
@@ -12,11 +20,13 @@ module.exports = defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     // Projects share no server, so the sample neighbourhood that the tours load is in no journey's feed.
+    // The tours are the longest tests, so they go first.
     projects: [
-        { name: "journeys", testIgnore: "accessibility.spec.js" },
         { name: "tours", testMatch: "accessibility.spec.js" },
+        { name: "journeys", testIgnore: "accessibility.spec.js" },
     ],
     use: {
+        launchOptions: { args: [`--disable-features=${UNWANTED_FEATURES}`] },
         viewport: { width: 390, height: 844 },
         isMobile: true,
         hasTouch: true,

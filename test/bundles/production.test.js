@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "node:test";
+import { EVERY_CORE } from "../support/metroWorkers.js";
 import { expo, ROOT } from "../support/productionExpo.js";
 
 const MOST_BYTES = 6_000_000;
@@ -18,7 +19,15 @@ describe("the production bundles", () => {
 
     before(async () => {
         folder = await mkdtemp(path.join(tmpdir(), "goodturn-bundles-"));
-        await expo(["export", "--source-maps", "--dump-assetmap", "--output-dir", folder, ...BYTECODE]);
+        await expo([
+            "export",
+            "--source-maps",
+            "--dump-assetmap",
+            "--output-dir",
+            folder,
+            ...BYTECODE,
+            ...EVERY_CORE,
+        ]);
     });
     after(() => rm(folder, { recursive: true, force: true }));
 
