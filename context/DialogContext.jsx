@@ -48,10 +48,13 @@ export function useDialog() {
     return { confirm: useStore(use(DialogContext), (state) => state.confirm) };
 }
 
+export const useIsAsking = () => useStore(use(DialogContext), ({ resolve }) => resolve !== null);
+
 /** iOS shows a modal over another only when it is nested in it, so the newest host takes the question. */
 export function useDialogHost() {
     const id = useId();
-    const { question, resolve, hostIds, answer, addHost } = useStore(use(DialogContext));
+    const { question, hostIds, answer, addHost } = useStore(use(DialogContext));
+    const isAsking = useIsAsking();
     useEffect(() => addHost(id), [addHost, id]);
-    return { question, answer, isOpen: resolve !== null && hostIds.at(-1) === id };
+    return { question, answer, isOpen: isAsking && hostIds.at(-1) === id };
 }

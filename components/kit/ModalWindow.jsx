@@ -7,11 +7,12 @@ import { ThemeScope } from "./ThemeScope";
 const ANY_WAY_UP = ["portrait", "portrait-upside-down", "landscape"];
 
 /** A clear window over the whole app, and its only use of Modal. Android's back button calls `onClose`. */
-export function ModalWindow({ label, isOpen, onClose, children }) {
+export function ModalWindow({ label, isOpen, isCovered, onClose, children }) {
     return (
         <Modal
             {...useModalTurn(isOpen)}
             aria-label={label}
+            aria-hidden={isCovered}
             onRequestClose={onClose}
             supportedOrientations={ANY_WAY_UP}
             animationType="fade"

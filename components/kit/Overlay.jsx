@@ -5,9 +5,9 @@ import { ModalWindow } from "./ModalWindow";
 const styles = StyleSheet.create({ stage: { flex: 1, alignItems: "center", pointerEvents: "box-none" } });
 
 /** A modal on a dark scrim. A tap outside it, or Android's back button, closes it. */
-export function Overlay({ label, isOpen, onClose, align = "center", children }) {
+export function Overlay({ onClose, align = "center", children, ...windowProps }) {
     return (
-        <ModalWindow label={label} isOpen={isOpen} onClose={onClose}>
+        <ModalWindow {...windowProps} onClose={onClose}>
             <View className="flex-1 bg-scrim">
                 <ClearOfEdges>
                     <View

@@ -3,6 +3,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
+import { useIsAsking } from "../../context/DialogContext";
 import { DialogHost } from "./DialogHost";
 import { FormScroll } from "./FormScroll";
 import { IconButton } from "./IconButton";
@@ -57,8 +58,9 @@ function SheetPanel({ title, onClose, children }) {
  * Closing unmounts the children, so keep typed text in the parent.
  */
 export function Sheet({ title, isOpen, onClose, children }) {
+    const isAsking = useIsAsking();
     return (
-        <Overlay label={title} isOpen={isOpen} onClose={onClose} align="flex-end">
+        <Overlay label={title} isOpen={isOpen} isCovered={isAsking} onClose={onClose} align="flex-end">
             <SheetPanel title={title} onClose={onClose}>
                 {children}
             </SheetPanel>

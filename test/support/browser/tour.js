@@ -41,6 +41,7 @@ export const TOURS = {
         ["/chat/[id]", { of: "Northlight Photography", press: ["Report member"] }],
         ["/chat/[id]", { of: "Oak offcuts" }],
         ["/chat/[id]", { of: "Oak offcuts", press: ["Change handover"] }],
+        ["/chat/[id]", { of: "Oak offcuts", press: ["Change handover", "Call off handover"] }],
         ["/chat/[id]", { of: "Your VAT return", press: ["Fair value"] }],
         ["/chat/[id]", { of: "Closing-time pastries", press: ["Leave a reference"] }],
         ["/ring/[id]", { of: "Stan's Van" }],
@@ -89,6 +90,14 @@ async function pathOf(server, member, [route, { of } = {}]) {
     return route.replace("[id]", records.find((record) => JSON.stringify(record).includes(of)).id);
 }
 
+async function closeModals(page) {
+    const modals = page.locator("[aria-modal]");
+    for (let open = await modals.count(); open > 0; open--) {
+        await page.keyboard.press("Escape");
+        await expect(modals).toHaveCount(open - 1);
+    }
+}
+
 /** Gives a function that takes the page to a stop, with no restart of the app, and waits until it is drawn. */
 export async function startTour(page, server, member) {
     const awaited = new Set();
@@ -119,8 +128,7 @@ export async function startTour(page, server, member) {
 
     return async (stop) => {
         const { fill = {}, press = [], type } = stop[1] ?? {};
-        if (await page.getByRole("dialog").isVisible()) await page.keyboard.press("Escape");
-        await expect(page.getByRole("dialog")).toBeHidden();
+        await closeModals(page);
 
         await page.evaluate(
             (path) => {
