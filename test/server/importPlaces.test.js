@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
+import { Readable } from "node:stream";
 import { beforeEach, test } from "node:test";
 import { gzipSync } from "node:zlib";
 import { findPlaces } from "../../server/actions/places/geocode.js";
+import { readTable } from "../../server/places/files/table.js";
 import { runEntry } from "../support/commands.js";
 import { importFile, withFile } from "../support/gazetteer.js";
 import { osmExtract } from "../support/osmExtract.js";
@@ -114,6 +116,7 @@ test("importing again changes nothing, and a corrected file moves the point", as
 });
 
 const MOVED = CLEAN.replace("46.948", "46.95");
+const HALF_PACKED = gzipSync(MOVED).subarray(0, 60);
 const FAULTS = [
     ["no coordinates", "a.csv", "postcode,town\n8001,Zürich", /header with "latitude" and "longitude"/],
     ["nothing to look up", "a.csv", "name,lat,lng\nShop,1,2", /line 1, has no "postcode"/],
@@ -123,7 +126,7 @@ const FAULTS = [
     ["decimal commas between commas", "a.csv", MOVED.replaceAll(".", ","), /Line 2 has more values/],
     ["an open quote", "a.csv", `${MOVED}"4051,Basel,47.5,7.6`, /Quote Not Closed/],
     ["another encoding", "a.csv", Buffer.from(MOVED, "latin1"), /not UTF-8/],
-    ["half of its packing", "a.csv.gz", gzipSync(MOVED).subarray(0, 60), /unexpected end of file/],
+    ["half of its packing", "a.csv.gz", HALF_PACKED, /unexpected end of file/],
     [
         "features over several lines",
         "a.geojson",
@@ -142,6 +145,14 @@ for (const [fault, name, content, cause] of FAULTS) {
         assert.deepEqual(await stored(), before);
     });
 }
+
+test("a fault in unpacking is never uncaught, however it races with a reader that stops early", () =>
+    withFile("a.csv.gz", HALF_PACKED, async (file) => {
+        for (let turn = 0; turn < 200; turn++) {
+            const records = Readable.from(readTable(file));
+            await assert.rejects(records.toArray(), /unexpected end of file/);
+        }
+    }));
 
 test("the command shows its progress and its result, and fails on a missing file", async () => {
     const run = (file) =>
