@@ -28,6 +28,8 @@ module.exports = {
     projects: [screensOn("ios"), screensOn("android"), client],
     // Jest would leave one core idle. Past four, workers mostly compile the same files as each other.
     maxWorkers: Math.min(4, availableParallelism()),
+    // Each file leaves a copy of React Native behind, which would add up to gigabytes.
+    workerIdleMemoryLimit: "1GB",
     // A file's first test also compiles every screen that it reaches.
-    testTimeout: 180_000,
+    testTimeout: 300_000,
 };

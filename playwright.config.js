@@ -13,7 +13,8 @@ module.exports = defineConfig({
     outputDir: ".tmp/browser-results",
     globalSetup: "./test/support/browser/webExport.js",
     fullyParallel: true,
-    workers: 2,
+    // A journey often waits for a fade or a reply, so a third keeps two cores busy.
+    workers: 3,
     forbidOnly: Boolean(process.env.CI),
     reporter: "list",
     // These only bound a failure, and leave room for a busy machine.
