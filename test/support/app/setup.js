@@ -17,5 +17,8 @@ for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
 const { hasViewManagerConfig } = UIManager;
 UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap" || hasViewManagerConfig(name);
 
+// React records a stack for each element that it makes, and Jest would have each go 100 calls deep.
+Error.stackTraceLimit = 15;
+
 // Timers are fake in screen tests, so this much waiting takes no real time, however busy the machine.
 configure({ asyncUtilTimeout: 3000 });
