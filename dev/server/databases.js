@@ -55,5 +55,12 @@ export async function ensureDatabase(name) {
     return Object.assign(new URL(POSTGRES_URL), { pathname: name }).href;
 }
 
+// WITH (FORCE) would refuse an ordinary user whenever autovacuum is at work there. A plain DROP ends that itself.
 export const dropDatabase = (name) =>
-    onServer((client) => client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`));
+    onServer(async (client) => {
+        await client.query(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+            [name],
+        );
+        await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+    });

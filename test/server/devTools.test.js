@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { promisify } from "node:util";
+import pg from "pg";
 import { findLanAddress } from "../../dev/server/banner.js";
-import { POSTGRES_URL } from "../../dev/server/databases.js";
+import { dropDatabase, ensureDatabase, POSTGRES_URL } from "../../dev/server/databases.js";
 import { tryPort } from "../../dev/server/ports.js";
 import { seedOnce } from "../../dev/server/sample/seedOnce.js";
 import { join } from "../support/members.js";
@@ -57,6 +59,15 @@ test("a seeding that was cut short starts again, and a finished one is left alon
 
     await seedOnce(context, { reset: true });
     assert.equal(await db.Member.count(), sampleSize);
+});
+
+test("a database is dropped though a connection to it was left open", async () => {
+    const name = `goodturn_test_${randomUUID()}`;
+    const url = await ensureDatabase(name);
+    await new pg.Client(url).on("error", () => {}).connect();
+
+    await dropDatabase(name);
+    await assert.rejects(new pg.Client(url).connect(), { code: "3D000" });
 });
 
 test("the address for phones is on a real network, or there is none", () => {

@@ -78,7 +78,7 @@ test("a connection cut mid-statement is 'unavailable', and the other member is s
     const answer = sender.say(response.id, "Did this arrive?");
     await eventually(async () => {
         const cut = await sql(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-            WHERE datname = current_database() AND wait_event_type = 'Lock'`);
+            WHERE datname = current_database() AND usename = current_user AND wait_event_type = 'Lock'`);
         assert.equal(cut.length, 1);
     });
     assert.equal((await answer).code, "unavailable");
