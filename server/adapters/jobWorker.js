@@ -2,7 +2,7 @@ import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 import { run } from "graphile-worker";
 import pg from "pg";
-import { FREE_ABANDONED_JOBS, STAY_PRESENT } from "../db/queries/presence.js";
+import { FREE_ABANDONED_JOBS, REMOVE_SPENT_JOBS, STAY_PRESENT } from "../db/queries/presence.js";
 
 export const WORKER_NAME = "goodturn jobs";
 
@@ -47,6 +47,7 @@ export function startJobWorker({ url, log }, options) {
             while (!hasStopped && !stopping.signal.aborted) {
                 if (fault) throw fault;
                 await connection.query(FREE_ABANDONED_JOBS, [workerPool.id]);
+                await connection.query(REMOVE_SPENT_JOBS);
                 await pause();
             }
         } finally {

@@ -17,3 +17,8 @@ export const FREE_ABANDONED_JOBS = `
         SELECT DISTINCT locked_by FROM graphile_worker.jobs WHERE locked_at < now() - interval '3 seconds'
     )
     SELECT graphile_worker.force_unlock_workers(ARRAY[locked_by]) FROM holders WHERE ${isGone("locked_by")}`;
+
+// Queuing a running job's key again uses up that job's attempts. Unless it then succeeds, its row would stay for good.
+export const REMOVE_SPENT_JOBS = `
+    SELECT graphile_worker.complete_jobs(ARRAY[id]) FROM graphile_worker.jobs
+    WHERE attempts >= max_attempts AND locked_at IS NULL`;
