@@ -3,6 +3,8 @@ const { defineConfig } = require("@playwright/test");
 const UNWANTED_FEATURES = [
     // Chromium would spend over a second on each new phone's address bar.
     ...["WebUIOmniboxPopup", "WebUIOmniboxAimPopup"],
+    // It would also keep starting a process for a tab that never comes.
+    "SpareRendererForSitePerProcess",
     // The flag replaces Playwright's own, whose list keeps Chromium off the network and pages ready for input.
     ...["AimEnabled", "MediaRouter", "NetworkTimeServiceQuerying", "OptimizationHints", "PreconnectToSearch"],
     ...["HttpsUpgrades", "PaintHolding"],
@@ -21,9 +23,9 @@ module.exports = defineConfig({
     timeout: 120_000,
     expect: { timeout: 20_000 },
     // Projects share no server, so the sample neighbourhood that the tours load is in no journey's feed.
-    // The tours are the longest tests, so they go first.
+    // The tours are the longest tests, so they go first, on one worker that loads it once.
     projects: [
-        { name: "tours", testMatch: "accessibility.spec.js" },
+        { name: "tours", testMatch: "accessibility.spec.js", workers: 1 },
         { name: "journeys", testIgnore: "accessibility.spec.js" },
     ],
     use: {

@@ -3,6 +3,11 @@ import { NativeModules, UIManager } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-reanimated/mock", () => ({
+    ...jest.requireActual("react-native-reanimated/mock"),
+    useReducedMotion: () => false,
+}));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native/Libraries/Modal/Modal", () => require("./Modal"));
 jest.mock("react-native/Libraries/Components/ScrollView/ScrollView", () => require("./ScrollView"));
@@ -19,6 +24,9 @@ UIManager.hasViewManagerConfig = (name) => name === "AIRGoogleMap" || hasViewMan
 
 // React records a stack for each element that it makes, and Jest would have each go 100 calls deep.
 Error.stackTraceLimit = 15;
+
+// The preset's is a spy, which would keep a record of each of React's many calls.
+performance.now = Date.now;
 
 // Timers are fake in screen tests, so this much waiting takes no real time, however busy the machine.
 configure({ asyncUtilTimeout: 3000 });
