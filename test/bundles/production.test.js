@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { after, before, describe, test } from "node:test";
+import { after, before, describe, test } from "mocha";
 import { EVERY_CORE } from "../support/metroWorkers.js";
 import { expo, ROOT } from "../support/productionExpo.js";
 
@@ -54,15 +54,11 @@ describe("the production bundles", () => {
             );
         });
 
-        test(
-            `${platform} is under 6 MB of Hermes bytecode`,
-            { skip: BYTECODE.length > 0 },
-            async (context) => {
-                const { size } = await stat(path.join(folder, (await exportOf(platform)).bundle));
-                context.diagnostic(`${size} bytes`);
-                assert.ok(size < MOST_BYTES, `${size} bytes`);
-            },
-        );
+        test(`${platform} is under 6 MB of Hermes bytecode`, async function () {
+            if (BYTECODE.length > 0) this.skip();
+            const { size } = await stat(path.join(folder, (await exportOf(platform)).bundle));
+            assert.ok(size < MOST_BYTES, `${size} bytes`);
+        });
 
         test(`${platform} carries only the typefaces and the icon set in use`, async () => {
             const assetMap = await readJson("assetmap.json");

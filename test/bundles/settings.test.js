@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import path from "node:path";
-import { test } from "node:test";
+import { test } from "mocha";
 import sharp from "sharp";
 import { expo, ROOT, SERVER_URL } from "../support/productionExpo.js";
 

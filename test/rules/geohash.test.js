@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { distanceKm } from "@goodturn/rules/distance";
 import { cellsAround, coverCircle, geohashOf, publicPoint } from "@goodturn/rules/geohash";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { anyBearing, anyCentre, anyRadius, travel } from "../support/geometry.js";
 
 const RUNS = { seed: 20270107, numRuns: 3000 };

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { decimalsOf, MAX_AMOUNT, toDecimal } from "@goodturn/rules/money";
 import { readAmount, writeAmount } from "@goodturn/rules/typedAmounts";
 import * as fc from "fast-check";
+import { test } from "mocha";
 
 const LOCALES = ["en-GB", "en-IN", "de-DE", "de-CH", "fr-FR", "da-DK", "pt-BR", "ja-JP", "ar-KW", "fa-IR"];
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY } from "@goodturn/rules/time";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { joinStreet } from "../support/members.js";
 import { helpPost, itemPost, swapPost } from "../support/posts.js";
 import { serverForFile } from "../support/serverForFile.js";

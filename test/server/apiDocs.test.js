@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
-import { test } from "node:test";
 import { STATUS_BY_CODE } from "@goodturn/rules/refusals";
+import { test } from "mocha";
 import { ROUTES } from "../../server/routes/index.js";
 import { FRAME_HANDLERS } from "../../server/socket/frames.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { publicPoint } from "@goodturn/rules/geohash";
+import { test } from "mocha";
 import { BRISTOL_CENTRE, loadSmallGazetteer } from "../support/gazetteer.js";
 import { join, northOf } from "../support/members.js";
 import { swapPost } from "../support/posts.js";

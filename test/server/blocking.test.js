@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { test } from "node:test";
 import { BLOCKS_A_DAY } from "@goodturn/rules/blocks";
 import { LIVE_STATES } from "@goodturn/rules/responses";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { joinStreet, startChat } from "../support/members.js";
 import { block } from "../support/moderation.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY, HOUR } from "@goodturn/rules/time";
 import { parse } from "csv-parse/sync";
+import { test } from "mocha";
 import { purgeAccounts } from "../../server/actions/deletion/purge.js";
 import { assertRefused } from "../support/caller.js";
 import {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { mock, test } from "node:test";
+import { mock } from "node:test";
 import { distanceKm } from "@goodturn/rules/distance";
+import { test } from "mocha";
 import { loadBundledPlaces } from "../../server/actions/places/loadBundledPlaces.js";
 import { join } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";

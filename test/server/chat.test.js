@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { test } from "node:test";
 import { MINUTE } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
+import { afterTest } from "../support/hooks.js";
 import { join, signIn, startChat } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";
 import { openSocket } from "../support/socketClient.js";
@@ -107,10 +108,10 @@ test("sixty messages a minute counts every socket in every process, and outlasts
     assert.equal((await socket.say(response.id, "Now")).seq, 61);
 });
 
-test("the longest message reaches a member on another process whole", async (t) => {
+test("the longest message reaches a member on another process whole", async () => {
     const { author, responder, response } = await startChat(server);
     const twin = await server.startTwin();
-    t.after(twin.stop);
+    afterTest(twin.stop);
     const [sending, receiving] = await Promise.all([responder.connect(), author.connect(twin)]);
 
     await sending.say(response.id, "🥐".repeat(2000));

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { runEntry } from "../support/commands.js";
 import { join } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { SIGN_IN_STEPS_PER_NETWORK } from "@goodturn/rules/rateLimits";
 import { DAY, later } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { ROUTES } from "../../server/routes/index.js";
 import { assertRefused, createCaller } from "../support/caller.js";
 import { joinRing } from "../support/matches.js";

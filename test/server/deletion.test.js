@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY, HOUR } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { addPasskey } from "../support/authenticator.js";
 import { assertRefused, createCaller } from "../support/caller.js";
 import { runEntry } from "../support/commands.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { test } from "node:test";
 import { promisify } from "node:util";
+import { test } from "mocha";
 import pg from "pg";
 import { findLanAddress } from "../../dev/server/banner.js";
 import { dropDatabase, ensureDatabase, POSTGRES_URL } from "../../dev/server/databases.js";

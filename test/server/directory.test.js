@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { INVITATIONS_A_DAY } from "@goodturn/rules/search";
 import { DAY } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block, joinAsModerator } from "../support/moderation.js";

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { doctor } from "../../server/admin/doctor.js";
 import { runEntry } from "../support/commands.js";
 import { eventually } from "../support/faults/eventually.js";
+import { afterTest } from "../support/hooks.js";
 import { join } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";
 
@@ -39,9 +40,9 @@ test("it names every bad setting, and fails", async () => {
     assert.match(output, /^FAIL +Settings +MAIL_FROM must be .*\n +SECRET_KEY must be/);
 });
 
-test("one broken part hides no other", async (t) => {
+test("one broken part hides no other", async () => {
     await server.stopMail();
-    t.after(server.resumeMail);
+    afterTest(server.resumeMail);
     const broken = {
         ...settings,
         PHOTO_STORE: import.meta.filename,

@@ -4,26 +4,27 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import https from "node:https";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { test } from "node:test";
+import { test } from "mocha";
 import { generate } from "selfsigned";
 import { ENCRYPTED_ONLY } from "../../server/http/transport.js";
 import { assertRefused, createCaller } from "../support/caller.js";
+import { afterTest } from "../support/hooks.js";
 import { openSocket } from "../support/socketClient.js";
 import { startTestServer } from "../support/testServer.js";
 
 const VIA_TLS_PROXY = { "X-Forwarded-Proto": "https" };
 
-async function startEncrypted(t, settings) {
+async function startEncrypted(settings) {
     const server = await startTestServer({ settings, transport: ENCRYPTED_ONLY });
-    t.after(server.stop);
+    afterTest(server.stop);
     return server;
 }
 
 const askForProfile = (server, headers) =>
     createCaller(server).request("GET", "/members/me", undefined, headers);
 
-test("behind a proxy, only what reached it over TLS gets as far as the session check", async (t) => {
-    const server = await startEncrypted(t, { TRUST_PROXY: "loopback" });
+test("behind a proxy, only what reached it over TLS gets as far as the session check", async () => {
+    const server = await startEncrypted({ TRUST_PROXY: "loopback" });
 
     await assertRefused(askForProfile(server), 403, "not_allowed");
     await assert.rejects(openSocket(server, {}), /403/);
@@ -32,16 +33,16 @@ test("behind a proxy, only what reached it over TLS gets as far as the session c
     assert.deepEqual(await createCaller(server).get("/health"), { status: "ok" });
 });
 
-test("a proxy that is not the trusted one is not believed", async (t) => {
-    const server = await startEncrypted(t, { TRUST_PROXY: "127.0.0.9" });
+test("a proxy that is not the trusted one is not believed", async () => {
+    const server = await startEncrypted({ TRUST_PROXY: "127.0.0.9" });
 
     await assertRefused(askForProfile(server, VIA_TLS_PROXY), 403, "not_allowed");
     await assert.rejects(openSocket(server, { headers: VIA_TLS_PROXY }), /403/);
 });
 
-test("with a certificate the server speaks only TLS, and sends HSTS", async (t) => {
+test("with a certificate the server speaks only TLS, and sends HSTS", async () => {
     const folder = await mkdtemp(path.join(tmpdir(), "goodturn-tls-"));
-    t.after(() => rm(folder, { recursive: true }));
+    afterTest(() => rm(folder, { recursive: true }));
     const pems = await generate([{ name: "commonName", value: "localhost" }]);
     const settings = {
         TLS_CERT_FILE: path.join(folder, "cert.pem"),
@@ -49,7 +50,7 @@ test("with a certificate the server speaks only TLS, and sends HSTS", async (t) 
     };
     await writeFile(settings.TLS_CERT_FILE, pems.cert);
     await writeFile(settings.TLS_KEY_FILE, pems.private);
-    const server = await startEncrypted(t, settings);
+    const server = await startEncrypted(settings);
 
     const url = `${server.url.replace("http", "https")}/members/me`;
     const [reply] = await once(https.get(url, { ca: pems.cert, servername: "localhost" }), "response");

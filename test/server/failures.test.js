@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { createLog } from "../../server/log.js";
 import { assertRefused } from "../support/caller.js";
+import { afterTest } from "../support/hooks.js";
 import { join, latestCode, startChat } from "../support/members.js";
 import { swapPost } from "../support/posts.js";
 import { serverForFile } from "../support/serverForFile.js";
@@ -31,10 +32,10 @@ test("what cannot be read or found gets the one error shape", async () => {
     await assertRefused(member.request("GET", "/nowhere"), 404, "not_found");
 });
 
-test("a fault of ours is logged, and the reply says nothing of it", async (t) => {
+test("a fault of ours is logged, and the reply says nothing of it", async () => {
     const member = await join(server);
     await server.db.sequelize.query("ALTER TABLE posts RENAME TO mislaid");
-    t.after(() => server.db.sequelize.query("ALTER TABLE mislaid RENAME TO posts"));
+    afterTest(() => server.db.sequelize.query("ALTER TABLE mislaid RENAME TO posts"));
 
     assert.deepEqual(await assertRefused(member.request("GET", "/members/me/posts"), 500, "server_error"), {
         code: "server_error",

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, test } from "mocha";
 import { startCluster } from "../support/faults/cluster.js";
 import { eventually } from "../support/faults/eventually.js";
 import { runFaults } from "../support/faults/scenario.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { coverCircle, geohashOf } from "@goodturn/rules/geohash";
 import { earlier, HOUR, later, MINUTE } from "@goodturn/rules/time";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import {
     anyBearing,

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { LOOKUPS_A_MINUTE } from "@goodturn/rules/places";
 import { MINUTE } from "@goodturn/rules/time";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { findPlaces } from "../../server/actions/places/geocode.js";
 import { assertRefused } from "../support/caller.js";
 import { importFile, loadSmallGazetteer } from "../support/gazetteer.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { overlapsOf } from "@goodturn/rules/handovers";
 import { DAY, HOUR, later, MINUTE } from "@goodturn/rules/time";
 import ICAL from "ical.js";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import {
     acceptedChat,

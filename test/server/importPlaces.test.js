@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { Readable } from "node:stream";
-import { beforeEach, test } from "node:test";
 import { gzipSync } from "node:zlib";
+import { beforeEach, test } from "mocha";
 import { findPlaces } from "../../server/actions/places/geocode.js";
 import { readTable } from "../../server/places/files/table.js";
 import { runEntry } from "../support/commands.js";

@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { EventEmitter, once } from "node:events";
-import { after, test } from "node:test";
+import { mock } from "node:test";
 import { MAILS_A_DAY } from "@goodturn/rules/notices";
 import { DAY, HOUR, MINUTE } from "@goodturn/rules/time";
+import { after, test } from "mocha";
 import { startMailCatcher } from "../../dev/server/mailCatcher.js";
 import { recordNotices } from "../../server/actions/notices/record.js";
 import { CLAIM_TIME, sendDueMail } from "../../server/actions/notices/sendMail.js";
@@ -133,7 +134,7 @@ const REPLIES = [
 ];
 
 for (const [name, hook, responseCode, expectedTries] of REPLIES) {
-    test(name, async ({ mock }) => {
+    test(name, async () => {
         const refuse = mock.fn((_address, _session, done) =>
             done(Object.assign(new Error("No"), { responseCode })),
         );

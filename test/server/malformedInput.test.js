@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { ROUTES } from "../../server/routes/index.js";
 import { mangledJson, mangledRequest } from "../support/doors/mangle.js";
 import { setScene } from "../support/doors/scene.js";

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { test } from "node:test";
 import { publicPoint } from "@goodturn/rules/geohash";
 import { MAX_MAP_PINS } from "@goodturn/rules/places";
 import { earlier, HOUR } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block, joinAsModerator } from "../support/moderation.js";
 import { foodPost, idsOf, itemPost } from "../support/posts.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { MATCH_NOTICES_A_DAY } from "@goodturn/rules/matches";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { complete, partOf } from "../support/exchanges.js";
 import {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { publicPoint } from "@goodturn/rules/geohash";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { anyBearing, anyCentre, greatCircleKm, travel } from "../support/geometry.js";
 import { SERVICES, swapOf } from "../support/matches.js";
 import { joinStreet } from "../support/members.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { MAX_NEARBY_NOTICES_A_DAY } from "@goodturn/rules/notices";
 import { DAY, HOUR } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block } from "../support/moderation.js";
 import { inboxOf, kindsOf, subjectsOf, tick, urgentPost } from "../support/notices.js";

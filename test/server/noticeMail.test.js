@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { MINUTE } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { joinStreet, startChat } from "../support/members.js";
 import { joinAsModerator, reportPost } from "../support/moderation.js";
 import { headerOf, inboxOf, kindsOf, subjectsOf, tick } from "../support/notices.js";

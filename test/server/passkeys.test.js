@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { CHALLENGE_LIFETIME, MAX_PASSKEYS } from "@goodturn/rules/passkeys";
+import { test } from "mocha";
 import { addPasskey, createAuthenticator } from "../support/authenticator.js";
 import { assertRefused, createCaller } from "../support/caller.js";
 import { join, signIn } from "../support/members.js";

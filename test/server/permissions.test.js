@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { ROUTES } from "../../server/routes/index.js";
 import { FRAME_HANDLERS } from "../../server/socket/frames.js";
 import { ANYONE } from "../support/doors/outcomes.js";

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { mock } from "node:test";
 import { strFromU8, unzipSync } from "fflate";
+import { test } from "mocha";
 import { hashOfEmail } from "../../server/actions/hashes.js";
 import { PERSONAL_DATA } from "../../server/actions/personalData/tables.js";
 import { liveAFullLife } from "../support/fullLife.js";
@@ -32,7 +33,7 @@ test("a download fills every section, with no one else's words and no secret", a
     );
 });
 
-test("the archive holds the data and the member's own photos, and is cut short if the store fails", async (t) => {
+test("the archive holds the data and the member's own photos, and is cut short if the store fails", async () => {
     const [member, neighbour] = await joinStreet(server, 2);
     const [url] = await Promise.all([upload(server, member), upload(server, neighbour)]);
     const headers = { Authorization: `Bearer ${member.token}` };
@@ -44,7 +45,7 @@ test("the archive holds the data and the member's own photos, and is cut short i
     const { bytes } = await download(server, member, url);
     assert.deepEqual(files, { [`photos/${photo.id}.jpg`]: new Uint8Array(bytes) });
 
-    t.mock.method(server.context.photoStore, "read", () => Promise.reject(new Error("The disk has gone.")));
+    mock.method(server.context.photoStore, "read", () => Promise.reject(new Error("The disk has gone.")));
     await assert.rejects(fetchArchive());
 });
 

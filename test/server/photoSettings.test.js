@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { localParts } from "../../dev/server/localParts.js";
 import { readSettings } from "../../server/settings.js";
 

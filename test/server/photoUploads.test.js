@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { mock } from "node:test";
 import { parsePhotoUrl, PHOTO_BYTES, PHOTOS_A_DAY } from "@goodturn/rules/photos";
 import { DAY } from "@goodturn/rules/time";
+import { test } from "mocha";
 import sharp from "sharp";
 import { thumbHashToAverageRGBA } from "thumbhash";
 import { assertRefused } from "../support/caller.js";
@@ -108,17 +109,17 @@ test("a retry with the same Idempotency-Key gives the same photo, to its owner o
     assert.notEqual(await upload(server, await signIn(server), smallJpeg, headers), url);
 });
 
-test("a store that fails gives 503 and costs no allowance, and the 101st upload of a day is refused", async (t) => {
+test("a store that fails gives 503 and costs no allowance, and the 101st upload of a day is refused", async () => {
     const member = await join(server);
     const first = await upload(server, member);
     const { photoStore, log } = server.context;
-    t.mock.method(log, "error", () => {});
+    mock.method(log, "error", () => {});
     for (const name of ["write", "read"])
-        t.mock.method(photoStore, name, () => Promise.reject(new Error("Down")));
+        mock.method(photoStore, name, () => Promise.reject(new Error("Down")));
     await assertRefused(sendForm(server, member, photoForm()), 503, "unavailable");
     assert.equal((await download(server, member, first)).status, 503);
 
-    t.mock.restoreAll();
+    mock.restoreAll();
     assert.equal((await download(server, member, first)).status, 200);
     for (let count = 1; count < PHOTOS_A_DAY.max; count += 1) await upload(server, member);
     await assertRefused(sendForm(server, member, photoForm()), 429, "rate_limited");

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { readdir } from "node:fs/promises";
-import { test } from "node:test";
+import { mock } from "node:test";
 import { DAY, HOUR } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { claimPhotos } from "../../server/actions/photos/attach.js";
 import { assertRefused } from "../support/caller.js";
 import { join, profileOf, signIn, startChat, withProfile } from "../support/members.js";
@@ -151,15 +152,15 @@ test("the sweep leaves a photo that a publish has claimed but not yet committed"
     assert.equal(await countFiles(url), 2);
 });
 
-test("an account's files go with it, even if the store is down at first", async (t) => {
+test("an account's files go with it, even if the store is down at first", async () => {
     const member = await join(server);
     const photoUrl = await upload(server, member);
     await member.update({ photoUrl });
     await server.db.Account.destroy({ where: { id: member.id } });
 
-    t.mock.method(server.context.photoStore, "remove", () => Promise.reject(new Error("Down")));
+    mock.method(server.context.photoStore, "remove", () => Promise.reject(new Error("Down")));
     await assert.rejects(sweepAfter(0));
-    t.mock.restoreAll();
+    mock.restoreAll();
     await sweepAfter(0);
     assert.equal(await countFiles(photoUrl), 0);
     assert.equal(await server.db.Photo.count({ where: { url: photoUrl } }), 0);

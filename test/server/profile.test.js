@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { geohashOf, publicPoint } from "@goodturn/rules/geohash";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { join, newStreet, northOf, profileOf, signIn } from "../support/members.js";
 import { swapPost } from "../support/posts.js";

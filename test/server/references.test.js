@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { acceptedChat, complete, dealAndRefer, partOf, refer } from "../support/exchanges.js";
 import { joinStreet } from "../support/members.js";

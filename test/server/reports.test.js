@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { REPORTS_A_DAY } from "@goodturn/rules/reports";
 import { MINUTE } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { joinStreet, startChat } from "../support/members.js";
 import { block, joinAsModerator, reportMember, reportOn, reportPost } from "../support/moderation.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { joinStreet, startChat } from "../support/members.js";
 import { helpPost, idsOf, itemPost, swapPost } from "../support/posts.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { after, test } from "node:test";
+import { after, test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { runEntry } from "../support/commands.js";
 import { liveAFullLife } from "../support/fullLife.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { PROPOSAL_LIFETIME, RINGS_A_DAY } from "@goodturn/rules/rings";
 import { MINUTE } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { spendAllowance } from "../../server/actions/allowances.js";
 import { assertRefused } from "../support/caller.js";
 import {

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { addressOf, HIGH_STREET, MODERATOR } from "../../dev/server/sample/businesses.js";
 import { join, signIn } from "../support/members.js";
 import { sampleMember } from "../support/sample.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { MAX_SAVED_SEARCHES, MAX_SEARCH_NOTICES_A_DAY } from "@goodturn/rules/search";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";
 import { block } from "../support/moderation.js";

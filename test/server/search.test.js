@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { coverCircle, geohashOf } from "@goodturn/rules/geohash";
 import { earlier, HOUR, SECOND } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { POST_READING, readingOf } from "../../server/actions/readings.js";
 import { MAX_INDEX_HITS } from "../../server/db/queries/search.js";
 import { join, joinStreet, newStreet, northOf } from "../support/members.js";

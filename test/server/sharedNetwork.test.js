@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { test } from "mocha";
 import { assertRefused, createCaller } from "../support/caller.js";
 import { join, latestCode, newAddress, newStreet } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY, HOUR, MINUTE } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { createLog } from "../../server/log.js";
 import { assertRefused, createCaller } from "../support/caller.js";
 import { join, latestCode, newAddress, signIn } from "../support/members.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { connect } from "node:net";
-import { test } from "node:test";
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { test } from "mocha";
 import { WebSocket } from "ws";
 import { join } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";

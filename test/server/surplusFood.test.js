@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY, HOUR, later } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { dealBetween, meetingIn, partOf } from "../support/exchanges.js";
 import { joinStreet } from "../support/members.js";

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readdirSync } from "node:fs";
-import { test } from "node:test";
 import * as fc from "fast-check";
+import { test } from "mocha";
 import { classify } from "../../server/trades/classify.js";
 import { fitOf, readSwap } from "../../server/trades/fit.js";
 import { TRADES } from "../../server/trades/vocabulary.js";

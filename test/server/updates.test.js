@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
-import { test } from "node:test";
 import { DAY, HOUR, SECOND } from "@goodturn/rules/time";
+import { test } from "mocha";
 import { assertRefused } from "../support/caller.js";
 import { acceptedChat, meetingIn, partOf } from "../support/exchanges.js";
 import { join, joinStreet, newStreet, startChat } from "../support/members.js";

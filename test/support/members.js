@@ -13,6 +13,10 @@ export function newStreet() {
     return { lat: 30.1234 + (streetsUsed % 50) * 0.5, lng: -100.4321 + Math.floor(streetsUsed / 50) };
 }
 
+export function forgetStreets() {
+    streetsUsed = 0;
+}
+
 export const northOf = ({ lat, lng }, km) => ({ lat: lat + toDegrees(km / EARTH_RADIUS_KM), lng });
 
 export const newAddress = () => `owner-${randomUUID()}@example.com`;

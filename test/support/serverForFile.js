@@ -1,4 +1,4 @@
-import { after } from "node:test";
+import { after } from "mocha";
 import { startTestServer } from "./testServer.js";
 
 /** A test server that lasts as long as the calling file's tests. */
