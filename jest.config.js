@@ -10,6 +10,8 @@ const screensOn = (platform) => ({
     roots: ["<rootDir>/test/app"],
     testMatch: ["**/*.test.js?(x)"],
     setupFilesAfterEnv: ["<rootDir>/test/support/app/setup.js"],
+    // Globals are slow to reach in Jest's sandbox, and React reaches for these in every render.
+    sandboxInjectedGlobals: ["Array", "Error", "Map", "Object", "Set", "Symbol"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", `(?!(${UNCOMPILED_PACKAGES.join("|")}|`),
     ),

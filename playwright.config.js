@@ -14,6 +14,8 @@ module.exports = defineConfig({
     testDir: "test/browser",
     outputDir: ".tmp/browser-results",
     globalSetup: "./test/support/browser/webExport.js",
+    // The server needs no compiling, and Playwright would otherwise put each of its files through Babel.
+    build: { external: ["**/{dev,rules,server}/**"] },
     fullyParallel: true,
     // A journey often waits for a fade or a reply, so a third keeps two cores busy.
     workers: 3,
