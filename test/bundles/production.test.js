@@ -3,7 +3,6 @@ import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { after, before, describe, test } from "mocha";
-import { EVERY_CORE } from "../support/metroWorkers.js";
 import { expo, ROOT } from "../support/productionExpo.js";
 
 const MOST_BYTES = 6_000_000;
@@ -19,15 +18,7 @@ describe("the production bundles", () => {
 
     before(async () => {
         folder = await mkdtemp(path.join(tmpdir(), "goodturn-bundles-"));
-        await expo([
-            "export",
-            "--source-maps",
-            "--dump-assetmap",
-            "--output-dir",
-            folder,
-            ...BYTECODE,
-            ...EVERY_CORE,
-        ]);
+        await expo(["export", "--source-maps", "--dump-assetmap", "--output-dir", folder, ...BYTECODE]);
     });
     after(() => rm(folder, { recursive: true, force: true }));
 
@@ -57,6 +48,7 @@ describe("the production bundles", () => {
         test(`${platform} is under 6 MB of Hermes bytecode`, async function () {
             if (BYTECODE.length > 0) this.skip();
             const { size } = await stat(path.join(folder, (await exportOf(platform)).bundle));
+            console.log(`${platform}: ${size} bytes`);
             assert.ok(size < MOST_BYTES, `${size} bytes`);
         });
 

@@ -1,7 +1,6 @@
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { runExpo } from "../../../dev/server/expo.js";
-import { EVERY_CORE } from "../metroWorkers.js";
 
 export const WEB_EXPORT = fileURLToPath(new URL("../../../.tmp/web", import.meta.url));
 
@@ -9,7 +8,7 @@ export const WEB_EXPORT = fileURLToPath(new URL("../../../.tmp/web", import.meta
 export default async function exportWebApp() {
     if (process.env.REUSE_EXPORT && existsSync(`${WEB_EXPORT}/index.html`)) return;
 
-    await runExpo(["export", "--platform", "web", "--no-minify", "--output-dir", WEB_EXPORT, ...EVERY_CORE], {
+    await runExpo(["export", "--platform", "web", "--no-minify", "--output-dir", WEB_EXPORT], {
         env: { GOODTURN_SERVER_URL: undefined },
     });
 }
