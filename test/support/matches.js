@@ -42,6 +42,17 @@ export async function proposeRing(member) {
 
 export const answerRing = (member, ring, action) => member.patch(`/rings/${ring.id}`, { action });
 
+export const ringFor = (member, { id }) => member.get(`/rings/${id}`);
+
+export const stateFor = async (member, ring) => (await ringFor(member, ring)).state;
+
+export const tryAnswer = (member, ring, action) => member.request("PATCH", `/rings/${ring.id}`, { action });
+
+export const tryProposal = (member, supplier, receiver) =>
+    member.request("POST", `/posts/${member.swap.id}/rings`, {
+        postIds: [supplier.swap.id, receiver.swap.id],
+    });
+
 export async function proposedRing(server) {
     const members = await joinRing(server);
     return { ...members, ring: await proposeRing(members.ada) };

@@ -25,3 +25,6 @@ export const kindsOf = async (member) => (await member.getAll("/notices")).map((
 
 export const urgentPost = (server, fields) =>
     helpPost(server.clock.now(), { urgency: "urgent", title: "Burst pipe in the shop", ...fields });
+
+export const countOf = async (member, kind) =>
+    (await kindsOf(member)).filter((other) => other === kind).length;
