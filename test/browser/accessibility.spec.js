@@ -1,5 +1,5 @@
 import { readdirSync } from "node:fs";
-import { AxeBuilder } from "@axe-core/playwright";
+import axe from "axe-core";
 import { expect, test } from "../support/browser/fixtures.js";
 import { findOverflow } from "../support/browser/overflow.js";
 import { button, row } from "../support/browser/steps.js";
@@ -7,16 +7,23 @@ import { startTour, TOURS, travellerOf } from "../support/browser/tour.js";
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
+const loadAxe = (page) => page.addScriptTag({ content: axe.source });
+
 async function findFaults(page) {
-    // The app has no frames, and this mode spares axe a second page for each run.
-    const { violations } = await new AxeBuilder({ page })
-        .options({ resultTypes: ["violations"] })
-        .setLegacyMode()
-        .analyze();
+    const violations = await page.evaluate(
+        async () => (await globalThis.axe.run({ resultTypes: ["violations"] })).violations,
+    );
     return violations
         .filter(({ impact }) => ["serious", "critical"].includes(impact))
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
+
+test("the check finds a button with no name", async ({ page }) => {
+    await page.setContent('<html lang="en"><title>A fault</title><button></button></html>');
+    await loadAxe(page);
+
+    expect(await findFaults(page)).toEqual(["button-name: <button></button>"]);
+});
 
 test("the tours stop at every route", () => {
     const routes = readdirSync(new URL("../../app", import.meta.url), { recursive: true })
@@ -48,6 +55,7 @@ for (const [name, stops] of Object.entries(TOURS)) {
         const member = await travellerOf(server, name);
         const page = await openApp(member, { viewport: SMALL_PHONE });
         const goTo = await startTour(page, server, member);
+        await loadAxe(page);
 
         for (const stop of stops) {
             await test.step(JSON.stringify(stop), async () => {
