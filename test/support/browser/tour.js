@@ -122,6 +122,11 @@ export async function startTour(page, server, member) {
                             ).length,
                 ),
             ).toBe(0);
+            // The browser's modal takes its role one render after its fade ends.
+            const roles = await page
+                .locator("[aria-modal]")
+                .evaluateAll((modals) => modals.map(({ role }) => role));
+            expect(roles.at(-1)).not.toBeNull();
         }).toPass({ intervals: [50], timeout: 20_000 });
 
     await expect(page.getByRole("heading").first()).toBeVisible();
