@@ -105,29 +105,32 @@ export async function startTour(page, server, member) {
     page.on("requestfinished", (request) => awaited.delete(request));
     page.on("requestfailed", (request) => awaited.delete(request));
 
+    async function expectStillness() {
+        await page.evaluate(async () => {
+            await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+        });
+        expect(awaited.size).toBe(0);
+        expect(
+            await page.evaluate(
+                () =>
+                    document
+                        .getAnimations()
+                        .filter(
+                            ({ playState, effect }) =>
+                                playState === "running" && effect.getTiming().iterations === 1,
+                        ).length,
+            ),
+        ).toBe(0);
+        // The browser's modal takes its role one render after its fade ends.
+        const roles = await page
+            .locator("[aria-modal]")
+            .evaluateAll((modals) => modals.map(({ role }) => role));
+        expect(roles.at(-1)).not.toBeNull();
+    }
+
+    // Twice, because the end of one modal's fade can start the next one's.
     const settle = () =>
-        expect(async () => {
-            await page.evaluate(async () => {
-                await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-            });
-            expect(awaited.size).toBe(0);
-            expect(
-                await page.evaluate(
-                    () =>
-                        document
-                            .getAnimations()
-                            .filter(
-                                ({ playState, effect }) =>
-                                    playState === "running" && effect.getTiming().iterations === 1,
-                            ).length,
-                ),
-            ).toBe(0);
-            // The browser's modal takes its role one render after its fade ends.
-            const roles = await page
-                .locator("[aria-modal]")
-                .evaluateAll((modals) => modals.map(({ role }) => role));
-            expect(roles.at(-1)).not.toBeNull();
-        }).toPass({ intervals: [50], timeout: 20_000 });
+        expect(() => expectStillness().then(expectStillness)).toPass({ intervals: [50], timeout: 20_000 });
 
     await expect(page.getByRole("heading").first()).toBeVisible();
 
