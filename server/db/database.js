@@ -1,9 +1,21 @@
+import pg from "pg";
 import { Sequelize } from "sequelize";
 import { migrate } from "./migrate.js";
 import { defineModels } from "./models/index.js";
 
 const DEADLOCK_DETECTED = "40P01";
 const TRANSACTION_TRIES = 3;
+
+/** Sequelize listens for a connection's errors a moment after it opens. One in between would end the process. */
+const watchedDriver = (onConnectionLost) => ({
+    ...pg,
+    Client: class extends pg.Client {
+        constructor(options) {
+            super(options);
+            this.on("error", onConnectionLost);
+        }
+    },
+});
 
 /** Connects and migrates. The result holds each model by name, `transaction`, and `run` for tuned SQL. */
 export async function openDatabase(url, { onConnectionLost = () => {} } = {}) {
@@ -13,7 +25,7 @@ export async function openDatabase(url, { onConnectionLost = () => {} } = {}) {
         pool: { max: 16, acquire: 10_000, idle: 60_000 },
         // Times come from the clock that is handed in.
         define: { underscored: true, timestamps: false },
-        hooks: { afterConnect: (connection) => void connection.on("error", onConnectionLost) },
+        dialectModule: watchedDriver(onConnectionLost),
         dialectOptions: {
             keepAlive: true,
             connectionTimeoutMillis: 5000,

@@ -30,7 +30,11 @@ function createMachine(env, mails) {
             let stderr = "";
             started.stderr.on("data", (text) => (stderr += text));
             exited = once(started, "close").then(([code]) => {
-                if (!started.killed) machine.crashes.push(stderr);
+                if (!started.killed) {
+                    machine.crashes.push(stderr);
+                    // A run that has lost a machine may stall before its audit.
+                    console.error(stderr);
+                }
                 return code;
             });
             const port = await new Promise((resolve, reject) => {
