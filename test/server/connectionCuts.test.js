@@ -2,12 +2,14 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { connect, createServer } from "node:net";
 import { test } from "mocha";
+import pg from "pg";
 import { createCaller } from "../support/caller.js";
 import { afterTest } from "../support/hooks.js";
 import { join } from "../support/members.js";
 import { serverForFile } from "../support/serverForFile.js";
 
 const server = await serverForFile();
+const { host, port, ssl } = new pg.Client(server.databaseUrl);
 
 /** One of PostgreSQL's messages: a letter, a length in four bytes, and a short body. */
 const message = (type, body) => Buffer.from(`${type}\0\0\0${String.fromCharCode(body.length + 4)}${body}`);
@@ -17,10 +19,9 @@ const TERMINATED = message("E", "SFATAL\0C57P01\0Mterminating connection due to 
 
 /** A relay to PostgreSQL. While `isCutting`, a new connection is ended in the packet that says it is ready. */
 async function startRelay() {
-    const url = new URL(server.databaseUrl);
     const relay = { isCutting: false };
     const listener = createServer((near) => {
-        const far = connect(url.port || 5432, url.hostname);
+        const far = connect(port, host);
         const isDoomed = relay.isCutting;
         for (const side of [near, far]) side.on("error", () => {});
         near.pipe(far);
@@ -32,11 +33,14 @@ async function startRelay() {
     });
     await once(listener.listen(0, "127.0.0.1"), "listening");
     afterTest(() => listener.close());
-    relay.url = Object.assign(new URL(url), { host: `127.0.0.1:${listener.address().port}` }).href;
-    return relay;
+    const url = new URL(server.databaseUrl);
+    url.host = `127.0.0.1:${listener.address().port}`;
+    return Object.assign(relay, { url: url.href });
 }
 
-test("a database connection that is cut as it opens is 'unavailable', and the server lives on", async () => {
+test("a database connection that is cut as it opens is 'unavailable', and the server lives on", async function () {
+    // The relay reads PostgreSQL's bytes, which it can do only over plain TCP.
+    if (ssl || host.startsWith("/")) this.skip();
     const relay = await startRelay();
     const twin = await server.startTwin({ PORT: 0, DATABASE_URL: relay.url });
     afterTest(twin.stop);
