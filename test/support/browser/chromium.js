@@ -1,6 +1,8 @@
 import which from "which";
 
 const USUAL_NAMES = [
+    // Chromium without its windows, which is what Playwright itself prefers. It is quicker.
+    "chromium-headless-shell",
     "chromium",
     "chromium-browser",
     "google-chrome",

@@ -7,16 +7,22 @@ function serveFromDisk(route) {
     return isPartOfApp ? route.fulfill({ path: WEB_EXPORT + decodeURIComponent(path) }) : route.fallback();
 }
 
+async function setOffline(page, isOffline) {
+    await page.context().setOffline(isOffline);
+    // NetInfo listens for this event, which Chromium's headless shell does not send.
+    await page.evaluate(() => navigator.connection.dispatchEvent(new Event("change")));
+}
+
 /** Cuts a phone's network. The app can still be restarted with `page.reload()`, as an installed one can. */
 export async function goOffline(page) {
     // Chromium takes a page that came from disk for a public one, which needs leave to reach localhost.
     await page.context().grantPermissions(["local-network-access"]);
     await page.route("**", serveFromDisk);
-    await page.context().setOffline(true);
+    await setOffline(page, true);
 }
 
 export async function goOnline(page) {
-    await page.context().setOffline(false);
+    await setOffline(page, false);
     await page.unroute("**", serveFromDisk);
 }
 
