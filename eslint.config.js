@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
+const oxlint = require("./.oxlintrc.json");
 
 // Each layer may import those after it, and none before it.
 const APP_LAYERS = [["app"], ["components"], ["hooks"], ["context", "stores"], ["utils"]];
@@ -45,6 +46,10 @@ module.exports = defineConfig([
     expo,
     {
         rules: {
+            // These read every file that is imported, which Oxlint does far faster.
+            ...Object.fromEntries(Object.keys(oxlint.rules).map((rule) => [rule, "off"])),
+            // So does this, only to object to calls such as `NetInfo.configure`, which libraries' own docs make.
+            "import/no-named-as-default-member": "off",
             "import/no-restricted-paths": ["error", { zones: BOUNDARIES }],
             "no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
             "no-var": "error",
